@@ -1,0 +1,14 @@
+import type { EpochMillis, TeacherOwned } from '@/types/primitives';
+import type { School } from '@/types/school';
+
+/** True for the owning teacher and the co-teachers of a student or class. */
+export function isTaughtBy(document: TeacherOwned, userId: string): boolean {
+  return document.ownerTeacherId === userId || document.coTeacherIds.includes(userId);
+}
+
+export function isSubscriptionActive(
+  school: Pick<School, 'subscriptionStatus' | 'subscriptionEndsAt'>,
+  now: EpochMillis,
+): boolean {
+  return school.subscriptionStatus === 'active' && now < school.subscriptionEndsAt;
+}

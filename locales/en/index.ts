@@ -1,0 +1,57 @@
+import { account } from './account';
+import { announcements } from './announcements';
+import { auth } from './auth';
+import { common } from './common';
+import { compare } from './compare';
+import { fields } from './fields';
+import { goals } from './goals';
+import { lessons } from './lessons';
+import { members } from './members';
+import { messages } from './messages';
+import { navigation } from './navigation';
+import { notifications } from './notifications';
+import { periods } from './periods';
+import { plans } from './plans';
+import { printing } from './printing';
+import { records } from './records';
+import { refusals } from './refusals';
+import { reports } from './reports';
+import { school } from './school';
+import { semesters } from './semesters';
+import { staff } from './staff';
+import { students } from './students';
+import { sync } from './sync';
+import { timetables } from './timetables';
+import { today } from './today';
+import { validation } from './validation';
+import { widgets } from './widgets';
+
+export const en = {
+  account,
+  announcements,
+  auth,
+  common,
+  compare,
+  fields,
+  goals,
+  lessons,
+  members,
+  messages,
+  navigation,
+  notifications,
+  periods,
+  plans,
+  printing,
+  records,
+  refusals,
+  reports,
+  school,
+  semesters,
+  staff,
+  students,
+  sync,
+  timetables,
+  today,
+  validation,
+  widgets,
+} as const;

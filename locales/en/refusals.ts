@@ -1,0 +1,25 @@
+import { LIMITS } from '@/constants/limits';
+
+export const refusals = {
+  unauthenticated: 'Please sign in again.',
+  permissionDenied: 'You don’t have permission to make this change.',
+  invalidArgument: 'Something in this form isn’t valid. Check it and try again.',
+  notFound: 'This is no longer there. Someone may have removed it.',
+  subscriptionExpired: 'Your school’s subscription has ended, so changes can’t be saved.',
+  codeNotFound: 'Code not found',
+  codeExpired: 'Code expired',
+  seatLimitReached: 'Seat limit reached',
+  tooManyAttempts: `That’s ${LIMITS.failedRedeemCount} wrong codes. Wait ${LIMITS.failedRedeemWindowMinutes} minutes and try again.`,
+  alreadyMember: 'You already belong to a school. Leave it before joining another.',
+  tooFewSeats: 'This code has fewer seats than your school has members.',
+  renewalEndsEarlier: 'This code ends before your current subscription does.',
+  successorRequired: 'Choose who takes over first.',
+  onlyMember: 'You’re the school’s only member. Invite a successor, or delete your account.',
+  schoolNameMismatch: 'That doesn’t match the school’s name.',
+  semesterHasTimetables: 'This semester has timetables, so it can’t be deleted.',
+  classHasStudents: 'This class still has students. Move them to another class first.',
+  emailUnavailable: 'E-mail isn’t set up for your school.',
+  emailFailed: 'The e-mail couldn’t be sent. Try again later.',
+  unreachable: 'Can’t reach Stepbell. Check your connection and try again.',
+  storageFull: 'This device is out of space, so that wasn’t saved. Free some space and try again.',
+} as const;

@@ -1,0 +1,60 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+
+import type { IsoDate } from './primitives';
+
+export type TabParamList = {
+  Today: undefined;
+  Timetables: undefined;
+  Plans: { view?: 'planner' | 'goals' } | undefined;
+  Students: undefined;
+  School: undefined;
+};
+
+/** Parameters appear in URLs, so they are strings and never hold names or typed text. */
+export type RootParamList = {
+  SignIn: undefined;
+  CreateAccount: undefined;
+  ResetPassword: undefined;
+  JoinSchool: undefined;
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  PendingChanges: undefined;
+
+  /** `slotId` is any one of the lesson's slots. */
+  LessonDetail: { date: IsoDate; slotId: string };
+  /** `planId` edits a plan; otherwise `date` and `slotId` prefill a new one. */
+  PlanEditor: { planId?: string; date?: IsoDate; slotId?: string };
+
+  GoalDetail: { studentId: string; goalId: string };
+  GoalEditor: { studentId: string; goalId?: string };
+  ProgressReport: { studentId: string };
+
+  /** The timetable need not exist yet: its id encodes the semester and the class or student. */
+  TimetableEditor: { timetableId: string };
+  ClassEditor: { classId?: string };
+  Compare: { studentId?: string; semesterId?: string };
+
+  StudentProfile: { studentId: string; tab?: 'timetable' | 'goals' | 'records' };
+  StudentEditor: { studentId?: string };
+  RecordEditor: { studentId: string; recordId?: string; date?: IsoDate };
+
+  StaffOverview: undefined;
+  StaffDetail: { staffId: string };
+
+  Semesters: undefined;
+  SemesterEditor: { semesterId?: string };
+  SemesterCalendar: { semesterId: string };
+  PeriodTimes: { semesterId?: string };
+  SchoolDetails: undefined;
+
+  Announcements: undefined;
+  AnnouncementDetail: { announcementId: string };
+  AnnouncementEditor: { announcementId?: string };
+
+  Members: undefined;
+  InviteCodes: undefined;
+  Subscription: undefined;
+  Account: undefined;
+
+  NotificationSettings: undefined;
+  Widgets: undefined;
+};
