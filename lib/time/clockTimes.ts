@@ -1,0 +1,38 @@
+import moment from 'moment';
+
+import type { ClockTime } from '@/types/primitives';
+
+export const CLOCK_TIME_FORMAT = 'HH:mm';
+
+/** Includes `start` and excludes `end`. */
+export interface TimeSpan {
+  start: ClockTime;
+  end: ClockTime;
+}
+
+export function isClockTime(text: string): boolean {
+  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
+}
+
+export function getMinuteOfDay(time: ClockTime): number {
+  return moment.duration(time).asMinutes();
+}
+
+/** Wraps around midnight. */
+export function addMinutes(time: ClockTime, minuteCount: number): ClockTime {
+  return moment.utc(time, CLOCK_TIME_FORMAT).add(minuteCount, 'minutes').format(CLOCK_TIME_FORMAT);
+}
+
+/** Negative when `end` precedes `start`. */
+export function getMinutesBetween(start: ClockTime, end: ClockTime): number {
+  return getMinuteOfDay(end) - getMinuteOfDay(start);
+}
+
+export function isTimeInSpan(time: ClockTime, { start, end }: TimeSpan): boolean {
+  return start <= time && time < end;
+}
+
+/** False for spans that only touch. */
+export function doTimeSpansOverlap(first: TimeSpan, second: TimeSpan): boolean {
+  return first.start < second.end && second.start < first.end;
+}
