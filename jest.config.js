@@ -1,12 +1,53 @@
-const nodeProject = {
-  testEnvironment: 'node',
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-  transform: { '\\.[jt]sx?$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
-};
+const BABEL_OPTIONS = { presets: ['babel-preset-expo'] };
+
+/** Name prefixes of the packages that are published as ES modules, Flow or JSX. */
+const UNTRANSPILED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@?firebase',
+  '@react-navigation',
+  '@sentry/react-native',
+  'lucide-react-native',
+  'standard-navigation',
+];
+
+function createNodeProject(name) {
+  return {
+    displayName: name,
+    testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
+    testEnvironment: 'node',
+    moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+    transform: { '\\.[jt]sx?$': ['babel-jest', BABEL_OPTIONS] },
+  };
+}
+
+function createPlatformProject(platform) {
+  const caller = { name: 'metro', bundler: 'jest', platform };
+  const transformer = ['babel-jest', { ...BABEL_OPTIONS, caller }];
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/test/components/**/*.test.{ts,tsx}'],
+    transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
+    transformIgnorePatterns: [
+      `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeLibraries.ts'],
+  };
+}
 
 module.exports = {
+  testTimeout: 60_000,
   projects: [
-    { ...nodeProject, displayName: 'unit', testMatch: ['<rootDir>/test/unit/**/*.test.ts'] },
-    { ...nodeProject, displayName: 'backend', testMatch: ['<rootDir>/test/backend/**/*.test.ts'] },
+    createNodeProject('unit'),
+    {
+      ...createNodeProject('backend'),
+      setupFiles: ['<rootDir>/test/support/setEmulatorEnvironment.ts'],
+    },
+    createPlatformProject('ios'),
+    createPlatformProject('android'),
   ],
 };

@@ -1,0 +1,21 @@
+// Usage: services.ts [COMMAND [ARGUMENT...]]
+// Runs the local services until COMMAND exits or, without a command, until Ctrl-C.
+import { runScript, startProcess, waitForExit } from '../services/lifecycle';
+import { startServices } from '../services/startServices';
+import { LOOPBACK_HOST } from '../settings';
+
+async function runUntilInterrupted(): Promise<number> {
+  const emulators = await startServices({ host: LOOPBACK_HOST });
+  emulators.stdout?.pipe(process.stdout);
+  console.log('The emulators and the mail server are ready. Press Ctrl-C to stop them.');
+  return waitForExit(emulators);
+}
+
+async function runCommand(command: string, args: string[]): Promise<number> {
+  if (!process.env.REUSE_SERVICES) await startServices({ host: LOOPBACK_HOST });
+  const env = { ...process.env, REUSE_SERVICES: '1' };
+  return waitForExit(startProcess(command, args, { env, stdio: 'inherit' }));
+}
+
+const [command, ...args] = process.argv.slice(2);
+runScript(() => (command ? runCommand(command, args) : runUntilInterrupted()));

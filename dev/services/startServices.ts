@@ -1,0 +1,24 @@
+import type { ChildProcess } from 'node:child_process';
+
+import { EMULATOR_ENVIRONMENT } from '../settings';
+import { watchBackend } from './backendBundle';
+import { startEmulators, type EmulatorOptions } from './emulators';
+import { startMailServer } from './mailServer';
+import { assertPortAvailable, assertPrerequisites } from './preflight';
+
+const SERVICES = ['auth', 'firestore', 'functions', 'smtp', 'inbox'] as const;
+
+/**
+ * Starts the mail server, the backend's watch build and the emulators, and points this process
+ * and its children at them. Resolves to the Firebase CLI process.
+ */
+export async function startServices(options: EmulatorOptions): Promise<ChildProcess> {
+  assertPrerequisites();
+  for (const service of SERVICES) await assertPortAvailable(service, options.host);
+
+  console.log('Starting the Firebase emulators…');
+  await Promise.all([startMailServer(), watchBackend()]);
+  const emulators = await startEmulators(options);
+  Object.assign(process.env, EMULATOR_ENVIRONMENT);
+  return emulators;
+}
