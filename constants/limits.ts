@@ -12,6 +12,8 @@ export const LIMITS = {
   planGoalCount: 120,
   coTeacherCount: 20,
   slotStaffCount: 10,
+  /** Students added to or removed from one staff member in one call. */
+  assignedStudentCount: 500,
   teachingChangeCount: 20,
   periodCount: 10,
   highestGrade: 12,

@@ -1,0 +1,35 @@
+import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+
+import { LIMITS } from '@/constants/limits';
+import type { EpochMillis } from '@/types/primitives';
+
+import { runTransaction } from '../database/transactions';
+import { RefusalError } from '../refusal';
+
+const WINDOW_MILLIS = LIMITS.failedRedeemWindowMinutes * 60_000;
+
+/**
+ * Runs `attempt` under the caller's limit on wrong codes. `attempt` returns null for an unknown
+ * code instead of throwing, so that the transaction commits the recorded failure.
+ */
+export async function runCodeAttempt<Result>(
+  callerId: string,
+  attempt: (transaction: Transaction) => Promise<Result | null>,
+): Promise<Result> {
+  const reference = getFirestore().collection('redeemAttempts').doc(callerId);
+
+  const result = await runTransaction(async (transaction) => {
+    const failureTimes: EpochMillis[] =
+      (await transaction.get(reference)).get('failureTimes') ?? [];
+    const now = Date.now();
+    const recentTimes = failureTimes.filter((time) => now - time < WINDOW_MILLIS);
+    if (recentTimes.length >= LIMITS.failedRedeemCount) throw new RefusalError('tooManyAttempts');
+
+    const attemptResult = await attempt(transaction);
+    if (attemptResult === null) transaction.set(reference, { failureTimes: [...recentTimes, now] });
+    return attemptResult;
+  });
+
+  if (result === null) throw new RefusalError('codeNotFound');
+  return result;
+}
