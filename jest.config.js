@@ -1,4 +1,8 @@
-const BABEL_OPTIONS = { presets: ['babel-preset-expo'] };
+// Jest's CommonJS runtime cannot execute import() untransformed.
+const BABEL_OPTIONS = {
+  presets: ['babel-preset-expo'],
+  plugins: ['@babel/plugin-transform-dynamic-import'],
+};
 
 /** Name prefixes of the packages that are published as ES modules, Flow or JSX. */
 const UNTRANSPILED_PACKAGES = [
