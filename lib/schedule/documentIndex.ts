@@ -1,0 +1,39 @@
+import { groupBy } from 'es-toolkit/array';
+import { memoize, once } from 'es-toolkit/function';
+
+import { isTaughtBy } from '@/lib/access';
+import type { SchoolData } from '@/types/collections';
+
+import type { DocumentIndex } from './types';
+
+function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
+  return new Map(items.map((item) => [item.id, item]));
+}
+
+/** Slots are the only large collection, so they are indexed on first use. */
+export function createDocumentIndex(
+  data: SchoolData<'schoolClasses' | 'students' | 'staff' | 'slots'>,
+): DocumentIndex {
+  const classesById = indexById(data.schoolClasses);
+  const studentsById = indexById(data.students);
+  const staffById = indexById(data.staff);
+  const activeStudents = data.students.filter((student) => !student.archived);
+  const getSlotsByTimetableId = once(() => groupBy(data.slots, (slot) => slot.timetableId));
+
+  return {
+    getClass: (classId) => (classId === null ? undefined : classesById.get(classId)),
+    getStudent: (studentId) => studentsById.get(studentId),
+    getStaff: (staffId) => staffById.get(staffId),
+    getClassStudents: memoize((classId: string) =>
+      activeStudents.filter(
+        (student) => student.inclusiveClassId === classId || student.specialClassId === classId,
+      ),
+    ),
+    getTeacherStudents: memoize((userId: string) =>
+      activeStudents.filter((student) => isTaughtBy(student, userId)),
+    ),
+    getTimetableSlots: (timetableId) => getSlotsByTimetableId()[timetableId] ?? [],
+    getWeekdaySlots: (semesterId, weekday) =>
+      data.slots.filter((slot) => slot.weekday === weekday && slot.semesterId === semesterId),
+  };
+}

@@ -1,0 +1,40 @@
+import { memoize } from 'es-toolkit/function';
+
+import type { DayPattern } from '@/lib/calendar/bells';
+import { CALENDAR_COLLECTIONS, createCalendar } from '@/lib/calendar/calendar';
+import type { SchoolData } from '@/types/collections';
+
+import { createDayLessons } from './dayLessons';
+import { createDocumentIndex } from './documentIndex';
+import type { Schedule } from './types';
+
+export const SCHEDULE_COLLECTIONS = [
+  ...CALENDAR_COLLECTIONS,
+  'schoolClasses',
+  'students',
+  'staff',
+  'slots',
+] as const;
+
+export type ScheduleData = SchoolData<(typeof SCHEDULE_COLLECTIONS)[number]>;
+
+function getPatternKey({ semesterId, weekday, assignedScheduleIds }: DayPattern): string {
+  return [semesterId, weekday, ...assignedScheduleIds].join('_');
+}
+
+/** `data` must not change afterwards: look-ups are computed on first use and then cached. */
+export function createSchedule(data: ScheduleData): Schedule {
+  const calendar = createCalendar(data);
+  const index = createDocumentIndex(data);
+  return {
+    ...calendar,
+    ...index,
+    getDayLessons: memoize((pattern: DayPattern) => createDayLessons(calendar, index, pattern), {
+      getCacheKey: getPatternKey,
+    }),
+    replaceTimetableSlots: (timetableId, slots) => {
+      const otherSlots = data.slots.filter((slot) => slot.timetableId !== timetableId);
+      return createSchedule({ ...data, slots: [...otherSlots, ...slots] });
+    },
+  };
+}
