@@ -14,6 +14,7 @@ import { periods } from './periods';
 import { plans } from './plans';
 import { printing } from './printing';
 import { records } from './records';
+import { recovery } from './recovery';
 import { refusals } from './refusals';
 import { reports } from './reports';
 import { school } from './school';
@@ -43,6 +44,7 @@ export const en = {
   plans,
   printing,
   records,
+  recovery,
   refusals,
   reports,
   school,

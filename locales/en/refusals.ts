@@ -20,6 +20,7 @@ export const refusals = {
   classHasStudents: 'This class still has students. Move them to another class first.',
   emailUnavailable: 'E-mail isn’t set up for your school.',
   emailFailed: 'The e-mail couldn’t be sent. Try again later.',
+  damaged: 'This was damaged in the device’s storage. Here is the text that could be recovered.',
   unreachable: 'Can’t reach Stepbell. Check your connection and try again.',
   storageFull: 'This device is out of space, so that wasn’t saved. Free some space and try again.',
 } as const;

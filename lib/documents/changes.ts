@@ -1,0 +1,35 @@
+import type { CollectionName, Collections, Fields } from '@/types/collections';
+import type { SyncedDocument } from '@/types/primitives';
+
+/** A requested change to one document. */
+export interface DocumentChange {
+  collection: CollectionName;
+  id: string;
+  /** The document as the user saw it when editing began; the version check compares against it. */
+  base: SyncedDocument | null;
+  /** The fields to overwrite, or null to delete the document. */
+  fields: object | null;
+}
+
+export function buildCreate<Name extends CollectionName>(
+  collection: Name,
+  id: string,
+  fields: Fields<Name>,
+): DocumentChange {
+  return { collection, id, base: null, fields };
+}
+
+export function buildUpdate<Name extends CollectionName>(
+  collection: Name,
+  base: Collections[Name],
+  fields: Partial<Fields<Name>>,
+): DocumentChange {
+  return { collection, id: base.id, base, fields };
+}
+
+export function buildDelete<Name extends CollectionName>(
+  collection: Name,
+  base: Collections[Name],
+): DocumentChange {
+  return { collection, id: base.id, base, fields: null };
+}

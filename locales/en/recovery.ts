@@ -1,0 +1,4 @@
+export const recovery = {
+  damagedSummary: 'A change that couldn’t be read',
+  draftSummary: 'An unfinished draft',
+} as const;

@@ -1,0 +1,6 @@
+/** Reports each key that another tab writes or removes. */
+export function subscribeToExternalStorageChanges(listener: (key: string) => void): void {
+  window.addEventListener('storage', ({ key }) => {
+    if (key) listener(key);
+  });
+}

@@ -1,0 +1,40 @@
+import {
+  createUserWithEmailAndPassword,
+  GoogleAuthProvider,
+  sendPasswordResetEmail,
+  signInWithCredential,
+  signInWithEmailAndPassword,
+  updateProfile,
+} from 'firebase/auth';
+
+import { getEnvironment } from '../environment';
+import { reportError } from '../errorReporting';
+import { getFirebaseAuth } from '../firebase/app';
+import { applyAuthUser } from './sessionLifecycle';
+
+export async function signInWithPassword(email: string, password: string): Promise<void> {
+  await signInWithEmailAndPassword(getFirebaseAuth(), email, password);
+}
+
+export async function createAccount(
+  displayName: string,
+  email: string,
+  password: string,
+): Promise<void> {
+  const auth = getFirebaseAuth();
+  const { user } = await createUserWithEmailAndPassword(auth, email, password);
+  // The account exists even if this fails, and Join School asks for the name again.
+  await updateProfile(user, { displayName }).catch(reportError);
+  await applyAuthUser(auth.currentUser);
+}
+
+export function sendPasswordReset(email: string): Promise<void> {
+  return sendPasswordResetEmail(getFirebaseAuth(), email);
+}
+
+/** Resolves without signing in when the user cancels the consent page. */
+export async function signInWithGoogle(): Promise<void> {
+  const idToken = await getEnvironment().services.requestGoogleIdToken?.();
+  if (idToken)
+    await signInWithCredential(getFirebaseAuth(), GoogleAuthProvider.credential(idToken));
+}

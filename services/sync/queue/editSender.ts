@@ -1,0 +1,97 @@
+import { reportError } from '../../errorReporting';
+import { isTransientError, ServerError } from '../../serverError';
+import type { CopyWriter } from '../copy/copyWriter';
+import type { SyncedCopy } from '../copy/syncedCopy';
+import { RetryTimer } from '../retryTimer';
+import type { Edit, SyncServer } from '../types';
+import { combineEdits, type Conflict } from './conflicts';
+import type { EditQueue } from './editQueue';
+import { getAddressKey, listWrites } from './writes';
+
+interface SenderDependencies {
+  server: SyncServer;
+  queue: EditQueue;
+  copy: SyncedCopy;
+  copyWriter: CopyWriter;
+  onConnectionChange: (isConnected: boolean) => void;
+}
+
+/** Sends the queue to the server, one edit at a time. */
+export class EditSender {
+  private readonly retryTimer = new RetryTimer(() => void this.sendQueue());
+  private isSending = false;
+  private isStopped = false;
+
+  constructor(private readonly dependencies: SenderDependencies) {}
+
+  async sendQueue(): Promise<void> {
+    if (this.isSending) return;
+    const { queue, onConnectionChange } = this.dependencies;
+    this.isSending = true;
+    try {
+      for (let edit = queue.getNextEdit(); edit && !this.isStopped; edit = queue.getNextEdit()) {
+        await this.sendEdit(edit);
+        this.retryTimer.resetDelay();
+        onConnectionChange(true);
+      }
+    } catch (error) {
+      if (this.isStopped) return;
+      if (isTransientError(error)) onConnectionChange(false);
+      else reportError(error);
+      this.retryTimer.scheduleRetry();
+    } finally {
+      this.isSending = false;
+    }
+  }
+
+  stop(): void {
+    this.isStopped = true;
+    this.retryTimer.cancelRetry();
+  }
+
+  private async sendEdit(edit: Edit): Promise<void> {
+    const { server, queue } = this.dependencies;
+    try {
+      const outcome = await server.commitEdit(edit);
+      await (outcome === 'applied' ? this.completeEdit(edit) : this.recordConflict(edit));
+    } catch (error) {
+      // After `stop` the request may have run without this user's credentials.
+      if (this.isStopped || isTransientError(error) || !(error instanceof ServerError)) throw error;
+      reportError(error);
+      await queue.refuseEdit(edit, error.reason);
+    }
+  }
+
+  /** Stores the result before dequeuing, so the edit never disappears from the screen or the disk. */
+  private async completeEdit(edit: Edit): Promise<void> {
+    await this.fetchWrittenDocuments(edit);
+    await this.dependencies.copyWriter.flushChanges();
+    await this.dependencies.queue.removeEdits([edit.id]);
+  }
+
+  private async recordConflict(firstEdit: Edit): Promise<void> {
+    const { queue } = this.dependencies;
+    const chain = queue.getEditChain(firstEdit);
+    if (chain.length === 0) return;
+    const edit = chain.reduce(combineEdits);
+    const serverDocuments = await this.fetchWrittenDocuments(edit);
+    queue.addConflict({ editIds: chain.map(({ id }) => id), edit, serverDocuments });
+  }
+
+  private async fetchWrittenDocuments(edit: Edit): Promise<Conflict['serverDocuments']> {
+    const { server, copy } = this.dependencies;
+    // The root is read first: children older than it would be overwritten without a conflict.
+    const root = await server.fetchDocument(edit.root);
+    const documents = [
+      root,
+      ...(await Promise.all(edit.children.map((write) => server.fetchDocument(write)))),
+    ];
+    const documentsByKey: Conflict['serverDocuments'] = {};
+    listWrites(edit).forEach((write, index) => {
+      const document = documents[index] ?? null;
+      documentsByKey[getAddressKey(write)] = document;
+      if (document) copy.mergeFetchedDocument(write.collection, document);
+    });
+    return documentsByKey;
+  }
+}

@@ -1,0 +1,66 @@
+import { sortBy, uniqBy } from 'es-toolkit/array';
+import * as z from 'zod/mini';
+
+import { translate } from '@/locales/translate';
+
+import { DurableSection, type DurableStorage } from '../durableSection';
+import type { RefusedEdit } from '../types';
+import { recoverTypedText } from './typedText';
+
+const refusedEditSchema = z.object({
+  id: z.string(),
+  sequence: z.number(),
+  summary: z.string(),
+  text: z.string(),
+  reason: z.string(),
+});
+
+/** The "Not saved" list: typed text that stays until the user discards it. */
+export class RefusedEdits {
+  items: readonly RefusedEdit[] = [];
+  private readonly section: DurableSection<RefusedEdit>;
+
+  constructor(
+    storage: DurableStorage,
+    private readonly onChange: () => void,
+  ) {
+    this.section = new DurableSection(storage, 'refused', refusedEditSchema);
+  }
+
+  async loadItems(): Promise<void> {
+    const { values, damagedTexts } = await this.section.readValues();
+    this.setItems(values);
+    await this.addDamagedEntries(damagedTexts);
+  }
+
+  async addItem(item: RefusedEdit): Promise<void> {
+    await this.section.writeValue(item);
+    this.setItems([item, ...this.items]);
+  }
+
+  async addDamagedEntries(damagedTexts: Map<string, string>): Promise<void> {
+    for (const [id, damagedText] of damagedTexts) {
+      const summary = translate('recovery.damagedSummary');
+      await this.addItem({
+        id,
+        sequence: 0,
+        summary,
+        text: recoverTypedText(damagedText),
+        reason: 'damaged',
+      });
+    }
+  }
+
+  async removeItem(id: string): Promise<void> {
+    await this.section.removeValues([id]);
+    this.setItems(this.items.filter((item) => item.id !== id));
+  }
+
+  private setItems(items: RefusedEdit[]): void {
+    this.items = sortBy(
+      uniqBy(items, ({ id }) => id),
+      ['sequence'],
+    );
+    this.onChange();
+  }
+}

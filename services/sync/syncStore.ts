@@ -1,0 +1,31 @@
+import { createStore } from 'zustand/vanilla';
+
+import type { Conflict } from './queue/conflicts';
+import { EMPTY_TABLES, type Tables } from './tables';
+import type { Edit, RefusedEdit } from './types';
+
+export interface SyncState {
+  tables: Tables;
+  /** Includes the edits that a conflict holds back. */
+  edits: readonly Edit[];
+  conflicts: readonly Conflict[];
+  refusedEdits: readonly RefusedEdit[];
+  loadedScopeKeys: ReadonlySet<string>;
+  isMembershipLoaded: boolean;
+  isCoreLoaded: boolean;
+  isOffline: boolean;
+}
+
+export const INITIAL_SYNC_STATE: SyncState = {
+  tables: EMPTY_TABLES,
+  edits: [],
+  conflicts: [],
+  refusedEdits: [],
+  loadedScopeKeys: new Set(),
+  isMembershipLoaded: false,
+  isCoreLoaded: false,
+  isOffline: false,
+};
+
+/** The one store that screens read, through hooks. */
+export const syncStore = createStore<SyncState>(() => INITIAL_SYNC_STATE);
