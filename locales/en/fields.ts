@@ -1,1 +1,17 @@
-export const fields = {} as const;
+export const fields = {
+  showPassword: 'Show password',
+  hidePassword: 'Hide password',
+  clearSearch: 'Clear search',
+  clear: 'Clear %{label}',
+  increase: 'Increase %{label}',
+  decrease: 'Decrease %{label}',
+  labeledValue: '%{label}: %{value}',
+  choose: 'Choose',
+  chooseDate: 'Choose a date',
+  chooseTime: 'Choose a time',
+  noMatches: 'Nothing matches',
+  noMatchesHint: 'Check the spelling or try fewer letters.',
+  noOptions: 'Nothing to choose from yet',
+  selectedCount: '%{count} selected',
+  selectionLimit: '%{count} selected, the most you can choose',
+} as const;

@@ -1,1 +1,11 @@
-export const validation = {} as const;
+export const validation = {
+  required: 'Fill this in to continue.',
+  tooLong: 'Shorten this to %{limit} characters or fewer.',
+  emailRequired: 'Enter an e-mail address.',
+  email: 'Enter an e-mail address like name@school.org.',
+  selection: 'Choose one to continue.',
+  date: 'Choose a date.',
+  year: 'Enter the year in full, like 2027.',
+  time: 'Choose a time.',
+  integerRange: 'Enter a whole number from %{min} to %{max}.',
+} as const;

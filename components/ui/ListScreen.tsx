@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+
+import { Column } from './Layout';
+import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
+import { getBodyStyle } from './screenLayout';
+
+interface ListScreenProps<Item> extends ScreenFrameProps {
+  data: readonly Item[];
+  renderItem: ListRenderItem<Item>;
+  /** Defaults to the item's `key` or `id`. */
+  keyExtractor?: (item: Item, index: number) => string;
+  emptyState?: ReactElement;
+}
+
+/** A screen whose body is a virtualized list. `children` scroll with it, above the first item. */
+export function ListScreen<Item>({
+  data,
+  renderItem,
+  keyExtractor,
+  emptyState,
+  children,
+  ...frameProps
+}: ListScreenProps<Item>): ReactElement {
+  return (
+    <ScreenFrame {...frameProps}>
+      <FlatList
+        data={data}
+        renderItem={renderItem}
+        keyExtractor={keyExtractor}
+        ListHeaderComponent={children ? <Column style={styles.header}>{children}</Column> : null}
+        ListEmptyComponent={emptyState}
+        ItemSeparatorComponent={ItemSeparator}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={getBodyStyle(frameProps)}
+      />
+    </ScreenFrame>
+  );
+}
+
+function ItemSeparator(): ReactElement {
+  return <View style={styles.separator} />;
+}
+
+const styles = StyleSheet.create({
+  header: { marginBottom: SPACING.gap },
+  separator: { height: SPACING.gap },
+});

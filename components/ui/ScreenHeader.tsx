@@ -1,0 +1,89 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADII, SIZES, SPACING } from '@/constants/theme';
+
+import { AppText } from './AppText';
+import { BackButton } from './BackButton';
+import { BrandGradient } from './BrandGradient';
+import { IconButton, type IconButtonProps } from './IconButton';
+import { Column, Row } from './Layout';
+
+export type HeaderAction = Omit<IconButtonProps, 'variant'>;
+
+export interface HeaderOptions {
+  title: string;
+  /** A line above the title. */
+  eyebrow?: string;
+  subtitle?: string;
+  /** Defaults to true outside the tab navigator. */
+  hasBackButton?: boolean;
+  onBack?: () => void;
+  headerActions?: readonly HeaderAction[];
+  /** Rendered on the gradient, below the title. */
+  headerContent?: ReactNode;
+}
+
+interface ScreenHeaderProps extends HeaderOptions {
+  columnStyle: StyleProp<ViewStyle>;
+}
+
+const TITLE_MAX_FONT_SCALE = 1.4;
+
+export function ScreenHeader({
+  title,
+  eyebrow,
+  subtitle,
+  hasBackButton,
+  onBack,
+  headerActions = [],
+  headerContent,
+  columnStyle,
+}: ScreenHeaderProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const paddingTop = Math.max(insets.top + SPACING.small, SPACING.gutter);
+  return (
+    <BrandGradient style={[styles.header, { paddingTop }]}>
+      <Column gap={14} style={columnStyle}>
+        <Row gap={10} style={styles.titleRow}>
+          {hasBackButton && <BackButton onPress={onBack} />}
+          <Column flex gap={1}>
+            {eyebrow ? <HeaderCaption text={eyebrow} /> : null}
+            <AppText
+              role="heading"
+              variant={hasBackButton ? 'title' : 'display'}
+              color="onPrimary"
+              numberOfLines={2}
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            >
+              {title}
+            </AppText>
+            {subtitle ? <HeaderCaption text={subtitle} /> : null}
+          </Column>
+          {headerActions.map((action) => (
+            <IconButton key={action.label} {...action} variant="header" />
+          ))}
+        </Row>
+        {headerContent}
+      </Column>
+    </BrandGradient>
+  );
+}
+
+function HeaderCaption({ text }: { text: string }): ReactElement {
+  return (
+    <AppText variant="caption" weight="semibold" color="onPrimaryMuted" numberOfLines={2}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    paddingBottom: 18,
+    borderBottomLeftRadius: RADII.sheet,
+    borderBottomRightRadius: RADII.sheet,
+  },
+  titleRow: { minHeight: SIZES.touchTarget },
+});

@@ -1,0 +1,5 @@
+import { createContext } from 'react';
+
+import { LIGHT_THEME, type Theme } from '@/constants/theme';
+
+export const ThemeContext = createContext<Theme>(LIGHT_THEME);
