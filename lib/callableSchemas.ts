@@ -6,8 +6,13 @@ import { isTimeZone } from '@/lib/time/zones';
 import type { CallableInput, CallableName } from '@/types/callables';
 
 /** Excludes `/`, so that an id cannot address another Firestore path. */
-const id = z.string().check(z.regex(/^[A-Za-z0-9][\w-]{0,127}$/));
-const shortText = z.string().check(z.trim(), z.minLength(1), z.maxLength(LIMITS.shortTextLength));
+const id = z.string().check(z.regex(/^[A-Za-z0-9-]{1,128}$/));
+/** `z.maxLength` counts code points, whereas the Firestore rules count UTF-16 units. */
+const shortText = z.string().check(
+  z.trim(),
+  z.minLength(1),
+  z.refine((text) => text.length <= LIMITS.shortTextLength),
+);
 const emailAddress = z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.email());
 const studentIds = z.array(id).check(z.maxLength(LIMITS.assignedStudentCount));
 const successorId = z.nullable(id);

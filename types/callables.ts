@@ -71,6 +71,8 @@ export type RefusalReason =
   | 'renewalEndsEarlier'
   | 'successorRequired'
   | 'onlyMember'
+  | 'notTeacher'
+  | 'notStaff'
   | 'schoolNameMismatch'
   | 'semesterHasTimetables'
   | 'classHasStudents'

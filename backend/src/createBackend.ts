@@ -1,22 +1,13 @@
-import type { PushSender } from '@/services/pushChannel';
+import type { CallableName } from '@/types/callables';
 
-import { type Callable, defineCallable } from './callables/defineCallable';
-import { redeemCode } from './callables/redeemCode';
-import type { SmtpSettings } from './mailer';
+import { createCallables } from './callables/createCallables';
+import type { Callable } from './callables/defineCallable';
+import type { BackendOptions } from './settings';
+import { createTriggers, type Triggers } from './triggers/createTriggers';
 
-export interface BackendOptions {
-  /** Without it, no push is sent. */
-  pushSender?: PushSender;
-  /** Without it, no e-mail is sent and the app hides its e-mail options. */
-  smtp?: SmtpSettings;
-}
+export type Backend = Record<CallableName, Callable> & Triggers;
 
 /** Returns the Cloud Functions by deployed name. They use the default firebase-admin app. */
-export function createBackend({ smtp }: BackendOptions): Record<string, Callable> {
-  return {
-    redeemCode: defineCallable('redeemCode', redeemCode),
-    getServerFeatures: defineCallable('getServerFeatures', async () => ({
-      hasEmail: Boolean(smtp),
-    })),
-  };
+export function createBackend(options: BackendOptions): Backend {
+  return { ...createCallables(options), ...createTriggers(options) };
 }

@@ -1,4 +1,13 @@
+import type { PushSender } from '@/services/pushChannel';
+
 import type { SmtpSettings } from './mailer';
+
+export interface BackendOptions {
+  /** Without it, no push is sent. */
+  pushSender?: PushSender;
+  /** Without it, no e-mail is sent and the app hides its e-mail options. */
+  smtp?: SmtpSettings;
+}
 
 const DEFAULT_SMTP_PORT = 587;
 

@@ -15,6 +15,8 @@ export const refusals = {
   renewalEndsEarlier: 'This code ends before your current subscription does.',
   successorRequired: 'Choose who takes over first.',
   onlyMember: 'You’re the school’s only member. Invite a successor, or delete your account.',
+  notTeacher: 'Someone you chose isn’t a teacher at your school. Choose another teacher.',
+  notStaff: 'Only a support staff account can be linked.',
   schoolNameMismatch: 'That doesn’t match the school’s name.',
   semesterHasTimetables: 'This semester has timetables, so it can’t be deleted.',
   classHasStudents: 'This class still has students. Move them to another class first.',

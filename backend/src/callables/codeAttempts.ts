@@ -1,4 +1,4 @@
-import { getFirestore, type Transaction } from 'firebase-admin/firestore';
+import { type DocumentReference, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { LIMITS } from '@/constants/limits';
 import type { EpochMillis } from '@/types/primitives';
@@ -8,6 +8,10 @@ import { RefusalError } from '../refusal';
 
 const WINDOW_MILLIS = LIMITS.failedRedeemWindowMinutes * 60_000;
 
+export function getAttemptsReference(userId: string): DocumentReference {
+  return getFirestore().collection('redeemAttempts').doc(userId);
+}
+
 /**
  * Runs `attempt` under the caller's limit on wrong codes. `attempt` returns null for an unknown
  * code instead of throwing, so that the transaction commits the recorded failure.
@@ -16,7 +20,7 @@ export async function runCodeAttempt<Result>(
   callerId: string,
   attempt: (transaction: Transaction) => Promise<Result | null>,
 ): Promise<Result> {
-  const reference = getFirestore().collection('redeemAttempts').doc(callerId);
+  const reference = getAttemptsReference(callerId);
 
   const result = await runTransaction(async (transaction) => {
     const failureTimes: EpochMillis[] =

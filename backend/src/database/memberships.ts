@@ -2,7 +2,8 @@ import { Filter, type Transaction } from 'firebase-admin/firestore';
 
 import type { Membership } from '@/types/school';
 
-import { findDocument, querySchoolDocuments, type SchoolScope } from './reads';
+import { RefusalError } from '../refusal';
+import { findDocument, findSchoolDocument, querySchoolDocuments, type SchoolScope } from './reads';
 
 /** Returns the user's active membership in any school. */
 export async function findActiveMembership(
@@ -14,9 +15,18 @@ export async function findActiveMembership(
 }
 
 /** Returns null unless the user is an active member of the school in `scope`. */
-export async function findMember(scope: SchoolScope, userId: string): Promise<Membership | null> {
-  const membership = await findActiveMembership(scope.transaction, userId);
-  return membership?.schoolId === scope.schoolId ? membership : null;
+export async function findMember(
+  scope: SchoolScope,
+  userId: string | null,
+): Promise<Membership | null> {
+  const membership = await findSchoolDocument(scope, 'memberships', userId);
+  return membership?.status === 'active' ? membership : null;
+}
+
+export async function requireMember(scope: SchoolScope, userId: string): Promise<Membership> {
+  const member = await findMember(scope, userId);
+  if (!member) throw new RefusalError('notFound');
+  return member;
 }
 
 export function listMembers(scope: SchoolScope): Promise<Membership[]> {

@@ -1,8 +1,9 @@
 import { isNotNil } from 'es-toolkit/predicate';
 import {
   type DocumentReference,
-  Filter,
+  type Filter,
   getFirestore,
+  type Query,
   type Transaction,
 } from 'firebase-admin/firestore';
 
@@ -23,6 +24,10 @@ export function getReference(name: CollectionName, id: string): DocumentReferenc
   return getFirestore().collection(name).doc(id);
 }
 
+export function createSchoolQuery(collectionName: string, schoolId: string): Query {
+  return getFirestore().collection(collectionName).where('schoolId', '==', schoolId);
+}
+
 /** Reads a live document of any school. */
 export async function findDocument<Name extends CollectionName>(
   transaction: Transaction,
@@ -36,8 +41,9 @@ export async function findDocument<Name extends CollectionName>(
 export async function findSchoolDocument<Name extends SchoolCollectionName>(
   { transaction, schoolId }: SchoolScope,
   name: Name,
-  id: string,
+  id: string | null,
 ): Promise<Collections[Name] | null> {
+  if (id === null) return null;
   const document = await findDocument(transaction, name, id);
   return document?.schoolId === schoolId ? document : null;
 }
@@ -56,11 +62,9 @@ export async function requireSchoolDocument<Name extends SchoolCollectionName>(
 export async function querySchoolDocuments<Name extends SchoolCollectionName>(
   { transaction, schoolId }: SchoolScope,
   name: Name,
-  ...filters: Filter[]
+  filter?: Filter,
 ): Promise<Collections[Name][]> {
-  const query = getFirestore()
-    .collection(name)
-    .where(Filter.and(Filter.where('schoolId', '==', schoolId), ...filters));
-  const { docs } = await transaction.get(query);
+  const query = createSchoolQuery(name, schoolId);
+  const { docs } = await transaction.get(filter ? query.where(filter) : query);
   return docs.map((snapshot) => decodeSnapshot<Name>(snapshot)).filter(isNotNil);
 }

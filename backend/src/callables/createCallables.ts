@@ -1,0 +1,45 @@
+import type { CallableName } from '@/types/callables';
+
+import type { BackendOptions } from '../settings';
+import { deleteAccount, updateDisplayName } from './account';
+import { withdrawAnnouncement } from './announcements';
+import { type Callable, defineCallable } from './defineCallable';
+import { createInviteCode, emailInviteCode, revokeInviteCode } from './inviteCodes';
+import { changeMemberRole, leaveSchool, removeMember } from './members';
+import { redeemCode } from './redeemCode';
+import { renewSubscription } from './renewSubscription';
+import { deleteClass, setTeachers } from './roster';
+import { activateSemester, deleteSemester } from './semesters';
+import { assignStudents, linkStaffAccount, removeStaff, renameStaff } from './staff';
+
+/** Purging a large school exceeds the default timeout of 60 seconds. */
+const DELETE_ACCOUNT_OPTIONS = { timeoutSeconds: 540 };
+
+export function createCallables({ smtp }: BackendOptions): Record<CallableName, Callable> {
+  return {
+    redeemCode: defineCallable('redeemCode', redeemCode),
+    renewSubscription: defineCallable('renewSubscription', renewSubscription),
+    getServerFeatures: defineCallable('getServerFeatures', async () => ({
+      hasEmail: Boolean(smtp),
+    })),
+    createInviteCode: defineCallable('createInviteCode', createInviteCode),
+    revokeInviteCode: defineCallable('revokeInviteCode', revokeInviteCode),
+    emailInviteCode: defineCallable('emailInviteCode', (callerId, input) =>
+      emailInviteCode(callerId, input, smtp),
+    ),
+    activateSemester: defineCallable('activateSemester', activateSemester),
+    deleteSemester: defineCallable('deleteSemester', deleteSemester),
+    deleteClass: defineCallable('deleteClass', deleteClass),
+    changeMemberRole: defineCallable('changeMemberRole', changeMemberRole),
+    removeMember: defineCallable('removeMember', removeMember),
+    updateDisplayName: defineCallable('updateDisplayName', updateDisplayName),
+    leaveSchool: defineCallable('leaveSchool', leaveSchool),
+    deleteAccount: defineCallable('deleteAccount', deleteAccount, DELETE_ACCOUNT_OPTIONS),
+    withdrawAnnouncement: defineCallable('withdrawAnnouncement', withdrawAnnouncement),
+    setTeachers: defineCallable('setTeachers', setTeachers),
+    assignStudents: defineCallable('assignStudents', assignStudents),
+    renameStaff: defineCallable('renameStaff', renameStaff),
+    removeStaff: defineCallable('removeStaff', removeStaff),
+    linkStaffAccount: defineCallable('linkStaffAccount', linkStaffAccount),
+  };
+}

@@ -1,0 +1,100 @@
+import { difference, union, uniq, without } from 'es-toolkit/array';
+import { isNotNil } from 'es-toolkit/predicate';
+import { Filter } from 'firebase-admin/firestore';
+
+import { isTaughtBy } from '@/lib/access';
+import type { CallableInput } from '@/types/callables';
+
+import { ADMINS, assertOwnerOrAdmin, runAuthorized, TEACHERS } from '../authorization';
+import { findMember, requireMember } from '../database/memberships';
+import { findSchoolDocument, querySchoolDocuments, requireSchoolDocument } from '../database/reads';
+import { updateDocument, writeTombstone } from '../database/writes';
+import { RefusalError } from '../refusal';
+
+export function assignStudents(
+  callerId: string,
+  { staffId, addedStudentIds, removedStudentIds, editId }: CallableInput<'assignStudents'>,
+): Promise<void> {
+  return runAuthorized(callerId, TEACHERS, async (scope) => {
+    const staff = await requireSchoolDocument(scope, 'staff', staffId);
+    if (staff.editIds.includes(editId)) return;
+
+    const students = await Promise.all(
+      union(addedStudentIds, removedStudentIds).map((studentId) =>
+        requireSchoolDocument(scope, 'students', studentId),
+      ),
+    );
+    const isPermitted =
+      scope.caller.role === 'admin' || students.every((student) => isTaughtBy(student, callerId));
+    if (!isPermitted) throw new RefusalError('permissionDenied');
+
+    const studentIds = difference(union(staff.studentIds, addedStudentIds), removedStudentIds);
+    updateDocument(scope.transaction, 'staff', staff, { studentIds }, editId);
+  });
+}
+
+export function renameStaff(
+  callerId: string,
+  { staffId, name }: CallableInput<'renameStaff'>,
+): Promise<void> {
+  return runAuthorized(callerId, TEACHERS, async (scope) => {
+    const staff = await requireSchoolDocument(scope, 'staff', staffId);
+    assertOwnerOrAdmin(scope.caller, staff);
+    updateDocument(scope.transaction, 'staff', staff, { name });
+  });
+}
+
+/** Also unlinks the entry's account and removes the entry from every slot. */
+export function removeStaff(
+  callerId: string,
+  { staffId }: CallableInput<'removeStaff'>,
+): Promise<void> {
+  return runAuthorized(callerId, TEACHERS, async (scope) => {
+    const staff = await requireSchoolDocument(scope, 'staff', staffId);
+    assertOwnerOrAdmin(scope.caller, staff);
+
+    const linkedMember = await findMember(scope, staff.membershipId);
+    const slotFilter = Filter.where('staffIds', 'array-contains', staffId);
+    const slots = await querySchoolDocuments(scope, 'slots', slotFilter);
+    const timetableIds = uniq(slots.map((slot) => slot.timetableId));
+    const timetables = await Promise.all(
+      timetableIds.map((id) => findSchoolDocument(scope, 'timetables', id)),
+    );
+
+    const { transaction } = scope;
+    writeTombstone(transaction, 'staff', staff);
+    if (linkedMember) updateDocument(transaction, 'memberships', linkedMember, { staffId: null });
+    for (const slot of slots) {
+      updateDocument(transaction, 'slots', slot, { staffIds: without(slot.staffIds, staffId) });
+    }
+    // The new version makes a save from an editor that still shows the entry a conflict.
+    for (const timetable of timetables.filter(isNotNil)) {
+      updateDocument(transaction, 'timetables', timetable, { updatedBy: callerId });
+    }
+  });
+}
+
+/** The link is one-to-one: it replaces any earlier link of the entry and of the account. */
+export function linkStaffAccount(
+  callerId: string,
+  { staffId, userId }: CallableInput<'linkStaffAccount'>,
+): Promise<void> {
+  return runAuthorized(callerId, ADMINS, async (scope) => {
+    const staff = await requireSchoolDocument(scope, 'staff', staffId);
+    if (staff.membershipId === userId) return;
+
+    const member = userId === null ? null : await requireMember(scope, userId);
+    if (member && member.role !== 'staff') throw new RefusalError('notStaff');
+    const [previousMember, previousStaff] = await Promise.all([
+      findMember(scope, staff.membershipId),
+      findSchoolDocument(scope, 'staff', member?.staffId ?? null),
+    ]);
+
+    const { transaction } = scope;
+    if (previousMember)
+      updateDocument(transaction, 'memberships', previousMember, { staffId: null });
+    if (previousStaff) updateDocument(transaction, 'staff', previousStaff, { membershipId: null });
+    if (member) updateDocument(transaction, 'memberships', member, { staffId });
+    updateDocument(transaction, 'staff', staff, { membershipId: userId });
+  });
+}
