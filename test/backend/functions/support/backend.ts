@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+
+import { deleteApp, initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
+
+import { createBackend } from '@/backend/src/createBackend';
+import { encodeFields } from '@/backend/src/database/encoding';
+import { mintSubscriptionCode } from '@/backend/src/subscriptionCodes';
+
+// A separate project id keeps the Functions emulator's triggers away from these documents.
+const PROJECT_ID = 'demo-stepbell-functions';
+
+const app = initializeApp({ projectId: PROJECT_ID });
+afterAll(() => deleteApp(app));
+
+export const firestore = getFirestore();
+
+const defaultBackend = createBackend({});
+
+/** Returns a signed-in user whose `call` runs a callable in-process. */
+export function signIn(userId = randomUUID()) {
+  return {
+    userId,
+    call: (name, data, backend = defaultBackend) =>
+      backend[name].run({ data, auth: { uid: userId } }),
+  };
+}
+
+export async function writeDocument(collectionName, { id, ...fields }) {
+  await firestore.collection(collectionName).doc(id).set(encodeFields(fields));
+  return id;
+}
+
+export function readSnapshot(collectionName, id) {
+  return firestore.collection(collectionName).doc(id).get();
+}
+
+export async function readDocument(collectionName, id) {
+  return (await readSnapshot(collectionName, id)).data();
+}
+
+export function mintCode(overrides = {}) {
+  const terms = { schoolName: 'Cedar Hill', seatLimit: 20, endsAt: Date.UTC(2100, 0, 1) };
+  return mintSubscriptionCode(firestore, { ...terms, ...overrides });
+}
+
+export function redeemCode(user, code) {
+  return user.call('redeemCode', { code, displayName: 'Noor Haddad', timeZone: 'Asia/Seoul' });
+}
+
+/** Resolves to `accepted`, or to the refusal's reason. */
+export function getOutcome(call) {
+  return call.then(
+    () => 'accepted',
+    (error) => error.details?.reason ?? Promise.reject(error),
+  );
+}
+
+export function createPushRecorder() {
+  const pushes = [];
+  const pushSender = {
+    async send(userIds, payload) {
+      pushes.push(...userIds.map((userId) => ({ userId, ...payload })));
+    },
+  };
+  return { pushes, pushSender };
+}
+
+export function getSortedUserIds(users) {
+  return users.map(({ userId }) => userId).sort();
+}
