@@ -3,21 +3,20 @@ import * as z from 'zod/mini';
 import { ROLES } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
 import { isTimeZone } from '@/lib/time/zones';
+import {
+  createEmailSchema,
+  createIntegerSchema,
+  createRequiredTextSchema,
+} from '@/lib/validation/fields';
 import type { CallableInput, CallableName } from '@/types/callables';
 
 /** Excludes `/`, so that an id cannot address another Firestore path. */
 const id = z.string().check(z.regex(/^[A-Za-z0-9-]{1,128}$/));
-/** `z.maxLength` counts code points, whereas the Firestore rules count UTF-16 units. */
-const shortText = z.string().check(
-  z.trim(),
-  z.minLength(1),
-  z.refine((text) => text.length <= LIMITS.shortTextLength),
-);
-const emailAddress = z.pipe(z.string().check(z.trim(), z.toLowerCase()), z.email());
+const shortText = createRequiredTextSchema();
 const studentIds = z.array(id).check(z.maxLength(LIMITS.assignedStudentCount));
 const successorId = z.nullable(id);
 
-/** The input schema of each callable. */
+/** The input schema of each callable, built from the field schemas that the forms use. */
 export const CALLABLE_SCHEMAS: { [Name in CallableName]: z.ZodMiniType<CallableInput<Name>> } = {
   redeemCode: z.object({
     code: shortText,
@@ -28,14 +27,14 @@ export const CALLABLE_SCHEMAS: { [Name in CallableName]: z.ZodMiniType<CallableI
   getServerFeatures: z.null(),
   createInviteCode: z.object({
     role: z.enum(['teacher', 'staff']),
-    validDays: z.int().check(z.minimum(1), z.maximum(LIMITS.inviteValidDays)),
-    maxUses: z.int().check(z.minimum(1), z.maximum(LIMITS.inviteUseCount)),
+    validDays: createIntegerSchema(1, LIMITS.inviteValidDays),
+    maxUses: createIntegerSchema(1, LIMITS.inviteUseCount),
   }),
   revokeInviteCode: z.object({ code: id }),
   emailInviteCode: z.object({
     code: id,
     recipients: z
-      .array(emailAddress)
+      .array(createEmailSchema())
       .check(z.minLength(1), z.maxLength(LIMITS.inviteRecipientCount)),
   }),
   activateSemester: z.object({ semesterId: id }),
