@@ -6,7 +6,8 @@ const BRAND_COLOR = '#4A25B5';
 const config: ExpoConfig = {
   name: 'Stepbell',
   slug: 'stepbell',
-  scheme: 'stepbell',
+  // Google's OAuth redirect on phones uses the application id as its scheme.
+  scheme: ['stepbell', APPLICATION_ID],
   version: '1.0.0',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',

@@ -1,12 +1,13 @@
 // Usage: services.ts [COMMAND [ARGUMENT...]]
 // Runs the local services until COMMAND exits or, without a command, until Ctrl-C.
+import { forwardEmulatorOutput } from '../services/emulators';
 import { runScript, startProcess, waitForExit } from '../services/lifecycle';
 import { startServices } from '../services/startServices';
 import { LOOPBACK_HOST } from '../settings';
 
 async function runUntilInterrupted(): Promise<number> {
   const emulators = await startServices({ host: LOOPBACK_HOST });
-  emulators.stdout?.pipe(process.stdout);
+  forwardEmulatorOutput(emulators);
   console.log('The emulators and the mail server are ready. Press Ctrl-C to stop them.');
   return waitForExit(emulators);
 }

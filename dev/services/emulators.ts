@@ -2,6 +2,7 @@ import type { ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { createInterface } from 'node:readline';
 
 import { DEV_PORTS, DEV_PROJECT_ID } from '../settings';
 import { BACKEND_SOURCE } from './backendBundle';
@@ -10,6 +11,7 @@ import { EMULATOR_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
+const INVOCATION_LOG_PATTERN = /Beginning execution of|Finished "|request verification passed/;
 
 export interface EmulatorOptions {
   host: string;
@@ -82,4 +84,12 @@ export async function startEmulators({
   );
   await waitUntilReady(emulators);
   return emulators;
+}
+
+/** Prints the functions' logs and Auth's password-reset links, without the per-invocation lines. */
+export function forwardEmulatorOutput({ stdout }: ChildProcess): void {
+  if (!stdout) return;
+  createInterface(stdout).on('line', (line) => {
+    if (!INVOCATION_LOG_PATTERN.test(line)) console.log(line);
+  });
 }
