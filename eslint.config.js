@@ -115,8 +115,12 @@ module.exports = defineConfig([
     layer.map((directory) => restrictLayerImports(directory, layerIndex)),
   ),
   {
-    // jest.mock factories are hoisted above imports, so they load modules with require.
     files: ['test/**/*.{ts,tsx}'],
-    rules: { '@typescript-eslint/no-require-imports': 'off' },
+    rules: {
+      // jest.mock factories are hoisted above imports, so they load modules with require.
+      '@typescript-eslint/no-require-imports': 'off',
+      // Playwright requires a destructuring pattern as a fixture's first parameter.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
+    },
   },
 ]);

@@ -47,6 +47,7 @@ module.exports = {
   testTimeout: 60_000,
   projects: [
     createNodeProject('unit'),
+    createNodeProject('release'),
     {
       ...createNodeProject('backend'),
       setupFiles: ['<rootDir>/test/support/setEmulatorEnvironment.ts'],

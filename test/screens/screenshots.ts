@@ -1,0 +1,25 @@
+import { test } from '@/test/support/browser';
+
+import {
+  COLOR_SCHEMES,
+  getScreenAccount,
+  getScreenPath,
+  loadScreenCatalog,
+  waitForScreen,
+} from './screenCatalog';
+
+for (const screen of loadScreenCatalog()) {
+  test(screen.name, async ({ openApp, sampleSchool: school, viewport }) => {
+    const page = await openApp(getScreenAccount(screen, school), getScreenPath(screen, school));
+    await screen.setUp?.(page, school);
+
+    for (const colorScheme of COLOR_SCHEMES) {
+      await page.emulateMedia({ colorScheme });
+      await waitForScreen(page, screen);
+      await page.screenshot({
+        path: `screenshots/${screen.name}-${viewport?.width}-${colorScheme}.png`,
+        animations: 'disabled',
+      });
+    }
+  });
+}

@@ -1,0 +1,9 @@
+export { expect } from '@playwright/test';
+
+export { readInbox } from '@/dev/services/inbox';
+
+export * from './clock';
+export * from './database';
+export { test } from './fixtures';
+export { disconnectServer, reconnectServer } from './network';
+export { startTapCounter } from './taps';

@@ -1,0 +1,42 @@
+import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
+
+import { startProxy, type NetworkProxy } from './proxy';
+
+const proxiesByContext = new WeakMap<BrowserContext, NetworkProxy>();
+
+/** Creates a context whose requests all pass through a proxy of its own. */
+export async function createProxiedContext(
+  browser: Browser,
+  appOrigin: string,
+  options: BrowserContextOptions,
+): Promise<BrowserContext> {
+  const proxy = await startProxy(appOrigin);
+  const context = await browser.newContext({
+    ...options,
+    baseURL: appOrigin,
+    proxy: { server: proxy.origin, bypass: '<-loopback>' },
+  });
+  proxiesByContext.set(context, proxy);
+  return context.on('close', proxy.close);
+}
+
+async function setServerReachable(page: Page, isReachable: boolean): Promise<void> {
+  const proxy = proxiesByContext.get(page.context());
+  if (!proxy) throw new Error('page must come from the openApp or createPage fixture');
+  proxy.setBackendReachable(isReachable);
+
+  // These events make the Firestore SDK restart its streams at once instead of after a backoff.
+  const eventType = isReachable ? 'online' : 'offline';
+  for (const tab of page.context().pages()) {
+    await tab.evaluate((type) => window.dispatchEvent(new Event(type)), eventType);
+  }
+}
+
+/** Drops open and future connections to the emulators. The app's files still load. */
+export function disconnectServer(page: Page): Promise<void> {
+  return setServerReachable(page, false);
+}
+
+export function reconnectServer(page: Page): Promise<void> {
+  return setServerReachable(page, true);
+}
