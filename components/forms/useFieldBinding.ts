@@ -16,6 +16,15 @@ export type BoundProps<Props extends { value: unknown }, Values extends FieldVal
   name: FieldPathByValue<Values, Props['value']>;
 };
 
+export type ClearableBoundProps<
+  Props extends { value: unknown },
+  Values extends FieldValues,
+  Output,
+> = BoundProps<Props, Values, Output> & {
+  /** Shows a button that sets the value to null. */
+  isClearable?: boolean;
+};
+
 interface FieldBinding {
   valueProps: {
     /** `BoundProps` checks the value type through `name`. */

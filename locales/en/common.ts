@@ -20,6 +20,7 @@ export const common = {
   search: 'Search',
   share: 'Share',
   undo: 'Undo',
+  weekday: 'Day of the week',
   today: 'Today',
   tomorrow: 'Tomorrow',
   yesterday: 'Yesterday',

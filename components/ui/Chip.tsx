@@ -1,0 +1,64 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+
+import { RADII, SPACING } from '@/constants/theme';
+import { createStyles } from '@/hooks/ui/createStyles';
+
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface ChipProps {
+  label: string;
+  onPress: () => void;
+  /** Omit it for a chip that acts as a button. */
+  isSelected?: boolean;
+  role?: 'button' | 'radio' | 'checkbox';
+  icon?: LucideIcon;
+  disabled?: boolean;
+  'aria-label'?: string;
+}
+
+export function Chip({
+  label,
+  onPress,
+  isSelected,
+  role = isSelected === undefined ? 'button' : 'checkbox',
+  icon,
+  ...touchableProps
+}: ChipProps): ReactElement {
+  const styles = useStyles();
+  const color = isSelected ? 'onPrimary' : 'body';
+  return (
+    <Touchable
+      {...touchableProps}
+      role={role}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+    >
+      {icon && <Icon icon={icon} size={16} color={color} />}
+      <AppText variant="caption" weight="semibold" color={color} style={styles.label}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  chip: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 6,
+    paddingHorizontal: 14,
+    paddingVertical: SPACING.tiny,
+    borderRadius: RADII.input,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },
+  label: { flexShrink: 1 },
+}));

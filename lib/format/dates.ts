@@ -1,0 +1,40 @@
+import { addDays, type DateRange, getDaysBetween } from '@/lib/time/dates';
+import { translate } from '@/locales/translate';
+import type { IsoDate, Weekday } from '@/types/primitives';
+
+import { type FormatName, getFormatter } from './formatters';
+
+export type DateFormat = Exclude<FormatName, 'time'>;
+
+const REFERENCE_SUNDAY: IsoDate = '2023-01-01';
+
+export function formatDate(date: IsoDate, format: DateFormat = 'short'): string {
+  return getFormatter(format).format(new Date(`${date}T00:00:00Z`));
+}
+
+/** By default, years appear only when the two dates differ in year. */
+export function formatDateRange({ startDate, endDate }: DateRange, format?: DateFormat): string {
+  if (startDate === endDate) return formatDate(startDate, format);
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  const rangeFormat = format ?? (isSameYear ? 'short' : 'withYear');
+  return translate('common.range', {
+    start: formatDate(startDate, rangeFormat),
+    end: formatDate(endDate, rangeFormat),
+  });
+}
+
+/** Returns "Today", "Tomorrow" or "Yesterday", and otherwise the date in `format`. */
+export function formatRelativeDate(date: IsoDate, today: IsoDate, format?: DateFormat): string {
+  const dayOffset = getDaysBetween(today, date);
+  if (dayOffset === 0) return translate('common.today');
+  if (dayOffset === 1) return translate('common.tomorrow');
+  if (dayOffset === -1) return translate('common.yesterday');
+  return formatDate(date, format);
+}
+
+export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'long'): string {
+  return formatDate(
+    addDays(REFERENCE_SUNDAY, weekday),
+    length === 'short' ? 'weekdayShort' : 'weekdayLong',
+  );
+}
