@@ -2,7 +2,7 @@ import { groupBy } from 'es-toolkit/array';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
-import { syncStore, type SyncState } from '@/services/sync/syncStore';
+import { selectSchoolData, syncStore, type SyncState } from '@/services/sync/syncStore';
 import type { CollectionName, Collections, SchoolData } from '@/types/collections';
 
 type IdField<Name extends CollectionName> = keyof Collections[Name] & (`${string}Id` | 'date');
@@ -79,11 +79,6 @@ export function useSchoolData<Name extends CollectionName>(
 ): SchoolData<Name> {
   return useStore(
     syncStore,
-    useShallow(
-      (state: SyncState) =>
-        Object.fromEntries(
-          names.map((name) => [name, state.tables[name].documents]),
-        ) as SchoolData<Name>,
-    ),
+    useShallow((state: SyncState) => selectSchoolData(state, names)),
   );
 }

@@ -19,6 +19,10 @@ export function createDocumentIndex(
   const staffById = indexById(data.staff);
   const activeStudents = data.students.filter((student) => !student.archived);
   const getSlotsByTimetableId = once(() => groupBy(data.slots, (slot) => slot.timetableId));
+  const getSlotsByOwnerId = once(() => groupBy(data.slots, (slot) => slot.ownerId));
+  const getOwnerSlotsByPeriod = memoize((ownerId: string) =>
+    groupBy(getSlotsByOwnerId()[ownerId] ?? [], (slot) => slot.period),
+  );
 
   return {
     getClass: (classId) => (classId === null ? undefined : classesById.get(classId)),
@@ -33,6 +37,13 @@ export function createDocumentIndex(
       activeStudents.filter((student) => isTaughtBy(student, userId)),
     ),
     getTimetableSlots: (timetableId) => getSlotsByTimetableId()[timetableId] ?? [],
+    getCellSlots: (ownerType, ownerId, { semesterId, weekday, period }) =>
+      (getOwnerSlotsByPeriod(ownerId)[period] ?? []).filter(
+        (slot) =>
+          slot.weekday === weekday &&
+          slot.semesterId === semesterId &&
+          slot.ownerType === ownerType,
+      ),
     getWeekdaySlots: (semesterId, weekday) =>
       data.slots.filter((slot) => slot.weekday === weekday && slot.semesterId === semesterId),
   };

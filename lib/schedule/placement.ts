@@ -4,13 +4,7 @@ import { LOCATION_TYPES, WEEKDAYS } from '@/constants/enums';
 import type { Student } from '@/types/roster';
 import type { Slot } from '@/types/timetable';
 
-import {
-  findClassSlot,
-  findClassSlotByLocation,
-  findSourceSlot,
-  getCellSlots,
-  resolveSlot,
-} from './slots';
+import { findClassSlot, findClassSlotByLocation, findSourceSlot, resolveSlot } from './slots';
 import type { Cell, DocumentIndex, Placement, PlacementStatus, Schedule } from './types';
 
 function getPlacementStatus([firstSlot, secondSlot]: Slot[]): PlacementStatus {
@@ -21,9 +15,9 @@ function getPlacementStatus([firstSlot, secondSlot]: Slot[]): PlacementStatus {
 
 /** Where `student` is in `cell`. The student's own slots take precedence over the class slots. */
 export function getPlacement(index: DocumentIndex, student: Student, cell: Cell): Placement {
-  const ownSlots = getCellSlots(index, 'student', student.id, cell).filter(
-    (slot) => findSourceSlot(index, slot) !== null,
-  );
+  const ownSlots = index
+    .getCellSlots('student', student.id, cell)
+    .filter((slot) => findSourceSlot(index, slot) !== null);
   const slots = compact(
     LOCATION_TYPES.map((location) => {
       const slot =

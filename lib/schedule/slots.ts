@@ -1,22 +1,10 @@
 import { union } from 'es-toolkit/array';
 
-import { getTimetableId } from '@/lib/documents/ids';
 import type { LocationType } from '@/types/primitives';
 import type { Student } from '@/types/roster';
 import type { Slot } from '@/types/timetable';
 
 import type { Cell, DocumentIndex, ResolvedSlot } from './types';
-
-export function getCellSlots(
-  index: DocumentIndex,
-  ownerType: Slot['ownerType'],
-  ownerId: string,
-  { semesterId, weekday, period }: Cell,
-): Slot[] {
-  return index
-    .getTimetableSlots(getTimetableId({ semesterId, ownerType, ownerId }))
-    .filter((slot) => slot.weekday === weekday && slot.period === period);
-}
 
 export function findClassSlot(
   index: DocumentIndex,
@@ -25,7 +13,7 @@ export function findClassSlot(
 ): Slot | null {
   const schoolClass = index.getClass(classId);
   if (!schoolClass) return null;
-  return getCellSlots(index, 'class', schoolClass.id, cell)[0] ?? null;
+  return index.getCellSlots('class', schoolClass.id, cell)[0] ?? null;
 }
 
 /** When both of the student's classes use `location`, the class of that kind takes precedence. */

@@ -22,6 +22,7 @@ export interface DocumentIndex {
   getTeacherStudents: (userId: string) => readonly Student[];
   /** Includes orphaned slots. */
   getTimetableSlots: (timetableId: string) => readonly Slot[];
+  getCellSlots: (ownerType: Slot['ownerType'], ownerId: string, cell: Cell) => Slot[];
   getWeekdaySlots: (semesterId: string, weekday: Weekday) => readonly Slot[];
 }
 

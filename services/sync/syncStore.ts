@@ -1,5 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 
+import type { CollectionName, SchoolData } from '@/types/collections';
+
 import type { Conflict } from './queue/conflicts';
 import { EMPTY_TABLES, type Tables } from './tables';
 import type { Edit, RefusedEdit } from './types';
@@ -29,3 +31,12 @@ export const INITIAL_SYNC_STATE: SyncState = {
 
 /** The one store that screens read, through hooks. */
 export const syncStore = createStore<SyncState>(() => INITIAL_SYNC_STATE);
+
+export function selectSchoolData<Name extends CollectionName>(
+  state: SyncState,
+  names: readonly Name[],
+): SchoolData<Name> {
+  return Object.fromEntries(
+    names.map((name) => [name, state.tables[name].documents]),
+  ) as SchoolData<Name>;
+}
