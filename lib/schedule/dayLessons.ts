@@ -1,13 +1,13 @@
-import { compact, groupBy, sortBy, uniq } from 'es-toolkit/array';
+import { compact, sortBy, uniq } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 
 import { getPatternBells, type DayPattern } from '@/lib/calendar/bells';
 import type { Calendar } from '@/lib/calendar/calendar';
-import { normalizeText } from '@/lib/text/search';
 import type { Slot } from '@/types/timetable';
 
 import { createGroupLesson } from './groupLesson';
-import { findSourceSlot, getSlotClassId, getSlotGrade } from './slots';
+import { createGroupLookup } from './slotGroups';
+import { findSourceSlot, getSlotGrade } from './slots';
 import type { DayLessons, DocumentIndex, HeldSlot, Lesson } from './types';
 
 /** An unknown student counts as active, because staff cannot read every student. */
@@ -42,35 +42,21 @@ export function createDayLessons(
   index: DocumentIndex,
   pattern: DayPattern,
 ): DayLessons {
-  const normalizeCached = memoize(normalizeText);
   const heldSlots = listHeldSlots(calendar, index, pattern);
   const heldSlotsById = new Map(heldSlots.map((heldSlot) => [heldSlot.slot.id, heldSlot]));
-  const groupsByKey = groupBy(heldSlots, getGroupKey);
-  const getGroupLesson = memoize((key: string) => createGroupLesson(index, groupsByKey[key] ?? []));
   const slots = heldSlots.map(({ slot }) => slot);
-  const assignmentsByStaffId = groupBy(
-    slots.flatMap((slot) => slot.staffIds.map((staffId) => ({ staffId, slotId: slot.id }))),
-    ({ staffId }) => staffId,
-  );
-
-  /** Slots with equal keys are one group lesson. Normalized text contains no spaces. */
-  function getGroupKey({ sourceSlot, period }: HeldSlot): string {
-    const { location, subject, teacherId, ownerId } = sourceSlot;
-    const room = normalizeCached(sourceSlot.room);
-    const roomKey = room ? `room:${room}` : `class:${getSlotClassId(index, sourceSlot) ?? ownerId}`;
-    return [period.start, period.end, location, normalizeCached(subject), teacherId, roomKey].join(
-      ' ',
-    );
-  }
+  const staffedSlots = slots.filter((slot) => slot.staffIds.length > 0);
+  const getGroup = createGroupLookup(index, heldSlots);
+  const getGroupLesson = memoize((group: HeldSlot[]) => createGroupLesson(index, group));
 
   function getLessons(slotIds: readonly string[]): Lesson[] {
-    const groupKeys = compact(slotIds.map((slotId) => heldSlotsById.get(slotId))).map(getGroupKey);
-    return sortLessons(uniq(groupKeys).map(getGroupLesson));
+    const groups = compact(slotIds.map((slotId) => heldSlotsById.get(slotId))).map(getGroup);
+    return sortLessons(uniq(groups).map(getGroupLesson));
   }
 
   function getStaffLessons(staffId: string): Lesson[] {
-    const assignments = assignmentsByStaffId[staffId] ?? [];
-    return getLessons(assignments.map(({ slotId }) => slotId));
+    const assignedSlots = staffedSlots.filter((slot) => slot.staffIds.includes(staffId));
+    return getLessons(assignedSlots.map((slot) => slot.id));
   }
 
   return { pattern, slots, getLessons, getStaffLessons };

@@ -4,25 +4,16 @@ import { sortByName } from '@/lib/text/search';
 import type { Student } from '@/types/roster';
 import type { Slot } from '@/types/timetable';
 
-import { getPlacement } from './placement';
+import { hasClash, listOwnSlots } from './placement';
 import { getSlotClassId } from './slots';
-import type { DocumentIndex, HeldSlot, Lesson, Placement } from './types';
+import type { DocumentIndex, HeldSlot, Lesson } from './types';
 
-interface Attendee {
-  student: Student;
-  placement: Placement;
-}
-
-function listAttendees(index: DocumentIndex, slot: Slot): Attendee[] {
-  if (slot.ownerType === 'student') {
-    const student = index.getStudent(slot.ownerId);
-    return student ? [{ student, placement: getPlacement(index, student, slot) }] : [];
-  }
-  // A student with an own slot, inherited or not, is an attendee of that slot instead.
+function listSlotStudents(index: DocumentIndex, slot: Slot): Student[] {
+  if (slot.ownerType === 'student') return compact([index.getStudent(slot.ownerId)]);
+  // A student with an own slot, inherited or not, is listed through that slot instead.
   return index
     .getClassStudents(slot.ownerId)
-    .map((student) => ({ student, placement: getPlacement(index, student, slot) }))
-    .filter(({ placement }) => placement.ownSlots.length === 0);
+    .filter((student) => listOwnSlots(index, student, slot).length === 0);
 }
 
 /** Merges the slots of one group into a lesson. The result does not depend on their order. */
@@ -37,8 +28,10 @@ export function createGroupLesson(index: DocumentIndex, heldSlots: readonly Held
   const { sourceSlot, period, bellSchedule } = primary;
   const slots = sortedSlots.map(({ slot }) => slot);
   const staffIds = uniq(slots.flatMap((slot) => slot.staffIds));
-  const attendees = slots.flatMap((slot) => listAttendees(index, slot));
-  const clashingAttendees = attendees.filter(({ placement }) => placement.status === 'clash');
+  const attendees = slots.flatMap((slot) =>
+    listSlotStudents(index, slot).map((student) => ({ student, slot })),
+  );
+  const clashingAttendees = attendees.filter(({ student, slot }) => hasClash(index, student, slot));
 
   return {
     slotId: sourceSlot.id,

@@ -3,7 +3,7 @@ import { getDateStatus } from '@/lib/calendar/dateStatus';
 import type { IsoDate } from '@/types/primitives';
 import type { Student } from '@/types/roster';
 
-import { getPlacement } from './placement';
+import { listAttendedSlots } from './placement';
 import type { DayLessons, Lesson, Schedule } from './types';
 
 /** Null when `date` is not a school day. */
@@ -24,8 +24,8 @@ export function selectStudentLessons(
 ): Lesson[] {
   const { semesterId, weekday } = dayLessons.pattern;
   const { periods } = schedule.getSemesterSettings(semesterId);
-  const slots = periods.flatMap(
-    ({ number }) => getPlacement(schedule, student, { semesterId, weekday, period: number }).slots,
+  const slots = periods.flatMap(({ number }) =>
+    listAttendedSlots(schedule, student, { semesterId, weekday, period: number }),
   );
   return dayLessons.getLessons(slots.map((slot) => slot.id));
 }

@@ -13,28 +13,39 @@ function getPlacementStatus([firstSlot, secondSlot]: Slot[]): PlacementStatus {
   return firstSlot.location === 'special' ? 'pulledOut' : 'inclusive';
 }
 
-/** Where `student` is in `cell`. The student's own slots take precedence over the class slots. */
-export function getPlacement(index: DocumentIndex, student: Student, cell: Cell): Placement {
-  const ownSlots = index
+/** The student's own slots in `cell`, except inherited slots without a class slot. */
+export function listOwnSlots(index: DocumentIndex, student: Student, cell: Cell): Slot[] {
+  return index
     .getCellSlots('student', student.id, cell)
     .filter((slot) => findSourceSlot(index, slot) !== null);
-  const slots = compact(
-    LOCATION_TYPES.map((location) => {
-      const slot =
-        ownSlots.length > 0
-          ? ownSlots.find((ownSlot) => ownSlot.location === location)
-          : findClassSlotByLocation(index, student, cell, location);
-      return slot && resolveSlot(index, slot);
-    }),
-  );
+}
 
+/** One stored slot per location of `student`. Own slots take precedence over class slots. */
+export function listAttendedSlots(index: DocumentIndex, student: Student, cell: Cell): Slot[] {
+  const ownSlots = listOwnSlots(index, student, cell);
+  return compact(
+    LOCATION_TYPES.map((location) =>
+      ownSlots.length > 0
+        ? ownSlots.find((slot) => slot.location === location)
+        : findClassSlotByLocation(index, student, cell, location),
+    ),
+  );
+}
+
+export function hasClash(index: DocumentIndex, student: Student, cell: Cell): boolean {
+  return getPlacementStatus(listAttendedSlots(index, student, cell)) === 'clash';
+}
+
+/** Where `student` is in `cell`. */
+export function getPlacement(index: DocumentIndex, student: Student, cell: Cell): Placement {
+  const slots = listAttendedSlots(index, student, cell);
   return {
     semesterId: cell.semesterId,
     weekday: cell.weekday,
     period: cell.period,
     status: getPlacementStatus(slots),
-    slots,
-    ownSlots,
+    slots: compact(slots.map((slot) => resolveSlot(index, slot))),
+    ownSlots: listOwnSlots(index, student, cell),
     inclusiveClassSlot: findClassSlot(index, student.inclusiveClassId, cell),
     specialClassSlot: findClassSlot(index, student.specialClassId, cell),
   };

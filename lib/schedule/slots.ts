@@ -61,11 +61,11 @@ export function resolveSlot(index: DocumentIndex, slot: Slot): ResolvedSlot | nu
   const sourceSlot = findSourceSlot(index, slot);
   if (!sourceSlot) return null;
   return {
+    classId: getSlotClassId(index, sourceSlot),
     ...slot,
     subject: sourceSlot.subject,
     room: sourceSlot.room,
     teacherId: sourceSlot.teacherId,
     staffIds: union(sourceSlot.staffIds, slot.staffIds),
-    classId: getSlotClassId(index, sourceSlot),
   };
 }
