@@ -28,3 +28,7 @@ export const RECORD_CATEGORIES: readonly RecordCategory[] = [
   'communication',
   'other',
 ];
+
+export const TEACHING_ROLES: readonly Role[] = ['admin', 'teacher'];
+
+export const ADMIN_ROLES: readonly Role[] = ['admin'];

@@ -58,3 +58,14 @@ export type RootParamList = {
   NotificationSettings: undefined;
   Widgets: undefined;
 };
+
+type AppParamList = RootParamList;
+
+declare global {
+  namespace ReactNavigation {
+    /** Types `useNavigation` and `Link` throughout the app. */
+    interface RootParamList extends AppParamList {
+      Tabs: AppParamList['Tabs'];
+    }
+  }
+}

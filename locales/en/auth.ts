@@ -1,1 +1,64 @@
-export const auth = {} as const;
+export const auth = {
+  tagline: 'Every period planned. Every step recorded.',
+  name: 'Your name',
+  email: 'E-mail',
+  password: 'Password',
+  passwordRequired: 'Enter your password.',
+  passwordLength: 'Use at least %{count} characters.',
+  signIn: 'Sign in',
+  continueWithGoogle: 'Continue with Google',
+  forgotPassword: 'Forgot your password?',
+  newHere: 'New here?',
+  createAccountTitle: 'Create an account',
+  createAccountIntro: 'Next, you’ll join your school with a code.',
+  createAccount: 'Create account',
+  haveAccount: 'Already have an account?',
+  backToSignIn: 'Back to sign in',
+  reset: {
+    title: 'Reset your password',
+    intro: 'We’ll e-mail you a link to choose a new one.',
+    send: 'Send reset link',
+    sentTitle: 'Check your inbox',
+    sentMessage: 'If %{email} has an account, a link is on its way. Look in spam too.',
+  },
+  errors: {
+    wrongCredentials: 'That e-mail and password don’t match. Check them, or reset your password.',
+    emailInUse: 'This e-mail already has an account. Sign in, or reset your password.',
+    invalidEmail: 'That e-mail address doesn’t look right. Check it for typos.',
+    weakPassword: 'That password is too easy to guess. Add numbers, capitals or symbols.',
+    disabled: 'This account has been turned off. Ask your school’s administrator for help.',
+    tooManyAttempts: 'Too many tries. Wait a few minutes and try again.',
+    popupBlocked: 'Your browser blocked Google’s window. Allow pop-ups and try again.',
+    unknown: 'That didn’t work. Please try again.',
+  },
+  join: {
+    title: 'Join your school',
+    intro: 'Enter the code you were given.',
+    nameHint: 'This is how colleagues will see you.',
+    code: 'Invitation or subscription code',
+    codeHint: 'Invitations come from your administrator. A subscription code sets up a new school.',
+    codeRequired: 'Enter your code.',
+    submit: 'Join school',
+    signedInAs: 'Signed in as %{email}',
+    removedTitle: 'You were removed from your school',
+    removedMessage:
+      'Its records and your drafts on this device were erased. To join again, ask for a new invitation code.',
+    advice: {
+      codeNotFound:
+        'Check it for typos. An invitation code has 8 characters, and a subscription code has 16.',
+      codeExpired: 'It has run out or was already used. Ask your administrator for a new one.',
+      seatLimitReached: 'Your school is full. Ask your administrator to free a seat or add more.',
+    },
+    subscriptionExpired: 'This school’s subscription has ended. Ask its administrator to renew it.',
+  },
+  signOut: {
+    action: 'Sign out',
+    unsyncedTitle: 'Sign out and lose changes?',
+    unsyncedMessage: {
+      one: '1 change hasn’t reached your school yet. Signing out erases it from this device.',
+      other:
+        '%{count} changes haven’t reached your school yet. Signing out erases them from this device.',
+    },
+    confirm: 'Sign out anyway',
+  },
+} as const;

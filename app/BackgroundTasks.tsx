@@ -1,0 +1,22 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import { RefusalToast } from '@/components/sync/RefusalToast';
+
+import { AreaPrefetcher } from './navigation/AreaPrefetcher';
+
+/** Effect-only components, mounted inside the navigation container while a member is signed in. */
+const BACKGROUND_COMPONENTS: readonly ComponentType[] = [
+  // One entry a line.
+  AreaPrefetcher,
+  RefusalToast,
+];
+
+export function BackgroundTasks(): ReactElement {
+  return (
+    <>
+      {BACKGROUND_COMPONENTS.map((BackgroundComponent, index) => (
+        <BackgroundComponent key={index} />
+      ))}
+    </>
+  );
+}

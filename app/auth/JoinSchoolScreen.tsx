@@ -1,0 +1,70 @@
+import { type ReactElement, useEffect } from 'react';
+
+import { BrandScreen } from '@/components/auth/BrandScreen';
+import { NAME_INPUT_PROPS, NEXT_KEY_PROPS } from '@/components/auth/inputProps';
+import { JoinError } from '@/components/auth/JoinError';
+import { SignOutLink } from '@/components/auth/SignOutLink';
+import { FormTextField } from '@/components/forms/FormTextField';
+import { RefusedEditList } from '@/components/sync/RefusedEditList';
+import { Banner } from '@/components/ui/Banner';
+import { Button } from '@/components/ui/Button';
+import { useRedeemCode } from '@/hooks/auth/useRedeemCode';
+import { useAccount, useOwnMembership } from '@/hooks/session/useSession';
+import { useZodForm } from '@/hooks/ui/useZodForm';
+import { joinSchoolSchema } from '@/lib/auth/schemas';
+import { translate } from '@/locales/translate';
+
+export function JoinSchoolScreen(): ReactElement {
+  const accountName = useAccount()?.displayName ?? '';
+  const wasRemoved = useOwnMembership()?.status === 'removed';
+  const { redeemCode, isJoining, errorReason } = useRedeemCode();
+  const { control, handleSubmit, setFocus, getValues, setValue } = useZodForm(joinSchoolSchema, {
+    displayName: accountName,
+    code: '',
+  });
+  const submitForm = handleSubmit(redeemCode);
+
+  // A new account's name is stored after sign-up, so it can arrive after this screen mounts.
+  useEffect(() => {
+    if (!getValues('displayName')) setValue('displayName', accountName);
+  }, [accountName, getValues, setValue]);
+
+  return (
+    <BrandScreen
+      title={translate('auth.join.title')}
+      subtitle={translate('auth.join.intro')}
+      footer={<SignOutLink />}
+    >
+      {wasRemoved && (
+        <Banner
+          tone="warning"
+          title={translate('auth.join.removedTitle')}
+          message={translate('auth.join.removedMessage')}
+        />
+      )}
+      <FormTextField
+        {...NAME_INPUT_PROPS}
+        {...NEXT_KEY_PROPS}
+        control={control}
+        name="displayName"
+        label={translate('auth.name')}
+        hint={translate('auth.join.nameHint')}
+        onSubmitEditing={() => setFocus('code')}
+      />
+      <FormTextField
+        control={control}
+        name="code"
+        label={translate('auth.join.code')}
+        hint={translate('auth.join.codeHint')}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+        enterKeyHint="go"
+        onSubmitEditing={() => submitForm()}
+      />
+      {errorReason && <JoinError reason={errorReason} onRetry={submitForm} />}
+      <Button label={translate('auth.join.submit')} isLoading={isJoining} onPress={submitForm} />
+      <RefusedEditList />
+    </BrandScreen>
+  );
+}

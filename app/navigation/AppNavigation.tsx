@@ -1,0 +1,35 @@
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { type ReactElement, useEffect } from 'react';
+
+import { OpeningSchoolScreen } from '@/app/auth/OpeningSchoolScreen';
+import { joinRoutes, signedOutRoutes } from '@/app/auth/routes';
+import { useOwnMembership, useSessionStatus } from '@/hooks/session/useSession';
+
+import { GuestNavigation } from './GuestNavigation';
+import { MemberNavigation } from './MemberNavigation';
+import { deferIncomingLinks } from './pendingLink';
+
+export function AppNavigation(): ReactElement | null {
+  const status = useSessionStatus();
+  const role = useOwnMembership()?.role;
+
+  useEffect(() => {
+    if (status !== 'starting') hideSplashScreen();
+  }, [status]);
+
+  useEffect(() => (status === 'member' ? undefined : deferIncomingLinks()), [status]);
+
+  // Each `key` discards the navigation state when the set of permitted routes changes.
+  switch (status) {
+    case 'starting':
+      return null;
+    case 'signedOut':
+      return <GuestNavigation key={status} routes={signedOutRoutes} />;
+    case 'loadingMembership':
+      return <OpeningSchoolScreen />;
+    case 'noSchool':
+      return <GuestNavigation key={status} routes={joinRoutes} />;
+    case 'member':
+      return <MemberNavigation key={role} />;
+  }
+}

@@ -1,0 +1,2 @@
+export { PendingChangesScreen } from './PendingChangesScreen';
+export { SchoolScreen } from './SchoolScreen';

@@ -1,0 +1,3 @@
+import type { MemberRoute } from '@/app/navigation/routeDefinition';
+
+export const staffRoutes: MemberRoute[] = [];

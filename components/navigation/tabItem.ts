@@ -1,0 +1,8 @@
+import type { LucideIcon } from 'lucide-react-native';
+
+export interface TabItem {
+  label: string;
+  icon: LucideIcon;
+  isSelected: boolean;
+  onPress: () => void;
+}

@@ -1,0 +1,3 @@
+export function waitUntilIdle(): Promise<void> {
+  return new Promise((resolve) => requestIdleCallback(() => resolve()));
+}
