@@ -1,6 +1,7 @@
 import CloudCheck from 'lucide-react-native/icons/cloud-check';
 import type { ReactElement } from 'react';
 
+import { ConflictCard } from '@/components/sync/ConflictCard';
 import { QueuedEditList } from '@/components/sync/QueuedEditList';
 import { RefusedEditList } from '@/components/sync/RefusedEditList';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -32,6 +33,9 @@ export function PendingChangesScreen(): ReactElement {
           />
         )}
         {conflicts.length > 0 && <SectionLabel label={translate('sync.conflictSection')} />}
+        {conflicts.map((conflict) => (
+          <ConflictCard key={conflict.id} conflict={conflict} />
+        ))}
         <RefusedEditList />
         {queued.length > 0 && <QueuedEditList edits={queued} />}
       </Screen>

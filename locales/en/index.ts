@@ -3,6 +3,7 @@ import { announcements } from './announcements';
 import { auth } from './auth';
 import { common } from './common';
 import { compare } from './compare';
+import { conflicts } from './conflicts';
 import { fields } from './fields';
 import { goals } from './goals';
 import { lessons } from './lessons';
@@ -33,6 +34,7 @@ export const en = {
   auth,
   common,
   compare,
+  conflicts,
   fields,
   goals,
   lessons,

@@ -1,3 +1,4 @@
+import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   GoogleAuthProvider,
@@ -28,8 +29,14 @@ export async function createAccount(
   await applyAuthUser(auth.currentUser);
 }
 
-export function sendPasswordReset(email: string): Promise<void> {
-  return sendPasswordResetEmail(getFirebaseAuth(), email);
+/** Also resolves for an unknown `email`, so the result does not reveal which accounts exist. */
+export async function sendPasswordReset(email: string): Promise<void> {
+  try {
+    await sendPasswordResetEmail(getFirebaseAuth(), email);
+  } catch (error) {
+    const isUnknownEmail = error instanceof FirebaseError && error.code === 'auth/user-not-found';
+    if (!isUnknownEmail) throw error;
+  }
 }
 
 /** Resolves without signing in when the user cancels the consent page. */
