@@ -2,7 +2,7 @@ import type { FirebaseApp } from 'firebase/app';
 import { disableNetwork, enableNetwork, initializeFirestore, terminate } from 'firebase/firestore';
 import {
   initializeFirestore as initializeLiteFirestore,
-  terminate as terminateLite,
+  type Firestore as LiteFirestore,
 } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 
@@ -12,6 +12,9 @@ import { callFunction } from './callables';
 import { listenToScope } from './firestoreListeners';
 import { commitEdit, fetchDocument, fetchScope } from './firestoreRequests';
 
+// The Lite client holds no user data, and cannot be initialized twice even after `terminate`.
+const requestClientsByApp = new WeakMap<FirebaseApp, LiteFirestore>();
+
 /** The entry of the lazily loaded Firestore code. Import it with `import()` only. */
 export function createFirestoreServer(
   app: FirebaseApp,
@@ -19,7 +22,9 @@ export function createFirestoreServer(
   endpoint: AppSettings['firestoreEndpoint'],
 ): SyncServer {
   const listenerClient = initializeFirestore(app, { ...endpoint });
-  const requestClient = initializeLiteFirestore(app, { ...endpoint });
+  const requestClient =
+    requestClientsByApp.get(app) ?? initializeLiteFirestore(app, { ...endpoint });
+  requestClientsByApp.set(app, requestClient);
   return {
     fetchScope: (scope) => fetchScope(requestClient, scope),
     fetchDocument: (address) => fetchDocument(requestClient, address),
@@ -31,11 +36,9 @@ export function createFirestoreServer(
       return 'applied';
     },
     async resetConnection() {
-      await disableNetwork(listenerClient);
-      await enableNetwork(listenerClient);
+      // Enqueued as a pair: two consecutive `enableNetwork` calls fail an assertion in the SDK.
+      await Promise.all([disableNetwork(listenerClient), enableNetwork(listenerClient)]);
     },
-    async closeConnection() {
-      await Promise.all([terminate(listenerClient), terminateLite(requestClient)]);
-    },
+    closeConnection: () => terminate(listenerClient),
   };
 }
