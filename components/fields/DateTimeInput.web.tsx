@@ -12,6 +12,11 @@ const LATEST_DATE = '9999-12-31';
 const COMPACT_CLASS = 'compact-date-time';
 const COMPACT_CSS = `.${COMPACT_CLASS}::-webkit-calendar-picker-indicator { display: none }`;
 
+/** The input reports the typed year 27 as 0027, which means 2027. */
+function expandYear(date: string): string {
+  return date.replace(/^0\d/, '20');
+}
+
 export function DateTimeInput({
   mode,
   label,
@@ -25,21 +30,17 @@ export function DateTimeInput({
 }: DateTimeInputProps): ReactElement {
   const { scheme, colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
-  // Holds an incomplete entry. On blur the input shows `value` again.
-  const [partialValue, setPartialValue] = useState<string | null>(null);
+  // Holds the entry as typed. On blur the input shows `value` again.
+  const [typedValue, setTypedValue] = useState<string | null>(null);
 
   function handleChange(inputValue: string): void {
-    // Typing the year 2027 passes through 0002, 0020 and 0202.
-    const isPartial = inputValue === '' || (mode === 'date' && inputValue.startsWith('0'));
-    setPartialValue(isPartial ? inputValue : null);
-    if (!isPartial) onChange(inputValue);
-    else if (inputValue === '') onClear?.();
+    setTypedValue(inputValue);
+    if (inputValue === '') onClear?.();
+    else onChange(mode === 'date' ? expandYear(inputValue) : inputValue);
   }
 
   function handleBlur(): void {
-    // A two-digit year, which the input reports as 0027, means 2027.
-    if (partialValue?.startsWith('00')) onChange(`20${partialValue.slice(2)}`);
-    setPartialValue(null);
+    setTypedValue(null);
     setIsFocused(false);
   }
 
@@ -52,7 +53,7 @@ export function DateTimeInput({
         type={mode}
         aria-label={label}
         aria-invalid={Boolean(error)}
-        value={partialValue ?? value ?? ''}
+        value={typedValue ?? value ?? ''}
         min={min}
         max={mode === 'date' ? (max ?? LATEST_DATE) : undefined}
         onChange={(event) => handleChange(event.target.value)}

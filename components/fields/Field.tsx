@@ -1,9 +1,19 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import type { ReactElement, ReactNode } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  type Ref,
+  useContext,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+} from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
+import { ScrollToViewContext } from '@/contexts/ScrollToViewContext';
 
 export interface FieldProps {
   label: string;
@@ -13,6 +23,13 @@ export interface FieldProps {
   error?: string;
   /** Shares the width of a row. */
   flex?: boolean;
+  /** Its `focus` scrolls the field into view. A form calls it on the first invalid field. */
+  focusRef?: Ref<{ focus: () => void }>;
+}
+
+interface FieldLayoutProps extends FieldProps {
+  scrollsOnKeyboardShow?: boolean;
+  children: ReactNode;
 }
 
 /** The label, hint and error around a control. */
@@ -22,10 +39,25 @@ export function Field({
   hint,
   error,
   flex,
+  focusRef,
+  scrollsOnKeyboardShow,
   children,
-}: FieldProps & { children: ReactNode }): ReactElement {
+}: FieldLayoutProps): ReactElement {
+  const scrollToView = useContext(ScrollToViewContext);
+  const containerRef = useRef<View>(null);
+
+  useImperativeHandle(focusRef, () => ({ focus: () => scrollToView(containerRef.current) }));
+
+  useEffect(() => {
+    if (!scrollsOnKeyboardShow) return;
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      scrollToView(containerRef.current),
+    );
+    return () => subscription.remove();
+  }, [scrollsOnKeyboardShow, scrollToView]);
+
   return (
-    <Column gap={6} flex={flex}>
+    <View ref={containerRef} collapsable={false} style={[styles.field, flex && styles.flex]}>
       {!isLabelHidden && <AppText variant="label">{label}</AppText>}
       {children}
       {error ? (
@@ -37,6 +69,8 @@ export function Field({
         </Row>
       ) : null}
       {hint && !error ? <AppText variant="caption">{hint}</AppText> : null}
-    </Column>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ field: { gap: 6 }, flex: { flex: 1 } });

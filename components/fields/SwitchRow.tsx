@@ -7,7 +7,7 @@ import { useTheme } from '@/hooks/ui/useTheme';
 
 import { Field, type FieldProps } from './Field';
 
-export interface SwitchRowProps extends Pick<FieldProps, 'label' | 'hint' | 'error'> {
+export interface SwitchRowProps extends Pick<FieldProps, 'label' | 'hint' | 'error' | 'focusRef'> {
   value: boolean;
   onChange: (value: boolean) => void;
   leading?: ReactNode;
@@ -18,6 +18,7 @@ export function SwitchRow({
   label,
   hint,
   error,
+  focusRef,
   value,
   onChange,
   leading,
@@ -29,7 +30,7 @@ export function SwitchRow({
     web: { activeThumbColor: colors.onPrimary, style: { height: 26 } },
   });
   return (
-    <Field label={label} isLabelHidden error={error}>
+    <Field label={label} isLabelHidden error={error} focusRef={focusRef}>
       <ListRow
         title={label}
         subtitle={hint}

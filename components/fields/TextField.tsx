@@ -17,7 +17,7 @@ import { InputBox } from './InputBox';
 /** `maxLength` is omitted because it silently truncates pasted text. Schemas enforce lengths. */
 export interface TextFieldProps
   extends
-    FieldProps,
+    Omit<FieldProps, 'focusRef'>,
     Omit<TextInputProps, 'onChange' | 'onChangeText' | 'maxLength' | 'secureTextEntry'> {
   value: string;
   onChange: (value: string) => void;
@@ -49,7 +49,15 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
-    <Field label={label} isLabelHidden={isLabelHidden} hint={hint} error={error} flex={flex}>
+    <Field
+      label={label}
+      isLabelHidden={isLabelHidden}
+      hint={hint}
+      error={error}
+      flex={flex}
+      // iOS scrolls only single-line inputs above the keyboard by itself.
+      scrollsOnKeyboardShow={isFocused && inputProps.multiline}
+    >
       <InputBox isFocused={isFocused} hasError={Boolean(error)}>
         {icon && (
           <View style={styles.icon}>

@@ -10,6 +10,9 @@ export function FormTextField<Values extends FieldValues, Output>({
   name,
   ...fieldProps
 }: BoundProps<Omit<TextFieldProps, 'ref' | 'onBlur'>, Values, Output>): ReactElement {
-  const { valueProps, focusProps } = useFieldBinding(control, name);
-  return <TextField {...fieldProps} {...valueProps} {...focusProps} />;
+  const {
+    valueProps: { focusRef, ...valueProps },
+    onBlur,
+  } = useFieldBinding(control, name);
+  return <TextField {...fieldProps} {...valueProps} ref={focusRef} onBlur={onBlur} />;
 }

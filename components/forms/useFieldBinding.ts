@@ -31,8 +31,9 @@ interface FieldBinding {
     value: FieldValues[string];
     onChange: (value: unknown) => void;
     error: string | undefined;
+    focusRef: RefCallBack;
   };
-  focusProps: { ref: RefCallBack; onBlur: () => void };
+  onBlur: () => void;
 }
 
 export function useFieldBinding<Values extends FieldValues, Output>(
@@ -44,7 +45,7 @@ export function useFieldBinding<Values extends FieldValues, Output>(
     fieldState,
   } = useController({ control, name });
   return {
-    valueProps: { value, onChange, error: fieldState.error?.message },
-    focusProps: { ref, onBlur },
+    valueProps: { value, onChange, error: fieldState.error?.message, focusRef: ref },
+    onBlur,
   };
 }

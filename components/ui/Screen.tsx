@@ -1,32 +1,24 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView } from 'react-native';
-
-import { SPACING } from '@/constants/theme';
+import type { ReactElement } from 'react';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
 import { getBodyStyle } from './screenLayout';
-
-interface ScreenProps extends ScreenFrameProps {
-  scrollRef?: Ref<ScrollView>;
-  scrollEnabled?: boolean;
-}
+import { ScrollBody, type ScrollOptions } from './ScrollBody';
 
 export function Screen({
   children,
   scrollRef,
   scrollEnabled,
   ...frameProps
-}: ScreenProps): ReactElement {
+}: ScreenFrameProps & ScrollOptions): ReactElement {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollView
-        ref={scrollRef}
+      <ScrollBody
+        scrollRef={scrollRef}
         scrollEnabled={scrollEnabled}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[getBodyStyle(frameProps), { gap: SPACING.gap }]}
+        contentStyle={getBodyStyle(frameProps)}
       >
         {children}
-      </ScrollView>
+      </ScrollBody>
     </ScreenFrame>
   );
 }

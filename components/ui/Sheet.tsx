@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADII, SIZES, SPACING } from '@/constants/theme';
@@ -15,6 +15,7 @@ import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
 import { Backdrop } from './overlay/Backdrop';
 import { Overlay } from './overlay/Overlay';
+import { ScrollBody } from './ScrollBody';
 
 export interface SheetProps {
   title: string;
@@ -82,13 +83,7 @@ export function Sheet({
           {hasList ? (
             <View style={styles.list}>{children}</View>
           ) : (
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
+            <ScrollBody contentStyle={styles.content}>{children}</ScrollBody>
           )}
           {footer ? (
             <Column gap={SPACING.small} style={styles.footer}>
@@ -121,7 +116,7 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.gap,
   },
-  content: { gap: SPACING.gap, padding: SPACING.gutter, paddingTop: SPACING.small },
+  content: { padding: SPACING.gutter, paddingTop: SPACING.small },
   list: {
     flex: 1,
     gap: SPACING.small,

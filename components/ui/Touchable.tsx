@@ -1,5 +1,6 @@
-import type { ReactElement, Ref } from 'react';
+import type { KeyboardEvent, ReactElement, Ref } from 'react';
 import {
+  Platform,
   Pressable,
   type PressableProps,
   type StyleProp,
@@ -15,6 +16,17 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   ref?: Ref<View>;
 }
 
+const SELECTION_ROLES = ['checkbox', 'radio', 'switch', 'tab'];
+
+/** react-native-web activates only the button role with the Space key. */
+function clickOnSpaceKey(event: KeyboardEvent<HTMLElement>): void {
+  if (event.key !== ' ' || !SELECTION_ROLES.includes(event.currentTarget.role ?? '')) return;
+  event.preventDefault();
+  event.currentTarget.click();
+}
+
+const WEB_PROPS = Platform.select<object>({ web: { onKeyDown: clickOnSpaceKey } });
+
 /** The base of every control: a 44-point target with pressed, hovered and focused states. */
 export function Touchable({ style, disabled, ...pressableProps }: TouchableProps): ReactElement {
   const styles = useStyles();
@@ -22,6 +34,7 @@ export function Touchable({ style, disabled, ...pressableProps }: TouchableProps
     <Pressable
       role="button"
       disabled={disabled}
+      {...WEB_PROPS}
       {...pressableProps}
       style={({ pressed, hovered }) => [
         styles.base,

@@ -1,0 +1,55 @@
+import { type ReactElement, type ReactNode, type RefObject, useCallback, useRef } from 'react';
+import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { SPACING } from '@/constants/theme';
+import { ScrollToViewContext } from '@/contexts/ScrollToViewContext';
+
+export interface ScrollOptions {
+  scrollRef?: RefObject<ScrollView | null>;
+  scrollEnabled?: boolean;
+}
+
+interface ScrollBodyProps extends ScrollOptions {
+  contentStyle: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The scroll view of a screen or sheet. Fields inside it can scroll themselves into view. */
+export function ScrollBody({
+  scrollRef,
+  scrollEnabled,
+  contentStyle,
+  children,
+}: ScrollBodyProps): ReactElement {
+  const internalScrollRef = useRef<ScrollView>(null);
+  const scrollViewRef = scrollRef ?? internalScrollRef;
+  const contentRef = useRef<View>(null);
+
+  const scrollToView = useCallback(
+    (view: View | null) => {
+      if (!view || !contentRef.current) return;
+      view.measureLayout(contentRef.current, (_left, top) => {
+        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.card) });
+      });
+    },
+    [scrollViewRef],
+  );
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      scrollEnabled={scrollEnabled}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.container}
+    >
+      <View ref={contentRef} collapsable={false} style={[styles.content, contentStyle]}>
+        <ScrollToViewContext value={scrollToView}>{children}</ScrollToViewContext>
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1 },
+  content: { gap: SPACING.gap },
+});

@@ -1,0 +1,6 @@
+import { noop } from 'es-toolkit/function';
+import { createContext } from 'react';
+import type { View } from 'react-native';
+
+/** Scrolls the enclosing screen or sheet until `view` is at its top. */
+export const ScrollToViewContext = createContext<(view: View | null) => void>(noop);
