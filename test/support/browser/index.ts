@@ -7,4 +7,5 @@ export * from './clock';
 export * from './database';
 export { test } from './fixtures';
 export { disconnectServer, reconnectServer } from './network';
+export { capturePrinting, renderPdf } from './printing';
 export { startTapCounter } from './taps';
