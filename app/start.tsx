@@ -1,5 +1,6 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
 
 import { type AppEnvironment, setEnvironment } from '@/services/environment';
 import { startSession } from '@/services/session/startSession';
@@ -8,14 +9,20 @@ import { AppRoot } from './AppRoot';
 import { MissingSettingsScreen } from './MissingSettingsScreen';
 import { AppNavigation } from './navigation/AppNavigation';
 
-export function start(environment: AppEnvironment): void {
+/** `RootWrapper` lets an entry point mount the UI that its services need around the app. */
+export function start(
+  environment: AppEnvironment,
+  RootWrapper: ComponentType<PropsWithChildren> = Fragment,
+): void {
   void preventAutoHideAsync();
   setEnvironment(environment);
   startSession();
   registerRootComponent(() => (
-    <AppRoot>
-      <AppNavigation />
-    </AppRoot>
+    <RootWrapper>
+      <AppRoot>
+        <AppNavigation />
+      </AppRoot>
+    </RootWrapper>
   ));
 }
 

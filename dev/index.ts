@@ -1,9 +1,10 @@
 import Constants from 'expo-constants';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { AppRegistry, Platform } from 'react-native';
+import { Platform } from 'react-native';
 
 import { start } from '@/app/start';
+import type { AppEnvironment } from '@/services/environment';
 
 import { ConsentPage } from './google/ConsentPage';
 import { requestGoogleIdToken } from './google/consentRequest';
@@ -19,9 +20,7 @@ function getEmulatorHost(): string {
 const host = getEmulatorHost();
 const firestoreHost = `${host}:${DEV_PORTS.firestore}`;
 
-AppRegistry.setWrapperComponentProvider(() => ConsentPage);
-
-start({
+const environment: AppEnvironment = {
   settings: {
     firebase: DEV_FIREBASE_OPTIONS,
     firestoreEndpoint: { host: firestoreHost, ssl: false },
@@ -37,4 +36,6 @@ start({
     configureFunctions: (functions) =>
       connectFunctionsEmulator(functions, host, DEV_PORTS.functions),
   },
-});
+};
+
+start(environment, ConsentPage);

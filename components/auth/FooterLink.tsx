@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
 
 interface FooterLinkProps {
   prompt?: string;
@@ -13,7 +14,7 @@ interface FooterLinkProps {
 
 export function FooterLink({ prompt, label, onPress }: FooterLinkProps): ReactElement {
   return (
-    <Row wrap justify="center" gap={0} style={styles.row}>
+    <Row wrap justify="center" gap={SPACING.tiny}>
       {prompt ? (
         <AppText color="onPrimary" align="center" style={styles.prompt}>
           {prompt}
@@ -29,7 +30,6 @@ export function FooterLink({ prompt, label, onPress }: FooterLinkProps): ReactEl
 }
 
 const styles = StyleSheet.create({
-  row: { columnGap: 5 },
   prompt: { maxWidth: '100%' },
   link: { justifyContent: 'center' },
   label: { textDecorationLine: 'underline' },
