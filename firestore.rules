@@ -676,8 +676,8 @@ service cloud.firestore {
     match /lessonPlans/{id} {
       function isValidLessonPlan(data) {
         return isLiveDocument(data, [
-            'version', 'editIds', 'date', 'period', 'slotId', 'subject', 'studentIds', 'goalIds',
-            'activities', 'materials', 'evaluation', 'authorId'
+            'version', 'editIds', 'date', 'period', 'slotId', 'lessonSubject', 'subject',
+            'studentIds', 'goalIds', 'activities', 'materials', 'evaluation', 'authorId'
           ])
           && isNextRevision(data)
           && isRandomId(id)
@@ -686,6 +686,7 @@ service cloud.firestore {
             || isPeriodNumber(data.period))
           && (data.slotId == null
             || data.slotId.matches('[A-Za-z0-9_-]{1,300}'))
+          && isShortText(data.lessonSubject)
           && isShortText(data.subject)
           && isIdList(data.studentIds, 40)
           && isIdList(data.goalIds, 120)

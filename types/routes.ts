@@ -5,7 +5,8 @@ import type { IsoDate } from './primitives';
 export type TabParamList = {
   Today: undefined;
   Timetables: undefined;
-  Plans: { view?: 'planner' | 'goals' } | undefined;
+  /** `date` selects the planner's week. */
+  Plans: { view?: 'planner' | 'goals'; date?: IsoDate } | undefined;
   Students: undefined;
   School: undefined;
 };
@@ -21,6 +22,9 @@ export type RootParamList = {
 
   /** `slotId` is any one of the lesson's slots. */
   LessonDetail: { date: IsoDate; slotId: string };
+  /** Opens a plan whether or not its lesson is still on the timetable. */
+  PlanDetail: { planId: string };
+  PlanSearch: undefined;
   /** `planId` edits a plan; otherwise `date` and `slotId` prefill a new one. */
   PlanEditor: { planId?: string; date?: IsoDate; slotId?: string };
 

@@ -42,6 +42,8 @@ export interface LessonPlan extends SchoolDocument, Versioned {
   date: IsoDate;
   period: number | null;
   slotId: string | null;
+  /** The timetable's subject when the plan was linked. `subject` is editable and may differ. */
+  lessonSubject: string;
   subject: string;
   studentIds: string[];
   goalIds: string[];

@@ -200,6 +200,7 @@ export const buildLessonPlan = createBuilder<'lessonPlans'>(() => 'plan1', {
   date: '2026-09-14',
   period: 1,
   slotId: null,
+  lessonSubject: 'Math',
   subject: 'Math',
   studentIds: ['student1'],
   goalIds: [],

@@ -40,6 +40,7 @@ export function buildPlans(
       ...getLessonFields(context, lesson),
       id: getPlanId(lesson),
       slotId: lesson.slotId,
+      lessonSubject: lesson.subject,
       goalIds: activeGoals
         .filter((goal) => isGoalOfLesson(goal, lesson))
         .map(({ key }) => getSeedId(context, key)),

@@ -8,6 +8,7 @@ export type ScopeRequest =
   | { collection: 'goals' | 'goalEvaluations' | 'records'; studentId: string }
   | { collection: 'timetables' | 'slots'; semesterId: string }
   | { collection: 'announcementReads'; announcementId: string }
+  | { collection: 'lessonPlans' | 'lessonLogs'; authorId: string }
   | { collection: 'lessonPlans'; startDate: IsoDate; endDate: IsoDate };
 
 export function createDocumentScope(collection: CollectionName, id: string): Scope {
@@ -27,7 +28,7 @@ export function createIncrementalScope(
 }
 
 export function resolveScopeRequest(request: ScopeRequest, schoolId: string): Scope {
-  if (request.collection === 'lessonPlans') {
+  if ('startDate' in request) {
     const filters: ScopeFilter[] = [
       ['schoolId', '==', schoolId],
       ['date', '>=', request.startDate],

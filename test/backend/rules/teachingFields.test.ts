@@ -89,6 +89,7 @@ describeFields(SAMPLES.lessonPlan, {
   goalIds: getIdListCases(LIMITS.planGoalCount),
   activities: LONG_TEXT,
   materials: LONG_TEXT,
+  lessonSubject: SHORT_TEXT,
   evaluation: LONG_TEXT,
 });
 

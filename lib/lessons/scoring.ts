@@ -1,0 +1,67 @@
+import { sortBy, union } from 'es-toolkit/array';
+
+import { getLessonEvaluationId } from '@/lib/documents/ids';
+import type { Goal, GoalEvaluation, LessonLog, LessonPlan } from '@/types/teaching';
+
+import type { DatedLesson } from './datedLesson';
+
+export interface GoalScore {
+  goal: Goal;
+  /** The user's score in this lesson. */
+  evaluation: GoalEvaluation | null;
+}
+
+export interface StudentScores {
+  studentId: string;
+  isAbsent: boolean;
+  scores: GoalScore[];
+}
+
+export interface ScoreCounts {
+  goalCount: number;
+  scoredCount: number;
+}
+
+export interface ScoringInput {
+  lesson: DatedLesson;
+  plan: LessonPlan | null;
+  log: LessonLog | null;
+  userId: string;
+  goalsByStudentId: Readonly<Record<string, readonly Goal[]>>;
+  evaluationsById: ReadonlyMap<string, GoalEvaluation>;
+}
+
+function findEvaluation(goal: Goal, input: ScoringInput): GoalEvaluation | null {
+  const { date, period } = input.lesson;
+  if (period === null) return null;
+  const id = getLessonEvaluationId({ goalId: goal.id, date, period, authorId: input.userId });
+  return input.evaluationsById.get(id) ?? null;
+}
+
+function isGoalOffered(goal: Goal, plan: LessonPlan | null): boolean {
+  return goal.status === 'active' && (plan === null || plan.goalIds.includes(goal.id));
+}
+
+/**
+ * For each student, the plan's active goals, or all active goals when there is no plan. A goal
+ * that was scored in this lesson stays listed after it is achieved, dropped or unlinked.
+ */
+export function listStudentScores(input: ScoringInput): StudentScores[] {
+  const { lesson, plan, log, goalsByStudentId } = input;
+  return union(lesson.studentIds, plan?.studentIds ?? []).map((studentId) => ({
+    studentId,
+    isAbsent: log?.absentStudentIds.includes(studentId) ?? false,
+    scores: sortBy(goalsByStudentId[studentId] ?? [], ['createdAt', 'id'])
+      .map((goal) => ({ goal, evaluation: findEvaluation(goal, input) }))
+      .filter(({ goal, evaluation }) => evaluation !== null || isGoalOffered(goal, plan)),
+  }));
+}
+
+/** Excludes the goals of absent students. */
+export function countScores(studentScores: readonly StudentScores[]): ScoreCounts {
+  const scores = studentScores.flatMap((student) => (student.isAbsent ? [] : student.scores));
+  return {
+    goalCount: scores.length,
+    scoredCount: scores.filter(({ evaluation }) => evaluation !== null).length,
+  };
+}
