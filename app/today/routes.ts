@@ -1,3 +1,14 @@
 import type { MemberRoute } from '@/app/navigation/routeDefinition';
+import { ROLES } from '@/constants/enums';
 
-export const todayRoutes: MemberRoute[] = [];
+import { TodayScreen } from './TodayScreen';
+
+export const todayRoutes: MemberRoute[] = [
+  {
+    name: 'Today',
+    path: 'today',
+    roles: ROLES,
+    titleKey: 'navigation.tabs.today',
+    component: TodayScreen,
+  },
+];

@@ -38,7 +38,7 @@ function createEmptyDay(date: IsoDate, status: UserDayStatus): UserDay {
   return { date, status, periods: [], ownLessons: [], bellScheduleNames: [] };
 }
 
-function groupEntriesByPeriod(entries: DayEntry[]): DayPeriod[] {
+export function groupEntriesByPeriod(entries: DayEntry[]): DayPeriod[] {
   const firstEntries = uniqBy(entries, ({ lesson }) => lesson.period);
   const periods = firstEntries.map(({ lesson }) => ({
     number: lesson.period,

@@ -1,0 +1,12 @@
+import type { ComponentType } from 'react';
+
+import type { Role } from '@/types/primitives';
+
+export interface TodayNotice {
+  roles: readonly Role[];
+  /** Returns null when it has nothing to show. It is part of the start-up bundle. */
+  Component: ComponentType;
+}
+
+/** The cards and banners above the lessons, in display order. */
+export const TODAY_NOTICES: readonly TodayNotice[] = [];

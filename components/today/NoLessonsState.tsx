@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Coffee from 'lucide-react-native/icons/coffee';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useWriteAccess } from '@/hooks/data/useWriteAccess';
+import { useSchedule } from '@/hooks/schedule/useSchedule';
+import { useMember } from '@/hooks/session/useSession';
+import type { SchoolDayStatus } from '@/lib/calendar/dateStatus';
+import { formatWeekday } from '@/lib/format/dates';
+import { hasTimetable } from '@/lib/schedule/userDay';
+import { translate } from '@/locales/translate';
+import type { Student } from '@/types/roster';
+
+interface NoLessonsStateProps {
+  status: SchoolDayStatus;
+  filterStudent: Student | undefined;
+}
+
+/** A school day without entries, for the user or for `filterStudent`. */
+export function NoLessonsState({ status, filterStudent }: NoLessonsStateProps): ReactElement {
+  const navigation = useNavigation();
+  const schedule = useSchedule();
+  const member = useMember();
+  const { canWrite } = useWriteAccess();
+
+  if (hasTimetable(schedule, member, status.semester.id)) {
+    return (
+      <EmptyState
+        icon={Coffee}
+        title={translate('today.empty.noLessons', { weekday: formatWeekday(status.weekday) })}
+        message={
+          filterStudent
+            ? translate('today.empty.noStudentLessonsHint', { name: filterStudent.name })
+            : translate('today.empty.noLessonsHint')
+        }
+      />
+    );
+  }
+
+  const createAction = {
+    label: translate('today.empty.create'),
+    icon: Plus,
+    onPress: () => navigation.navigate('Tabs', { screen: 'Timetables' }),
+  };
+  return (
+    <EmptyState
+      icon={CalendarDays}
+      title={translate('today.empty.noTimetable')}
+      message={translate(
+        member.role === 'staff'
+          ? 'today.empty.noTimetableStaffHint'
+          : 'today.empty.noTimetableHint',
+      )}
+      action={canWrite ? createAction : undefined}
+    />
+  );
+}
