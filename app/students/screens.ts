@@ -1,0 +1,3 @@
+export { StudentEditorScreen } from './StudentEditorScreen';
+export { StudentProfileScreen } from './StudentProfileScreen';
+export { StudentsScreen } from './StudentsScreen';
