@@ -11,15 +11,20 @@ export function normalizeText(text: string): string {
     .replace(/[\s'’]/g, '');
 }
 
+/** Splits `query` into normalized words. */
+export function getSearchTerms(query: string): string[] {
+  return query
+    .split(/[\s,]+/)
+    .map(normalizeText)
+    .filter((term) => term !== '');
+}
+
 /**
  * Returns a predicate that is true when every word of `query` occurs in one of its arguments.
  * A blank `query` matches everything.
  */
 export function createSearchMatcher(query: string): (...fields: string[]) => boolean {
-  const terms = query
-    .split(/[\s,]+/)
-    .map(normalizeText)
-    .filter((term) => term !== '');
+  const terms = getSearchTerms(query);
   if (terms.length === 0) return () => true;
 
   return (...fields) => {

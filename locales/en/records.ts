@@ -1,11 +1,11 @@
 export const records = {
+  title: 'Record',
   add: 'Add record',
   new: 'New record',
   edit: 'Edit record',
   save: 'Save record',
   saved: 'Record saved',
   editSummary: 'Record for %{name}',
-  editSummaryWithFile: 'Record for %{name}, with %{fileName}',
   deleteSummary: 'Deleting a record for %{name}',
   count: { one: '1 record', other: '%{count} records' },
   actions: 'Actions for the record of %{date}',
@@ -30,7 +30,7 @@ export const records = {
   draftRestored: 'We kept what you were writing.',
   filter: {
     search: 'Search records',
-    categoryOption: '%{label} %{count}',
+    categoryOption: '%{label} · %{count}',
     dates: 'Filter by date',
     startDate: 'From',
     endDate: 'To',
