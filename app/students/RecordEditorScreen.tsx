@@ -40,7 +40,9 @@ export function RecordEditorScreen(): ReactElement {
         <EmptyState
           icon={FileSearch}
           title={translate('records.notFound.title')}
-          message={translate(loadStatus === 'loaded' ? 'records.notFound.message' : 'records.unavailable')}
+          message={translate(
+            loadStatus === 'loaded' ? 'records.notFound.message' : 'records.unavailable',
+          )}
         />
       )}
     </Screen>

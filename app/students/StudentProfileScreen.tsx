@@ -18,7 +18,10 @@ import { useCanManageTeachers } from '@/hooks/students/useCanManageTeachers';
 import { formatEnrollment } from '@/lib/students/studentStatus';
 import { translate } from '@/locales/translate';
 
-const TAB_OPTIONS = PROFILE_TABS.map((tab) => ({ value: tab, label: translate(`students.profile.tabs.${tab}`) }));
+const TAB_OPTIONS = PROFILE_TABS.map((tab) => ({
+  value: tab,
+  label: translate(`students.profile.tabs.${tab}`),
+}));
 
 export function StudentProfileScreen(): ReactElement {
   const { studentId, tab: requestedTab } = useRouteParams<'StudentProfile'>();
@@ -57,10 +60,18 @@ export function StudentProfileScreen(): ReactElement {
     >
       <ProfileTabContent key={`${student.id}/${selectedTab}`} student={student} tab={selectedTab} />
       {openSheet === 'menu' && (
-        <StudentMenu student={student} onOpenTeachers={() => setOpenSheet('teachers')} onClose={() => setOpenSheet(null)} />
+        <StudentMenu
+          student={student}
+          onOpenTeachers={() => setOpenSheet('teachers')}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
       {openSheet === 'teachers' && (
-        <TeachersSheet collection="students" document={student} onClose={() => setOpenSheet(null)} />
+        <TeachersSheet
+          collection="students"
+          document={student}
+          onClose={() => setOpenSheet(null)}
+        />
       )}
     </ScreenFrame>
   );

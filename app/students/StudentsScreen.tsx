@@ -16,7 +16,10 @@ import { sortByName } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
-const VIEW_OPTIONS = STUDENT_VIEWS.map((view) => ({ value: view, label: translate(`students.views.${view}`) }));
+const VIEW_OPTIONS = STUDENT_VIEWS.map((view) => ({
+  value: view,
+  label: translate(`students.views.${view}`),
+}));
 
 function renderStudent({ item }: { item: Student }): ReactElement {
   return <StudentCard student={item} />;
@@ -28,11 +31,18 @@ export function StudentsScreen(): ReactElement {
   const { canWrite } = useWriteAccess();
   // A staff member's device holds only their assigned students, so `all` lists exactly those.
   const isStaff = role === 'staff';
-  const [filter, setFilter] = useState<StudentFilter>({ view: isStaff ? 'all' : 'mine', query: '', classId: null });
+  const [filter, setFilter] = useState<StudentFilter>({
+    view: isStaff ? 'all' : 'mine',
+    query: '',
+    classId: null,
+  });
 
   const students = useDocuments('students');
   const sortedStudents = useMemo(() => sortByName(students), [students]);
-  const matchingStudents = useMemo(() => filterStudents(sortedStudents, filter, userId), [sortedStudents, filter, userId]);
+  const matchingStudents = useMemo(
+    () => filterStudents(sortedStudents, filter, userId),
+    [sortedStudents, filter, userId],
+  );
 
   const addAction: LabeledAction = {
     icon: Plus,

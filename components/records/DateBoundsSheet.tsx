@@ -36,7 +36,9 @@ export function DateBoundsSheet({ bounds, onChange, onClose }: DateBoundsSheetPr
     <Sheet
       title={translate('records.filter.dates')}
       onClose={onClose}
-      footer={<Button label={translate('records.filter.apply')} onPress={handleSubmit(applyBounds)} />}
+      footer={
+        <Button label={translate('records.filter.apply')} onPress={handleSubmit(applyBounds)} />
+      }
     >
       <Row wrap gap={SPACING.small}>
         {PRESET_DAY_COUNTS.map((count) => (
@@ -46,10 +48,22 @@ export function DateBoundsSheet({ bounds, onChange, onClose }: DateBoundsSheetPr
             onPress={() => applyBounds({ startDate: addDays(today, 1 - count), endDate: today })}
           />
         ))}
-        {activeSemester && <Chip label={activeSemester.name} onPress={() => applyBounds(activeSemester)} />}
+        {activeSemester && (
+          <Chip label={activeSemester.name} onPress={() => applyBounds(activeSemester)} />
+        )}
       </Row>
-      <FormDateField control={control} name="startDate" label={translate('records.filter.startDate')} isClearable />
-      <FormDateField control={control} name="endDate" label={translate('records.filter.endDate')} isClearable />
+      <FormDateField
+        control={control}
+        name="startDate"
+        label={translate('records.filter.startDate')}
+        isClearable
+      />
+      <FormDateField
+        control={control}
+        name="endDate"
+        label={translate('records.filter.endDate')}
+        isClearable
+      />
     </Sheet>
   );
 }

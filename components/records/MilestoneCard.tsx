@@ -16,14 +16,21 @@ import type { Goal } from '@/types/teaching';
 export function MilestoneCard({ goal, date }: { goal: Goal; date: IsoDate }): ReactElement {
   const navigation = useNavigation();
   return (
-    <Card tone="success" onPress={() => navigation.navigate('GoalDetail', { studentId: goal.studentId, goalId: goal.id })}>
+    <Card
+      tone="success"
+      onPress={() =>
+        navigation.navigate('GoalDetail', { studentId: goal.studentId, goalId: goal.id })
+      }
+    >
       <Row>
         <IconBox icon={Trophy} tone="success" />
         <Column flex gap={1}>
           <AppText variant="caption" weight="semibold" tone="success">
             {`${translate('records.milestone')} · ${formatDate(date, 'withWeekday')}`}
           </AppText>
-          <AppText variant="cardTitle" numberOfLines={4}>{goal.text}</AppText>
+          <AppText variant="cardTitle" numberOfLines={4}>
+            {goal.text}
+          </AppText>
         </Column>
         <Icon icon={ChevronRight} tone="success" />
       </Row>

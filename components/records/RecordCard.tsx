@@ -22,7 +22,10 @@ interface RecordCardProps {
   record: StudentRecord;
 }
 
-export const RecordCard = memo(function RecordCard({ student, record }: RecordCardProps): ReactElement {
+export const RecordCard = memo(function RecordCard({
+  student,
+  record,
+}: RecordCardProps): ReactElement {
   const { canWrite } = useWriteAccess(record);
   const getMemberName = useMemberName();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
@@ -33,13 +36,23 @@ export const RecordCard = memo(function RecordCard({ student, record }: RecordCa
       <Row>
         <IconBox {...CATEGORY_APPEARANCE[record.category]} />
         <Column flex gap={1}>
-          <AppText variant="cardTitle">{translate(`records.categories.${record.category}`)}</AppText>
+          <AppText variant="cardTitle">
+            {translate(`records.categories.${record.category}`)}
+          </AppText>
           <AppText variant="caption">{`${date} · ${authorName}`}</AppText>
         </Column>
-        {canWrite && <IconButton icon={Ellipsis} label={translate('records.actions', { date })} onPress={() => setIsMenuOpen(true)} />}
+        {canWrite && (
+          <IconButton
+            icon={Ellipsis}
+            label={translate('records.actions', { date })}
+            onPress={() => setIsMenuOpen(true)}
+          />
+        )}
       </Row>
       {record.text !== '' && <RecordText text={record.text} />}
-      {isMenuOpen && <RecordMenu student={student} record={record} onClose={() => setIsMenuOpen(false)} />}
+      {isMenuOpen && (
+        <RecordMenu student={student} record={record} onClose={() => setIsMenuOpen(false)} />
+      )}
     </Card>
   );
 });

@@ -35,20 +35,37 @@ function getCategoryOptions(counts: CategoryCounts): Option<keyof CategoryCounts
   }));
 }
 
-export function RecordFilterBar({ filter, categoryCounts, canPrint, onChange, onPrint }: RecordFilterBarProps): ReactElement {
+export function RecordFilterBar({
+  filter,
+  categoryCounts,
+  canPrint,
+  onChange,
+  onPrint,
+}: RecordFilterBarProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const dateLabel = formatDateBounds(filter);
   return (
     <>
       <Row gap={SPACING.small}>
-        <SearchField flex label={translate('records.filter.search')} value={filter.query} onChange={(query) => onChange({ ...filter, query })} />
+        <SearchField
+          flex
+          label={translate('records.filter.search')}
+          value={filter.query}
+          onChange={(query) => onChange({ ...filter, query })}
+        />
         <IconButton
           icon={CalendarRange}
           variant={dateLabel ? 'tinted' : 'outlined'}
           label={translate('records.filter.dates')}
           onPress={() => setIsSheetOpen(true)}
         />
-        <IconButton icon={Printer} variant="outlined" label={translate('records.print.action')} disabled={!canPrint} onPress={onPrint} />
+        <IconButton
+          icon={Printer}
+          variant="outlined"
+          label={translate('records.print.action')}
+          disabled={!canPrint}
+          onPress={onPrint}
+        />
       </Row>
       <ChipGroup
         isScrollable
@@ -68,7 +85,11 @@ export function RecordFilterBar({ filter, categoryCounts, canPrint, onChange, on
         </Row>
       )}
       {isSheetOpen && (
-        <DateBoundsSheet bounds={filter} onChange={(bounds) => onChange({ ...filter, ...bounds })} onClose={() => setIsSheetOpen(false)} />
+        <DateBoundsSheet
+          bounds={filter}
+          onChange={(bounds) => onChange({ ...filter, ...bounds })}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -14,13 +14,17 @@ import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { type RecordFormOptions, useRecordForm } from '@/hooks/records/useRecordForm';
 import { translate } from '@/locales/translate';
 
-const CATEGORY_OPTIONS = RECORD_CATEGORIES.map((category) => ({ value: category, label: translate(`records.categories.${category}`) }));
+const CATEGORY_OPTIONS = RECORD_CATEGORIES.map((category) => ({
+  value: category,
+  label: translate(`records.categories.${category}`),
+}));
 
 export function RecordForm(options: RecordFormOptions): ReactElement {
   const { student, record } = options;
   const { control, submitForm, isSubmitting, isDraftRestored } = useRecordForm(options);
   const { canWrite, readOnlyReason } = useWriteAccess(record ?? undefined);
-  const readOnlyKey = readOnlyReason === 'expired' ? 'refusals.subscriptionExpired' : 'records.notAuthor';
+  const readOnlyKey =
+    readOnlyReason === 'expired' ? 'refusals.subscriptionExpired' : 'records.notAuthor';
   return (
     <Screen
       title={translate(record ? 'records.edit' : 'records.new')}
@@ -44,7 +48,12 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
           autoFocus={!record}
           style={styles.text}
         />
-        <FormPickerField control={control} name="category" label={translate('records.fields.category')} options={CATEGORY_OPTIONS} />
+        <FormPickerField
+          control={control}
+          name="category"
+          label={translate('records.fields.category')}
+          options={CATEGORY_OPTIONS}
+        />
         <FormDateField control={control} name="date" label={translate('records.fields.date')} />
       </Card>
     </Screen>

@@ -28,9 +28,15 @@ export function RecordMenu({ student, record, onClose }: RecordMenuProps): React
         {
           icon: Pencil,
           label: translate('records.edit'),
-          onPress: () => navigation.navigate('RecordEditor', { studentId: student.id, recordId: record.id }),
+          onPress: () =>
+            navigation.navigate('RecordEditor', { studentId: student.id, recordId: record.id }),
         },
-        { icon: Trash, label: translate('records.delete.action'), isDestructive: true, onPress: () => deleteRecord(record) },
+        {
+          icon: Trash,
+          label: translate('records.delete.action'),
+          isDestructive: true,
+          onPress: () => deleteRecord(record),
+        },
       ]}
     />
   );

@@ -13,7 +13,10 @@ export function RecordText({ text }: { text: string }): ReactElement {
   if (text.length < COLLAPSIBLE_TEXT_LENGTH) return <AppText selectable>{text}</AppText>;
   return (
     <Column gap={0}>
-      <AppText selectable={isExpanded} numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}>
+      <AppText
+        selectable={isExpanded}
+        numberOfLines={isExpanded ? undefined : COLLAPSED_LINE_COUNT}
+      >
         {text}
       </AppText>
       <Button

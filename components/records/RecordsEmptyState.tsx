@@ -13,7 +13,11 @@ interface RecordsEmptyStateProps {
   onClearFilter: () => void;
 }
 
-export function RecordsEmptyState({ loadStatus, isFiltered, onClearFilter }: RecordsEmptyStateProps): ReactElement | null {
+export function RecordsEmptyState({
+  loadStatus,
+  isFiltered,
+  onClearFilter,
+}: RecordsEmptyStateProps): ReactElement | null {
   if (loadStatus === 'loading') return <LoadingState />;
   if (isFiltered) {
     return (
@@ -26,5 +30,11 @@ export function RecordsEmptyState({ loadStatus, isFiltered, onClearFilter }: Rec
     );
   }
   if (loadStatus === 'unavailable') return null;
-  return <EmptyState icon={NotebookPen} title={translate('records.empty.title')} message={translate('records.empty.message')} />;
+  return (
+    <EmptyState
+      icon={NotebookPen}
+      title={translate('records.empty.title')}
+      message={translate('records.empty.message')}
+    />
+  );
 }

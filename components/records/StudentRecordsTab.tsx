@@ -51,14 +51,24 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
   };
 
   function printTimeline(): Promise<void> {
-    return printDocument(buildRecordsPrintout({ studentName: student.name, timeline, filter, getAuthorName }));
+    return printDocument(
+      buildRecordsPrintout({ studentName: student.name, timeline, filter, getAuthorName }),
+    );
   }
 
   const header = (
     <Column>
-      {loadStatus === 'unavailable' && <Banner tone="warning" message={translate('records.unavailable')} />}
+      {loadStatus === 'unavailable' && (
+        <Banner tone="warning" message={translate('records.unavailable')} />
+      )}
       {(isFiltered || timeline.length > 0) && (
-        <RecordFilterBar filter={filter} categoryCounts={categoryCounts} canPrint={timeline.length > 0} onChange={setFilter} onPrint={printTimeline} />
+        <RecordFilterBar
+          filter={filter}
+          categoryCounts={categoryCounts}
+          canPrint={timeline.length > 0}
+          onChange={setFilter}
+          onPrint={printTimeline}
+        />
       )}
     </Column>
   );
@@ -66,10 +76,16 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
     <>
       <FlatList
         data={timeline}
-        renderItem={({ item }) => <View style={styles.item}>{renderTimelineItem(item, student)}</View>}
+        renderItem={({ item }) => (
+          <View style={styles.item}>{renderTimelineItem(item, student)}</View>
+        )}
         ListHeaderComponent={header}
         ListEmptyComponent={
-          <RecordsEmptyState loadStatus={loadStatus} isFiltered={isFiltered} onClearFilter={() => setFilter(EMPTY_RECORD_FILTER)} />
+          <RecordsEmptyState
+            loadStatus={loadStatus}
+            isFiltered={isFiltered}
+            onClearFilter={() => setFilter(EMPTY_RECORD_FILTER)}
+          />
         }
         initialNumToRender={6}
         windowSize={3}

@@ -19,7 +19,15 @@ export function StudentAccessNotice({ student }: { student: Student }): ReactEle
       label: translate('students.archive.restore'),
       onPress: () => restoreStudent(student),
     };
-    return <Banner icon={Archive} message={translate('students.archive.banner')} action={canWrite ? restoreAction : undefined} />;
+    return (
+      <Banner
+        icon={Archive}
+        message={translate('students.archive.banner')}
+        action={canWrite ? restoreAction : undefined}
+      />
+    );
   }
-  return readOnlyReason && <ReadOnlyLine message={translate(`students.readOnly.${readOnlyReason}`)} />;
+  return (
+    readOnlyReason && <ReadOnlyLine message={translate(`students.readOnly.${readOnlyReason}`)} />
+  );
 }

@@ -13,7 +13,11 @@ import type { Student } from '@/types/roster';
 
 import { StudentStatusLine } from './StudentStatusLine';
 
-export const StudentCard = memo(function StudentCard({ student }: { student: Student }): ReactElement {
+export const StudentCard = memo(function StudentCard({
+  student,
+}: {
+  student: Student;
+}): ReactElement {
   const navigation = useNavigation();
   const schedule = useSchedule();
   return (

@@ -25,9 +25,28 @@ export function StudentFields({ control, autoFocus }: StudentFieldsProps): React
     <>
       <SectionLabel label={translate('students.editor.aboutSection')} />
       <Card>
-        <FormTextField control={control} name="name" label={translate('students.fields.name')} autoFocus={autoFocus} autoCapitalize="words" autoComplete="off" autoCorrect={false} />
-        <FormPickerField control={control} name="grade" label={translate('students.fields.grade')} options={getGradeOptions()} />
-        <FormTextField control={control} name="category" label={translate('students.fields.category')} hint={translate('students.fields.categoryHint')} autoComplete="off" />
+        <FormTextField
+          control={control}
+          name="name"
+          label={translate('students.fields.name')}
+          autoFocus={autoFocus}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+        <FormPickerField
+          control={control}
+          name="grade"
+          label={translate('students.fields.grade')}
+          options={getGradeOptions()}
+        />
+        <FormTextField
+          control={control}
+          name="category"
+          label={translate('students.fields.category')}
+          hint={translate('students.fields.categoryHint')}
+          autoComplete="off"
+        />
       </Card>
       <SectionLabel label={translate('students.editor.classesSection')} />
       <Card>
@@ -44,7 +63,9 @@ export function StudentFields({ control, autoFocus }: StudentFieldsProps): React
             isClearable
           />
         ))}
-        {classes.length === 0 && <AppText variant="caption">{translate('students.fields.noClassesHint')}</AppText>}
+        {classes.length === 0 && (
+          <AppText variant="caption">{translate('students.fields.noClassesHint')}</AppText>
+        )}
       </Card>
     </>
   );

@@ -46,7 +46,12 @@ export function StudentFilterBar({ filter, onChange }: StudentFilterBarProps): R
   return (
     <>
       <Row gap={SPACING.small}>
-        <SearchField flex label={translate('students.search')} value={filter.query} onChange={(query) => onChange({ ...filter, query })} />
+        <SearchField
+          flex
+          label={translate('students.search')}
+          value={filter.query}
+          onChange={(query) => onChange({ ...filter, query })}
+        />
         {classes.length > 0 && (
           <IconButton
             icon={ListFilter}

@@ -21,7 +21,10 @@ export function StudentForm({ student }: { student: Student | undefined }): Reac
   const goBack = useGoBack();
   const { readOnlyReason } = useWriteAccess(student);
   const { createStudent, updateStudent } = useStudentActions();
-  const { control, handleSubmit, reset, formState } = useZodForm(studentSchema, getStudentFormInput(base));
+  const { control, handleSubmit, reset, formState } = useZodForm(
+    studentSchema,
+    getStudentFormInput(base),
+  );
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   const saveAndClose = handleSubmit(async (values) => {
@@ -40,9 +43,18 @@ export function StudentForm({ student }: { student: Student | undefined }): Reac
 
   const saveButtons = (
     <>
-      <Button label={translate('students.editor.save')} isLoading={formState.isSubmitting} onPress={saveAndClose} />
+      <Button
+        label={translate('students.editor.save')}
+        isLoading={formState.isSubmitting}
+        onPress={saveAndClose}
+      />
       {!base && (
-        <Button variant="text" label={translate('students.editor.saveAndAdd')} disabled={formState.isSubmitting} onPress={saveAndReset} />
+        <Button
+          variant="text"
+          label={translate('students.editor.saveAndAdd')}
+          disabled={formState.isSubmitting}
+          onPress={saveAndReset}
+        />
       )}
     </>
   );
@@ -50,7 +62,13 @@ export function StudentForm({ student }: { student: Student | undefined }): Reac
     <Screen
       title={translate(base ? 'students.edit' : 'students.add')}
       subtitle={base?.name}
-      footer={readOnlyReason ? <ReadOnlyLine message={translate(`students.readOnly.${readOnlyReason}`)} /> : saveButtons}
+      footer={
+        readOnlyReason ? (
+          <ReadOnlyLine message={translate(`students.readOnly.${readOnlyReason}`)} />
+        ) : (
+          saveButtons
+        )
+      }
     >
       {/* The key remounts the fields, which focuses the name again. */}
       <StudentFields key={createdCount} control={control} autoFocus={!base} />

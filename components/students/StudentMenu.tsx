@@ -35,12 +35,13 @@ export function StudentMenu({ student, onOpenTeachers, onClose }: StudentMenuPro
       description: translate('students.teachers.description'),
       onPress: onOpenTeachers,
     },
-    canWrite && !student.archived && {
-      icon: Archive,
-      label: translate('students.archive.action'),
-      description: translate('students.archive.description'),
-      onPress: () => archiveStudent(student),
-    },
+    canWrite &&
+      !student.archived && {
+        icon: Archive,
+        label: translate('students.archive.action'),
+        description: translate('students.archive.description'),
+        onPress: () => archiveStudent(student),
+      },
   ]);
   return <ActionMenu title={student.name} actions={actions} onClose={onClose} />;
 }

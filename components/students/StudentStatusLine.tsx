@@ -27,7 +27,10 @@ const APPEARANCE: Record<StudentStatus['kind'], { icon: LucideIcon; color: Color
 export function StudentStatusLine({ student }: { student: Student }): ReactElement {
   const schedule = useSchedule();
   const { date, time } = useSchoolClock();
-  const lessons = useMemo(() => getStudentLessons(schedule, student, date), [schedule, student, date]);
+  const lessons = useMemo(
+    () => getStudentLessons(schedule, student, date),
+    [schedule, student, date],
+  );
   const { kind, text } = getStudentStatus(lessons, time);
   const { icon, color } = APPEARANCE[kind];
   return (

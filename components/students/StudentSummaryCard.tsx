@@ -16,7 +16,9 @@ import { StudentStatusLine } from './StudentStatusLine';
 export function StudentSummaryCard({ student }: { student: Student }): ReactElement {
   const inclusiveClass = useDocument('schoolClasses', student.inclusiveClassId);
   const specialClass = useDocument('schoolClasses', student.specialClassId);
-  const assignedStaff = useDocuments('staff').filter(({ studentIds }) => studentIds.includes(student.id));
+  const assignedStaff = useDocuments('staff').filter(({ studentIds }) =>
+    studentIds.includes(student.id),
+  );
   const getMemberName = useMemberName();
   const staffNames = sortByName(assignedStaff).map(({ name }) => name);
   const teacherNames = [student.ownerTeacherId, ...student.coTeacherIds].map(getMemberName);

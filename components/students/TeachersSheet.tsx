@@ -55,7 +55,13 @@ export function TeachersSheet({ collection, document, onClose }: TeachersSheetPr
       subtitle={base.name}
       onClose={onClose}
       isDirty={isOwnerChanged || xor(coTeacherIds, base.coTeacherIds).length > 0}
-      footer={<Button label={translate('students.teachers.save')} isLoading={isPending} onPress={submitForm} />}
+      footer={
+        <Button
+          label={translate('students.teachers.save')}
+          isLoading={isPending}
+          onPress={submitForm}
+        />
+      }
     >
       <SelectField
         label={translate('students.teachers.owner')}

@@ -25,8 +25,16 @@ export function useRecordActions({ id: studentId, name }: Student): RecordAction
     async saveRecord(base, values) {
       const change = base
         ? buildUpdate('records', base, values)
-        : buildCreate('records', createId(), { ...values, studentId, authorId, createdAt: Date.now() });
-      const isSaved = await saveEdit({ summary: translate('records.editSummary', { name }), change });
+        : buildCreate('records', createId(), {
+            ...values,
+            studentId,
+            authorId,
+            createdAt: Date.now(),
+          });
+      const isSaved = await saveEdit({
+        summary: translate('records.editSummary', { name }),
+        change,
+      });
       if (isSaved) showToast(translate('records.saved'));
       return isSaved;
     },
@@ -39,7 +47,8 @@ export function useRecordActions({ id: studentId, name }: Student): RecordAction
       });
       if (!isConfirmed) return;
       const summary = translate('records.deleteSummary', { name });
-      if (await saveEdit({ summary, change: buildDelete('records', record) })) showToast(translate('records.delete.done'));
+      if (await saveEdit({ summary, change: buildDelete('records', record) }))
+        showToast(translate('records.delete.done'));
     },
   };
 }

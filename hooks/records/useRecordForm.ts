@@ -6,7 +6,12 @@ import { useDraft } from '@/hooks/data/useDraft';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useZodForm } from '@/hooks/ui/useZodForm';
-import { getRecordFormInput, type RecordFormInput, type RecordFormValues, recordSchema } from '@/lib/records/recordForm';
+import {
+  getRecordFormInput,
+  type RecordFormInput,
+  type RecordFormValues,
+  recordSchema,
+} from '@/lib/records/recordForm';
 import type { IsoDate } from '@/types/primitives';
 import type { Student } from '@/types/roster';
 import type { StudentRecord } from '@/types/teaching';
@@ -32,9 +37,17 @@ interface RecordFormState {
 }
 
 /** The record form's state. Each change is stored as a draft until it is saved or discarded. */
-export function useRecordForm({ student, record, defaultDate }: RecordFormOptions): RecordFormState {
-  const { initialDraft, saveDraft, clearDraft } = useDraft<RecordDraft>(`record:${student.id}:${record?.id ?? 'new'}`);
-  const [{ base, ...initialInput }] = useState(initialDraft ?? { base: record, ...getRecordFormInput(record, defaultDate) });
+export function useRecordForm({
+  student,
+  record,
+  defaultDate,
+}: RecordFormOptions): RecordFormState {
+  const { initialDraft, saveDraft, clearDraft } = useDraft<RecordDraft>(
+    `record:${student.id}:${record?.id ?? 'new'}`,
+  );
+  const [{ base, ...initialInput }] = useState(
+    initialDraft ?? { base: record, ...getRecordFormInput(record, defaultDate) },
+  );
   const { control, handleSubmit, subscribe, formState } = useZodForm(recordSchema, initialInput);
   const [savedInput] = useState(getRecordFormInput(base, defaultDate));
   const isDirty = useWatch({ control, compute: (input) => !isEqual(input, savedInput) });
@@ -57,5 +70,10 @@ export function useRecordForm({ student, record, defaultDate }: RecordFormOption
     goBack();
   });
 
-  return { control, submitForm, isSubmitting: formState.isSubmitting, isDraftRestored: initialDraft !== undefined };
+  return {
+    control,
+    submitForm,
+    isSubmitting: formState.isSubmitting,
+    isDraftRestored: initialDraft !== undefined,
+  };
 }

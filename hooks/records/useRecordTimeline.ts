@@ -30,7 +30,10 @@ export function useRecordTimeline(studentId: string, filter: RecordFilter): Reco
     const matchingRecords = filterRecords(countedRecords, { categories });
     return {
       timeline: buildTimeline(matchingRecords, isFilterActive(filter) ? [] : goals),
-      categoryCounts: { all: countedRecords.length, ...countBy(countedRecords, ({ category }) => category) },
+      categoryCounts: {
+        all: countedRecords.length,
+        ...countBy(countedRecords, ({ category }) => category),
+      },
       loadStatus,
     };
   }, [records, goals, filter, loadStatus]);

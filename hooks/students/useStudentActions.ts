@@ -23,8 +23,15 @@ export function useStudentActions(): StudentActions {
   const { confirm } = useDialog();
   const { showToast } = useToast();
 
-  async function saveChange(name: string, change: DocumentChange, toastKey: TranslationKey): Promise<boolean> {
-    const isSaved = await saveEdit({ summary: translate('students.editSummary', { name }), change });
+  async function saveChange(
+    name: string,
+    change: DocumentChange,
+    toastKey: TranslationKey,
+  ): Promise<boolean> {
+    const isSaved = await saveEdit({
+      summary: translate('students.editSummary', { name }),
+      change,
+    });
     if (isSaved) showToast(translate(toastKey, { name }));
     return isSaved;
   }

@@ -18,13 +18,19 @@ export interface RecordFilter extends DateBounds {
   query: string;
 }
 
-export const EMPTY_RECORD_FILTER: RecordFilter = { categories: null, startDate: null, endDate: null, query: '' };
+export const EMPTY_RECORD_FILTER: RecordFilter = {
+  categories: null,
+  startDate: null,
+  endDate: null,
+  query: '',
+};
 
 // Normalizing 1,000 long texts on each keystroke would exceed the response time budget.
 const searchTextCache = new WeakMap<StudentRecord, string>();
 
 function getSearchText(record: StudentRecord): string {
-  const searchText = searchTextCache.get(record) ?? normalizeText(`${record.text},${record.attachment?.name ?? ''}`);
+  const searchText =
+    searchTextCache.get(record) ?? normalizeText(`${record.text},${record.attachment?.name ?? ''}`);
   searchTextCache.set(record, searchText);
   return searchText;
 }
@@ -33,7 +39,10 @@ export function isFilterActive({ categories, startDate, endDate, query }: Record
   return Boolean(categories || startDate || endDate || query.trim());
 }
 
-export function filterRecords(records: readonly StudentRecord[], filter: Partial<RecordFilter>): StudentRecord[] {
+export function filterRecords(
+  records: readonly StudentRecord[],
+  filter: Partial<RecordFilter>,
+): StudentRecord[] {
   const { categories, startDate, endDate, query = '' } = filter;
   const searchTerms = getSearchTerms(query);
   return records.filter(
@@ -48,7 +57,8 @@ export function filterRecords(records: readonly StudentRecord[], filter: Partial
 /** Returns '' when both sides are unbounded. */
 export function formatDateBounds({ startDate, endDate }: DateBounds): string {
   if (startDate && endDate) return formatDateRange({ startDate, endDate }, 'withYear');
-  if (startDate) return translate('records.filter.since', { date: formatDate(startDate, 'withYear') });
+  if (startDate)
+    return translate('records.filter.since', { date: formatDate(startDate, 'withYear') });
   if (endDate) return translate('records.filter.until', { date: formatDate(endDate, 'withYear') });
   return '';
 }

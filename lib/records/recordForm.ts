@@ -34,7 +34,10 @@ export const dateBoundsSchema = z
 export type RecordFormInput = z.input<typeof recordSchema>;
 export type RecordFormValues = z.output<typeof recordSchema>;
 
-export function getRecordFormInput(record: StudentRecord | null, defaultDate: IsoDate): RecordFormInput {
+export function getRecordFormInput(
+  record: StudentRecord | null,
+  defaultDate: IsoDate,
+): RecordFormInput {
   if (record) return pick(record, ['date', 'category', 'text', 'attachment']);
   return { date: defaultDate, category: 'other', text: '', attachment: null };
 }

@@ -20,7 +20,8 @@ function renderRecord(record: StudentRecord, getAuthorName: AuthorNameGetter): H
   const date = formatDate(record.date, 'withYear');
   const category = translate(`records.categories.${record.category}`);
   const authorName = getAuthorName(record.authorId) || translate('records.unknownAuthor');
-  const attachmentNote = record.attachment && translate('records.print.attachment', { name: record.attachment.name });
+  const attachmentNote =
+    record.attachment && translate('records.print.attachment', { name: record.attachment.name });
   return html`<h3>${date} · ${category} <span class="muted">· ${authorName}</span></h3>
     <p>${renderMultilineText(record.text)}</p>
     ${attachmentNote && html`<p class="muted">${attachmentNote}</p>`}`;
@@ -39,15 +40,25 @@ function renderTimelineItem(item: TimelineItem, getAuthorName: AuthorNameGetter)
 }
 
 /** Renders `records`, newest first, as a section of another document. Empty without records. */
-export function renderRecordsSection(records: readonly StudentRecord[], getAuthorName: AuthorNameGetter): Html {
+export function renderRecordsSection(
+  records: readonly StudentRecord[],
+  getAuthorName: AuthorNameGetter,
+): Html {
   if (records.length === 0) return html``;
   const items = buildTimeline(records, []).filter(({ kind }) => kind === 'record');
   return html`<h2>${translate('records.print.section')}</h2>
     ${items.map((item) => renderTimelineItem(item, getAuthorName))}`;
 }
 
-export function buildRecordsPrintout({ studentName, timeline, filter, getAuthorName }: RecordsPrintInput): PaperContent {
-  const documentName = translate(isFilterActive(filter) ? 'records.print.section' : 'records.print.title');
+export function buildRecordsPrintout({
+  studentName,
+  timeline,
+  filter,
+  getAuthorName,
+}: RecordsPrintInput): PaperContent {
+  const documentName = translate(
+    isFilterActive(filter) ? 'records.print.section' : 'records.print.title',
+  );
   return {
     title: studentName,
     subtitle: [documentName, ...listFilterLabels(filter)].join(' · '),

@@ -5,9 +5,7 @@ import type { IsoDate } from '@/types/primitives';
 import type { Goal, StudentRecord } from '@/types/teaching';
 
 export type TimelineItem = { key: string; date: IsoDate } & (
-  | { kind: 'month' }
-  | { kind: 'record'; record: StudentRecord }
-  | { kind: 'milestone'; goal: Goal }
+  { kind: 'month' } | { kind: 'record'; record: StudentRecord } | { kind: 'milestone'; goal: Goal }
 );
 
 function listMilestoneItems(goals: readonly Goal[]): TimelineItem[] {
@@ -17,12 +15,24 @@ function listMilestoneItems(goals: readonly Goal[]): TimelineItem[] {
 }
 
 function listRecordItems(records: readonly StudentRecord[]): TimelineItem[] {
-  return orderBy(records, ['createdAt'], ['desc']).map((record) => ({ kind: 'record', key: record.id, date: record.date, record }));
+  return orderBy(records, ['createdAt'], ['desc']).map((record) => ({
+    kind: 'record',
+    key: record.id,
+    date: record.date,
+    record,
+  }));
 }
 
 /** Returns the records and achieved goals by descending date, with a heading before each month. */
-export function buildTimeline(records: readonly StudentRecord[], goals: readonly Goal[]): TimelineItem[] {
-  const items = orderBy([...listMilestoneItems(goals), ...listRecordItems(records)], ['date'], ['desc']);
+export function buildTimeline(
+  records: readonly StudentRecord[],
+  goals: readonly Goal[],
+): TimelineItem[] {
+  const items = orderBy(
+    [...listMilestoneItems(goals), ...listRecordItems(records)],
+    ['date'],
+    ['desc'],
+  );
   const timeline: TimelineItem[] = [];
   let previousMonth = '';
   for (const item of items) {

@@ -65,7 +65,8 @@ export const students = {
     saveAndAdd: 'Save and add another',
     added: '%{name} added',
     duplicateTitle: 'Add another %{name}?',
-    duplicateMessage: 'Your school already has a student with this name. Look under All or Archived.',
+    duplicateMessage:
+      'Your school already has a student with this name. Look under All or Archived.',
     duplicateConfirm: 'Add anyway',
   },
   readOnly: {
@@ -77,6 +78,8 @@ export const students = {
     title: 'Student',
     tabs: { label: 'Student pages', timetable: 'Timetable', goals: 'Goals', records: 'Records' },
     week: 'Week · %{semester}',
+    weekLabel: 'The week of %{name}',
+    clash: 'Two lessons clash in this period. Compare shows both classes side by side.',
     compare: 'Compare',
     editTimetable: 'Edit timetable',
     openTimetable: 'Open timetable',
