@@ -1,5 +1,5 @@
 import type { Level, LocationType, Role, Weekday } from '@/types/primitives';
-import type { GoalArea, RecordCategory } from '@/types/teaching';
+import type { Goal, GoalArea, RecordCategory } from '@/types/teaching';
 
 export const WEEKDAYS: readonly Weekday[] = [1, 2, 3, 4, 5];
 
@@ -20,6 +20,8 @@ export const GOAL_AREAS: readonly GoalArea[] = [
   'motor',
   'other',
 ];
+
+export const GOAL_STATUSES: readonly Goal['status'][] = ['active', 'achieved', 'dropped'];
 
 export const RECORD_CATEGORIES: readonly RecordCategory[] = [
   'behavior',

@@ -14,11 +14,15 @@ interface EvaluationSave {
   evaluations: readonly EvaluationPoint[];
 }
 
+export function isAtHighestLevel(evaluation: EvaluationPoint | null): boolean {
+  return evaluation?.level === HIGHEST_LEVEL;
+}
+
 export function isReadyToMarkAchieved(
   goal: Pick<Goal, 'status'>,
   evaluations: readonly EvaluationPoint[],
 ): boolean {
-  return goal.status === 'active' && getLatestEvaluation(evaluations)?.level === HIGHEST_LEVEL;
+  return goal.status === 'active' && isAtHighestLevel(getLatestEvaluation(evaluations));
 }
 
 /** True when one of the student's teachers saves a 4 that is an active goal's latest evaluation. */
@@ -32,4 +36,19 @@ export function shouldPromptAchieved({
   const otherEvaluations = evaluations.filter(({ id }) => id !== savedEvaluation.id);
   const isLatest = getLatestEvaluation([...otherEvaluations, savedEvaluation]) === savedEvaluation;
   return isLatest && isTaughtBy(student, userId) && isReadyToMarkAchieved(goal, [savedEvaluation]);
+}
+
+/** True when an edit takes away an achieved goal's 4: its latest one, or its only one. */
+export function shouldOfferReopening(
+  goal: Pick<Goal, 'status'>,
+  evaluationsBefore: readonly EvaluationPoint[],
+  evaluationsAfter: readonly EvaluationPoint[],
+): boolean {
+  if (goal.status !== 'achieved') return false;
+  const isLatestLost =
+    isAtHighestLevel(getLatestEvaluation(evaluationsBefore)) &&
+    !isAtHighestLevel(getLatestEvaluation(evaluationsAfter));
+  const areAllLost =
+    evaluationsBefore.some(isAtHighestLevel) && !evaluationsAfter.some(isAtHighestLevel);
+  return isLatestLost || areAllLost;
 }

@@ -1,1 +1,57 @@
-export const reports = {} as const;
+export const reports = {
+  title: 'Progress report',
+  documentTitle: 'Progress report: %{name}',
+  studentNotFound: 'We can’t find this student',
+  incomplete:
+    'You’re offline and this student’s history isn’t all on this device, so the report may have gaps.',
+  form: {
+    dates: 'Dates',
+    startDate: 'From',
+    endDate: 'To',
+    endBeforeStart: 'Choose an end on or after the start.',
+    goals: 'Goals',
+    evaluationCount: {
+      one: '1 evaluation in these dates',
+      other: '%{count} evaluations in these dates',
+    },
+    extras: 'Also include',
+    comments: 'Evaluation comments',
+    recordCategories: 'Records',
+    recordsHint: 'Records are left out unless you choose their categories.',
+    summary: 'Summary (optional)',
+    summaryHint: 'Kept on this device. Leave it blank to print lines to write on.',
+    print: 'Print report',
+  },
+  goal: {
+    heading: 'Goal %{number}',
+    firstLevel: 'First level',
+    latestLevel: 'Latest level',
+    trend: 'Trend',
+    noTrend: 'Too early to tell',
+    evaluationCount: { one: '1 evaluation', other: '%{count} evaluations' },
+    sinceChange: 'Since the change on %{date}',
+    status: 'Status',
+    rate: 'Achievement rate %{rate}%',
+    date: 'Date',
+    level: 'Level',
+    comment: 'Comment',
+  },
+  legend: { evaluation: 'Evaluation', aim: 'Aim line', baseline: 'Baseline', target: 'Target' },
+  summary: 'Summary',
+  signatures: {
+    teacher: 'Teacher',
+    guardian: 'Parent or guardian',
+    administrator: 'Administrator',
+  },
+  signatureCaption: 'Signature and date',
+  dataSheet: {
+    action: 'Data sheet',
+    title: 'Weekly data sheet: %{name}',
+    instructions:
+      'Circle the level each day, or A if the student is absent. Return this sheet to the teacher.',
+    week: 'Week of',
+    recordedBy: 'Recorded by',
+    absentMark: 'A',
+    notes: 'Notes',
+  },
+} as const;
