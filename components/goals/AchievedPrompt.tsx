@@ -8,7 +8,6 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/theme';
 import { useDocument, useDocumentsBy } from '@/hooks/data/useDocuments';
 import { useGoalActions } from '@/hooks/goals/useGoalActions';
-import { useHaptics } from '@/hooks/ui/useHaptics';
 import { formatDate } from '@/lib/format/dates';
 import { getAchievementEvidence } from '@/lib/goals/descriptions';
 import { translate } from '@/locales/translate';
@@ -29,7 +28,6 @@ export function AchievedPrompt({ goalId, onClose }: AchievedPromptProps): ReactE
   const goal = useDocument('goals', goalId);
   const student = useDocument('students', goal?.studentId);
   const { setGoalStatus } = useGoalActions();
-  const { playHaptic } = useHaptics();
   const [isWritingNextGoal, setIsWritingNextGoal] = useState(false);
 
   if (!goal || !student) return null;
@@ -39,16 +37,16 @@ export function AchievedPrompt({ goalId, onClose }: AchievedPromptProps): ReactE
     );
 
   const isAchieved = goal.status === 'achieved';
-  const markAchieved = async (): Promise<void> => {
-    if (await setGoalStatus(goal, 'achieved')) playHaptic('success');
-  };
   const mainAction = isAchieved
     ? {
         icon: Plus,
         label: translate('goals.achievedPrompt.writeNext'),
         onPress: () => setIsWritingNextGoal(true),
       }
-    : { label: translate('goals.actions.achieved'), onPress: markAchieved };
+    : {
+        label: translate('goals.actions.markAchieved'),
+        onPress: () => setGoalStatus(goal, 'achieved'),
+      };
 
   return (
     <Sheet

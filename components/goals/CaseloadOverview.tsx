@@ -9,12 +9,11 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { getBodyStyle } from '@/components/ui/screenLayout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
-import { useDocuments, useDocumentsById } from '@/hooks/data/useDocuments';
+import { useDocumentsById } from '@/hooks/data/useDocuments';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
+import { useCaseloadStudents } from '@/hooks/goals/useCaseloadStudents';
 import { useCaseloadStandings, useGoalScopes } from '@/hooks/goals/useGoalStandings';
-import { useMember } from '@/hooks/session/useSession';
-import { isTaughtBy } from '@/lib/access';
 import { groupCaseload } from '@/lib/goals/caseload';
 import { translate } from '@/locales/translate';
 
@@ -25,17 +24,10 @@ import { GoalsUnavailable } from './GoalsUnavailable';
 
 /** The goals of all the user's students. It scrolls, so it belongs directly in a `ScreenFrame`. */
 export function CaseloadOverview(): ReactElement {
-  const { userId } = useMember();
   const { canWrite } = useWriteAccess();
-  const students = useDocuments('students');
+  const students = useCaseloadStudents();
   const studentsById = useDocumentsById('students');
-  const studentIds = useMemo(
-    () =>
-      students
-        .filter((student) => !student.archived && isTaughtBy(student, userId))
-        .map(({ id }) => id),
-    [students, userId],
-  );
+  const studentIds = useMemo(() => students.map(({ id }) => id), [students]);
   const standings = useCaseloadStandings(studentIds);
   const sections = useMemo(() => groupCaseload(standings), [standings]);
   const [promptGoalId, setPromptGoalId] = useState<string | null>(null);
@@ -68,7 +60,7 @@ export function CaseloadOverview(): ReactElement {
                 <Button
                   compact
                   icon={Trophy}
-                  label={translate('goals.actions.achieved')}
+                  label={translate('goals.actions.markAchieved')}
                   onPress={() => setPromptGoalId(standing.goal.id)}
                 />
               )}

@@ -1,13 +1,14 @@
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 
-import { Button, type LabeledAction } from '@/components/ui/Button';
+import { Button, type ButtonVariant, type LabeledAction } from '@/components/ui/Button';
 import { ReadOnlyLine } from '@/components/ui/ReadOnlyLine';
 import { useWriteAccess, type Owner } from '@/hooks/data/useWriteAccess';
 import { translate } from '@/locales/translate';
 
 interface GoalSaveButtonProps extends LabeledAction {
   owner?: Owner;
+  variant?: ButtonVariant;
   isLoading?: boolean;
 }
 

@@ -17,7 +17,6 @@ import type { Goal, GoalEvaluation } from '@/types/teaching';
 
 import { useEdits } from '../data/useEdits';
 import { useMember } from '../session/useSession';
-import { useDialog } from '../ui/useDialog';
 import { useGoalActions } from './useGoalActions';
 
 interface NewEvaluation extends Pick<GoalEvaluation, 'date' | 'level'> {
@@ -47,22 +46,11 @@ function readEvaluations(goalId: string): GoalEvaluation[] {
 /** Writes evaluations, and follows a write with the achieved prompt or an offer to reopen the goal. */
 export function useEvaluationActions(): EvaluationActions & AchievedPromptState {
   const { saveEdit, createId } = useEdits();
-  const { setGoalStatus } = useGoalActions();
-  const { confirm } = useDialog();
+  const { offerReopening } = useGoalActions();
   const { userId } = useMember();
   const [promptGoalId, setPromptGoalId] = useState<string | null>(null);
 
   const actions = useMemo<EvaluationActions>(() => {
-    async function offerReopening(goal: Goal): Promise<void> {
-      const isConfirmed = await confirm({
-        title: translate('goals.reopenPrompt.title'),
-        message: translate('goals.reopenPrompt.message'),
-        confirmLabel: translate('goals.actions.active'),
-        cancelLabel: translate('goals.reopenPrompt.keep'),
-      });
-      if (isConfirmed) await setGoalStatus(goal, 'active');
-    }
-
     async function saveChange(goalId: string, change: DocumentChange): Promise<boolean> {
       const { goals, students } = syncStore.getState().tables;
       const goal = goals.byId.get(goalId);
@@ -84,8 +72,12 @@ export function useEvaluationActions(): EvaluationActions & AchievedPromptState 
         shouldPromptAchieved({ goal, student, userId, savedEvaluation, evaluations })
       )
         setPromptGoalId(goalId);
-      if (previous && shouldOfferReopening(goal, evaluationsBefore, evaluations))
-        void offerReopening(goal);
+      if (previous && shouldOfferReopening(goal, evaluationsBefore, evaluations)) {
+        void offerReopening(goal, {
+          message: translate('goals.reopenPrompt.levelLostMessage'),
+          cancelLabel: translate('goals.reopenPrompt.keep'),
+        });
+      }
       return true;
     }
 
@@ -113,7 +105,7 @@ export function useEvaluationActions(): EvaluationActions & AchievedPromptState 
       },
       deleteEvaluation: (base) => saveChange(base.goalId, buildDelete('goalEvaluations', base)),
     };
-  }, [saveEdit, createId, setGoalStatus, confirm, userId]);
+  }, [saveEdit, createId, offerReopening, userId]);
 
   return {
     ...actions,

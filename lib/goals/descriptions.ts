@@ -1,5 +1,5 @@
 import { HIGHEST_LEVEL } from '@/constants/enums';
-import { formatDate, type DateFormat } from '@/lib/format/dates';
+import { formatDate, formatRelativeDate, type DateFormat } from '@/lib/format/dates';
 import { translate } from '@/locales/translate';
 import type { IsoDate } from '@/types/primitives';
 import type { Goal, GoalEvaluation } from '@/types/teaching';
@@ -12,8 +12,12 @@ import type { GoalStanding } from './standing';
 const EVIDENCE_EVALUATION_COUNT = 3;
 
 /** Goals often span a year, so a date outside the current year includes its year. */
-export function getGoalDateFormat(date: IsoDate, today: IsoDate): DateFormat {
+function getGoalDateFormat(date: IsoDate, today: IsoDate): DateFormat {
   return date.slice(0, 4) === today.slice(0, 4) ? 'short' : 'withYear';
+}
+
+export function formatHistoryDate(date: IsoDate, today: IsoDate): string {
+  return formatRelativeDate(date, today, getGoalDateFormat(date, today));
 }
 
 function describeDaysLeft(daysLeft: number): string {

@@ -1,5 +1,6 @@
 import { sortBy } from 'es-toolkit/array';
 
+import { GOAL_STATUSES } from '@/constants/enums';
 import { getDaysBetween } from '@/lib/time/dates';
 import { getZonedDateTime } from '@/lib/time/zones';
 import type { IsoDate } from '@/types/primitives';
@@ -72,13 +73,14 @@ export function getGoalStanding(
   return { ...standing, attention: getAttentionReason(standing) };
 }
 
-/** Sorted by target date, so that a score does not reorder the list. */
+/** Sorted by status and then by target date, so that a score does not reorder the list. */
 export function listGoalStandings(
   goals: readonly Goal[],
   evaluationsByGoalId: Readonly<Record<string, readonly GoalEvaluation[]>>,
   context: StandingContext,
 ): GoalStanding[] {
-  return sortBy(goals, ['targetDate', 'createdAt', 'id']).map((goal) =>
+  const getStatusIndex = ({ status }: Goal): number => GOAL_STATUSES.indexOf(status);
+  return sortBy(goals, [getStatusIndex, 'targetDate', 'createdAt', 'id']).map((goal) =>
     getGoalStanding(goal, evaluationsByGoalId[goal.id] ?? [], context),
   );
 }

@@ -46,7 +46,12 @@ export const goals = {
     message: 'Connect to the internet to load them.',
     partial: 'You’re offline, so some goals or evaluations may be missing.',
   },
-  notFound: { title: 'We can’t find this goal', message: 'The link may be out of date.' },
+  notFound: {
+    goal: 'We can’t find this goal',
+    student: 'We can’t find this student',
+    message: 'The link may be out of date.',
+    goBack: 'Go back',
+  },
   empty: {
     title: 'No goals yet',
     message: 'Write what %{name} is working toward, then score it in one tap during lessons.',
@@ -70,17 +75,13 @@ export const goals = {
     saved: 'Goal saved',
   },
   actions: {
-    achieved: 'Mark achieved',
-    dropped: 'Drop goal',
-    droppedDescription: 'Stops tracking and keeps the history',
-    active: 'Reopen goal',
+    markAchieved: 'Mark achieved',
+    drop: 'Drop goal',
+    dropDescription: 'Stops tracking and keeps the history',
+    reopen: 'Reopen goal',
     copy: 'Copy to another student',
   },
-  statusChanged: {
-    achieved: 'Goal marked achieved',
-    dropped: 'Goal dropped',
-    active: 'Goal reopened',
-  },
+  dropped: 'Goal dropped',
   editSummaries: { goal: 'Goal for %{name}', evaluation: 'Evaluation for %{name}' },
   chart: {
     title: 'Progress',
@@ -138,10 +139,12 @@ export const goals = {
     save: 'Save change',
     delete: 'Delete change',
     deleteTitle: 'Delete this teaching change?',
+    deleteMessage: 'Its line leaves the chart, and pace and trend will update.',
   },
   reopenPrompt: {
     title: 'Reopen this goal?',
-    message: 'It’s marked achieved, but its latest evaluation is no longer a 4.',
+    message: 'It becomes an active goal again and keeps its evaluations.',
+    levelLostMessage: 'It’s marked achieved, but its latest evaluation is no longer a 4.',
     keep: 'Keep achieved',
   },
   achievedPrompt: {

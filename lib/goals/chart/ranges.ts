@@ -15,6 +15,10 @@ export interface RangeOption {
 
 const FOUR_WEEK_DAY_COUNT = 28;
 
+export function getFourWeekRange(today: IsoDate): DateRange {
+  return { startDate: addDays(today, 1 - FOUR_WEEK_DAY_COUNT), endDate: today };
+}
+
 /** The shortest range that contains `firstDate` and every date in `otherDates`. */
 export function getEnclosingRange(firstDate: IsoDate, otherDates: readonly IsoDate[]): DateRange {
   return {
@@ -50,10 +54,7 @@ export function listRangeOptions(
     range: { startDate, endDate },
   });
   return compact([
-    createOption('fourWeeks', {
-      startDate: addDays(today, 1 - FOUR_WEEK_DAY_COUNT),
-      endDate: today,
-    }),
+    createOption('fourWeeks', getFourWeekRange(today)),
     semesterRange && createOption('semester', semesterRange),
     createOption('all', fullRange),
   ]);

@@ -1,0 +1,3 @@
+export { GoalDetailScreen } from './GoalDetailScreen';
+export { GoalEditorScreen } from './GoalEditorScreen';
+export { ProgressReportScreen } from './ProgressReportScreen';

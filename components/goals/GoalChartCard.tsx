@@ -1,0 +1,50 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Card } from '@/components/ui/Card';
+import { ChipGroup } from '@/components/ui/ChipGroup';
+import { Row } from '@/components/ui/Layout';
+import { SPACING } from '@/constants/theme';
+import { useRangeOptions } from '@/hooks/goals/useRangeOptions';
+import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
+import { getFullRange, type RangeName } from '@/lib/goals/chart/ranges';
+import type { GoalStanding } from '@/lib/goals/standing';
+import { translate } from '@/locales/translate';
+
+import { GoalChart } from './GoalChart';
+
+export function GoalChartCard({
+  standing: { goal, evaluations },
+}: {
+  standing: GoalStanding;
+}): ReactElement {
+  const today = useSchoolDate();
+  const [rangeName, setRangeName] = useState<RangeName>('all');
+  const fullRange = useMemo(
+    () => getFullRange(goal, evaluations, today),
+    [goal, evaluations, today],
+  );
+  const rangeOptions = useRangeOptions(fullRange);
+  const range = rangeOptions.find(({ value }) => value === rangeName)?.range ?? fullRange;
+  return (
+    <Card gap={SPACING.small}>
+      <Row wrap justify="space-between" gap={SPACING.small}>
+        <AppText role="heading" aria-level={2} variant="cardTitle">
+          {translate('goals.chart.title')}
+        </AppText>
+        <View style={styles.ranges}>
+          <ChipGroup
+            label={translate('goals.chart.range')}
+            options={rangeOptions}
+            value={rangeName}
+            onChange={setRangeName}
+          />
+        </View>
+      </Row>
+      <GoalChart goal={goal} evaluations={evaluations} range={range} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ ranges: { maxWidth: '100%' } });

@@ -1,0 +1,122 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { Divider } from '@/components/ui/Divider';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/Layout';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { getBodyStyle } from '@/components/ui/screenLayout';
+import { RADII, SPACING } from '@/constants/theme';
+import { createStyles } from '@/hooks/ui/createStyles';
+import { listGoalHistory, type HistoryEntry } from '@/lib/goals/history';
+import type { GoalStanding } from '@/lib/goals/standing';
+import { translate } from '@/locales/translate';
+import type { Student } from '@/types/roster';
+import type { Goal } from '@/types/teaching';
+
+import { EvaluationRow, TeachingChangeRow } from './HistoryRows';
+
+interface GoalHistoryListProps {
+  student: Student;
+  standing: GoalStanding;
+  isLoading: boolean;
+  onEditEntry: (entry: HistoryEntry) => void;
+  /** Scrolls with the list, above its first row. */
+  children: ReactNode;
+}
+
+/** A virtualized list of evaluations and teaching changes, drawn as one card. */
+export function GoalHistoryList({
+  student,
+  standing: { goal, evaluations },
+  isLoading,
+  onEditEntry,
+  children,
+}: GoalHistoryListProps): ReactElement {
+  const styles = useStyles();
+  const entries = useMemo(() => listGoalHistory(goal, evaluations), [goal, evaluations]);
+  return (
+    <FlatList
+      data={entries}
+      initialNumToRender={5}
+      maxToRenderPerBatch={5}
+      windowSize={3}
+      contentContainerStyle={getBodyStyle({})}
+      ListHeaderComponent={<Column style={styles.header}>{children}</Column>}
+      ListEmptyComponent={
+        isLoading ? (
+          <LoadingState />
+        ) : (
+          <EmptyState
+            icon={ChartLine}
+            title={translate('goals.evaluation.emptyTitle')}
+            message={translate('goals.evaluation.emptyMessage')}
+          />
+        )
+      }
+      renderItem={({ item, index }) => (
+        <HistoryItem
+          student={student}
+          goal={goal}
+          entry={item}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
+          onEditEntry={onEditEntry}
+        />
+      )}
+    />
+  );
+}
+
+interface HistoryItemProps extends Pick<GoalHistoryListProps, 'student' | 'onEditEntry'> {
+  goal: Goal;
+  entry: HistoryEntry;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+const HistoryItem = memo(function HistoryItem({
+  student,
+  goal,
+  entry,
+  isFirst,
+  isLast,
+  onEditEntry,
+}: HistoryItemProps): ReactElement {
+  const styles = useStyles();
+  const editEntry = (): void => onEditEntry(entry);
+  return (
+    <View style={[styles.item, isFirst && styles.firstItem, isLast && styles.lastItem]}>
+      {!isFirst && <Divider />}
+      {entry.kind === 'evaluation' ? (
+        <EvaluationRow goal={goal} evaluation={entry.evaluation} onEdit={editEntry} />
+      ) : (
+        <TeachingChangeRow student={student} change={entry.change} onEdit={editEntry} />
+      )}
+    </View>
+  );
+});
+
+const useStyles = createStyles(({ colors }) => ({
+  header: { marginBottom: SPACING.small },
+  item: {
+    paddingHorizontal: 14,
+    borderLeftWidth: 1,
+    borderRightWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  firstItem: {
+    paddingTop: 3,
+    borderTopWidth: 1,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+  },
+  lastItem: {
+    paddingBottom: 3,
+    borderBottomWidth: 1,
+    borderBottomLeftRadius: RADII.card,
+    borderBottomRightRadius: RADII.card,
+  },
+}));

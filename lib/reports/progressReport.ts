@@ -1,0 +1,88 @@
+import { compact } from 'es-toolkit/array';
+import { range } from 'es-toolkit/math';
+
+import { PAPER_COLORS } from '@/constants/paper';
+import { formatDateRange } from '@/lib/format/dates';
+import { formatGrade } from '@/lib/format/names';
+import type { GoalStanding } from '@/lib/goals/standing';
+import { html, renderMultilineText, type Html } from '@/lib/printing/html';
+import type { PaperContent } from '@/lib/printing/paperLayout';
+import { filterRecords } from '@/lib/records/recordFilter';
+import { renderRecordsSection } from '@/lib/records/recordsHtml';
+import { translate } from '@/locales/translate';
+import type { Student } from '@/types/roster';
+import type { StudentRecord } from '@/types/teaching';
+
+import { CHART_STYLES, renderChartLegend } from './chartHtml';
+import { GOAL_SECTION_STYLES, renderGoalSection, type MemberNameGetter } from './goalSection';
+import { isGoalIncluded, type ReportOptions } from './reportOptions';
+
+interface ReportData {
+  student: Student;
+  standings: readonly GoalStanding[];
+  records: readonly StudentRecord[];
+  getMemberName: MemberNameGetter;
+}
+
+const BLANK_SUMMARY_LINE_COUNT = 5;
+
+const SIGNATORIES = ['teacher', 'guardian', 'administrator'] as const;
+
+const CLOSING_STYLES = `
+  .writing-line { height: 21pt; border-bottom: 0.5pt solid ${PAPER_COLORS.rule}; }
+  .signatures { display: flex; gap: 18pt; padding-top: 44pt; }
+  .signatures p { flex: 1; padding-top: 3pt; border-top: 0.75pt solid ${PAPER_COLORS.ink}; font-size: 9pt; }
+`;
+
+function renderClosing(summary: string): Html {
+  const writingLines = range(BLANK_SUMMARY_LINE_COUNT).map(
+    () => html`<div class="writing-line"></div>`,
+  );
+  const signatureLines = SIGNATORIES.map(
+    (signatory) =>
+      html`<p>
+        <b>${translate(`reports.signatures.${signatory}`)}</b><br /><span class="muted"
+          >${translate('reports.signatureCaption')}</span
+        >
+      </p>`,
+  );
+  return html`<section class="block">
+    <h2>${translate('reports.summary')}</h2>
+    ${summary ? html`<p>${renderMultilineText(summary)}</p>` : writingLines}
+    <div class="signatures block">${signatureLines}</div>
+  </section>`;
+}
+
+export function renderProgressReport(
+  { student, standings, records, getMemberName }: ReportData,
+  options: ReportOptions,
+): PaperContent {
+  const { startDate, endDate, recordCategories } = options;
+  const teacherNames = compact(
+    [student.ownerTeacherId, ...student.coTeacherIds].map(getMemberName),
+  );
+  const goalSections = standings
+    .filter((standing) => isGoalIncluded(standing, options))
+    .map((standing) => renderGoalSection(standing, options, getMemberName));
+  const includedRecords = filterRecords(records, {
+    startDate,
+    endDate,
+    categories: recordCategories,
+  });
+  const sections = [
+    goalSections.length > 0 && renderChartLegend(),
+    goalSections,
+    renderRecordsSection(includedRecords, getMemberName),
+    renderClosing(options.summary),
+  ];
+  return {
+    title: translate('reports.documentTitle', { name: student.name }),
+    subtitle: compact([
+      formatGrade(student.grade),
+      formatDateRange(options, 'withYear'),
+      teacherNames.join(', '),
+    ]).join(' · '),
+    styles: CHART_STYLES + GOAL_SECTION_STYLES + CLOSING_STYLES,
+    body: html`${sections}`,
+  };
+}

@@ -1,0 +1,23 @@
+import type { Page } from '@playwright/test';
+
+import type { SampleSchool } from '@/dev/seed';
+import type { Level } from '@/types/primitives';
+
+export function getGoalPath(school: SampleSchool, goalKey: keyof SampleSchool['goalIds']): string {
+  const goalId = school.goalIds[goalKey];
+  const studentId = school.data.goals.find(({ id }) => id === goalId)?.studentId;
+  return `/students/${studentId}/goals/${goalId}`;
+}
+
+/** Adds an evaluation from Goal Detail. Without `date`, it keeps the default of today. */
+export async function addEvaluation(page: Page, level: Level, date?: string): Promise<void> {
+  await page.getByRole('button', { name: 'Add evaluation' }).click();
+  await page.getByRole('radio', { name: `${level}, ` }).click();
+  if (date) await page.getByLabel('Date', { exact: true }).fill(date);
+  await page.getByRole('button', { name: 'Save evaluation' }).click();
+}
+
+export async function chooseGoalAction(page: Page, actionName: string): Promise<void> {
+  await page.getByRole('button', { name: 'More actions' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: actionName }).click();
+}
