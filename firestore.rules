@@ -339,7 +339,9 @@ service cloud.firestore {
           ])
           && isName(data.name)
           && data.grades.hasOnly([0, 1, 2, 3, 4, 5, 6, 7, 8, 9, 10, 11, 12])
+          && data.grades.size() <= 13
           && data.weekdays.hasOnly([1, 2, 3, 4, 5])
+          && data.weekdays.size() <= 5
           && data.everyday is bool
           && isPeriodList(data.periods);
       }

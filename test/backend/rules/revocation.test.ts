@@ -86,3 +86,10 @@ test('a removed staff member cannot read a slot that names them', async () => {
   await seedFields(`memberships/${USERS.unassignedStaff}`, { status: 'removed' });
   expect(await getAs(USERS.unassignedStaff, SAMPLES.studentSlot)).toBe('denied');
 });
+
+test('a removed member cannot read their announcementRead', async () => {
+  await seedDocument(SAMPLES.announcementRead);
+  expect(await getAs(USERS.owner, SAMPLES.announcementRead)).toBe('allowed');
+  await seedFields(`memberships/${USERS.owner}`, { status: 'removed' });
+  expect(await getAs(USERS.owner, SAMPLES.announcementRead)).toBe('denied');
+});

@@ -24,6 +24,7 @@ import {
 
 setUpDatabase();
 
+const allGrades = range(LIMITS.highestGrade + 1);
 const period = { number: 1, start: '09:00', end: '09:40' };
 const dateRange = { startDate: '2026-08-01', endDate: '2027-06-29' };
 const DATE_RANGE: Record<string, ValueCase[]> = {
@@ -59,10 +60,14 @@ describeFields(SAMPLES.bellSchedule, {
   id: RANDOM_ID,
   name: NAME,
   grades: [
-    ['an unknown grade', [LIMITS.highestGrade + 1], range(LIMITS.highestGrade + 1)],
+    ['an unknown grade', [LIMITS.highestGrade + 1], allGrades],
+    ['more elements than grades', [0, ...allGrades], allGrades],
     ['a number', 1, [1]],
   ],
-  weekdays: [['Saturday', [6], WEEKDAYS]],
+  weekdays: [
+    ['Saturday', [6], WEEKDAYS],
+    ['more elements than weekdays', [1, ...WEEKDAYS], WEEKDAYS],
+  ],
   everyday: BOOLEAN,
   periods: getListCases(period, LIMITS.periodCount, getMapCases(period, PERIOD_SPAN)),
 });

@@ -10,7 +10,7 @@ describe.each([
   { collection: 'memberships', fields: buildMembership(), readers: MEMBERS },
   { collection: 'formerMembers', fields: buildFormerMember(), readers: MEMBERS },
   { collection: 'inviteCodes', fields: buildInviteCode(), readers: ADMINS },
-  ...['subscriptionCodes', 'redeemAttempts', 'pushClaims', 'students/student1/notes'].map(
+  ...['subscriptionCodes', 'redeemAttempts', 'deliveryClaims', 'students/student1/notes'].map(
     (collection) => ({ collection, fields: { id: USERS.owner, schoolId: 'school1' }, readers: [] }),
   ),
 ])('$collection', ({ collection, fields, readers }) => {

@@ -1,3 +1,4 @@
+import { range } from 'es-toolkit/math';
 import { HIGHEST_LEVEL } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
 import { createIds, type TestFields } from './documents';
@@ -53,27 +54,27 @@ export function getMapCases(
   return [...keyCases, ['an unknown key', { ...validMap, unknown: 1 }, validMap]];
 }
 
-/** Applies `elementCases` to a list, and adds cases for its length and for each index. */
+/** Applies `elementCases` at index 0 and the first of them at every index. Adds length cases. */
 export function getListCases(
   validElement: unknown,
   maxCount: number,
   elementCases: ValueCase[],
 ): ValueCase[] {
   const fullList = Array.from({ length: maxCount }, () => validElement);
+  const applyAtIndex = (
+    [description, invalidValue, validValue]: ValueCase,
+    index: number,
+  ): ValueCase => [
+    `${description} at index ${index}`,
+    fullList.with(index, invalidValue),
+    fullList.with(index, validValue),
+  ];
   return [
     [`more than ${maxCount} elements`, [...fullList, validElement], fullList],
     ['an empty map', {}, fullList],
     ['a string', 'x'.repeat(maxCount), fullList],
-    ...fullList.map((_, index): ValueCase => [
-      `null at index ${index}`,
-      fullList.with(index, null),
-      fullList,
-    ]),
-    ...elementCases.map(([description, invalidValue, validValue]): ValueCase => [
-      `an element with ${description}`,
-      fullList.with(0, invalidValue),
-      fullList.with(0, validValue),
-    ]),
+    ...elementCases.map((elementCase) => applyAtIndex(elementCase, 0)),
+    ...range(1, maxCount).map((index) => applyAtIndex(elementCases[0]!, index)),
   ];
 }
 
