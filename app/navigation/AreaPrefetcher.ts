@@ -1,8 +1,20 @@
+import { noop } from 'es-toolkit/function';
 import { useEffect } from 'react';
+
+import { waitUntilIdle } from '@/services/device/idle';
+import { loadViewShot } from '@/services/device/viewCapture';
 
 import { prefetchAreas } from './lazyArea';
 
+/** Includes the capture library, so that an image export works offline in a browser. */
+async function prefetchChunks(): Promise<void> {
+  await prefetchAreas();
+  await waitUntilIdle();
+  // An export imports the library again and shows its own error.
+  await loadViewShot().catch(noop);
+}
+
 export function AreaPrefetcher(): null {
-  useEffect(() => void prefetchAreas(), []);
+  useEffect(() => void prefetchChunks(), []);
   return null;
 }

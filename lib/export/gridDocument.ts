@@ -1,7 +1,9 @@
 import type { ToneName } from '@/constants/theme';
 
-/** `shaded` is a lesson that is not attended. The legend lists each marker that a document uses. */
-export type GridMarker = 'shaded' | 'clash';
+/** In legend order. `shaded` means pulled out; `faint` is a special lesson that is not attended. */
+const GRID_MARKERS = ['inclusive', 'special', 'shaded', 'faint', 'clash'] as const;
+
+export type GridMarker = (typeof GRID_MARKERS)[number];
 
 export interface GridEntry {
   title: string;
@@ -30,4 +32,15 @@ export interface GridDocument {
   grids: PrintableGrid[];
   /** Lines below the legend. */
   notes?: string[];
+}
+
+/** The markers that `grids` use, for the legend. */
+export function listMarkers(grids: readonly PrintableGrid[]): GridMarker[] {
+  const entries = grids.flatMap(({ rows }) => rows).flatMap(({ cells }) => cells.flat());
+  return GRID_MARKERS.filter((marker) => entries.some((entry) => entry.marker === marker));
+}
+
+/** The number of entries in the fullest cell of `row`. */
+export function getMaxEntryCount(row: GridRow): number {
+  return Math.max(...row.cells.map((entries) => entries.length));
 }

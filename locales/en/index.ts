@@ -4,6 +4,7 @@ import { auth } from './auth';
 import { common } from './common';
 import { compare } from './compare';
 import { conflicts } from './conflicts';
+import { exporting } from './exporting';
 import { fields } from './fields';
 import { goals } from './goals';
 import { lessons } from './lessons';
@@ -35,6 +36,7 @@ export const en = {
   common,
   compare,
   conflicts,
+  exporting,
   fields,
   goals,
   lessons,

@@ -4,6 +4,7 @@ import * as Sharing from 'expo-sharing';
 
 import { PAPER_MARGIN_POINTS } from '@/constants/paper';
 import type { PaperDocument } from '@/lib/printing/paperLayout';
+import { createFileName } from '@/lib/text/fileName';
 
 export type PaperOutput = (paperDocument: PaperDocument) => Promise<void>;
 
@@ -21,16 +22,9 @@ const PAGE_SIZES = {
   landscape: { width: 792, height: 612 },
 };
 
-const MAX_FILE_NAME_LENGTH = 60;
-
 /** iOS rejects with this code when the user closes the dialog without printing. */
 function isCancellation(error: unknown): boolean {
   return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
-}
-
-function getPdfFileName(title: string): string {
-  const characters = Array.from(title.replace(/[\\/:*?"<>|%#\s]+/g, '-'));
-  return `${characters.slice(0, MAX_FILE_NAME_LENGTH).join('')}.pdf`;
 }
 
 export async function openPrintDialog({ markup, orientation }: PaperDocument): Promise<void> {
@@ -52,7 +46,7 @@ export const openPdfShareSheet: PaperOutput | null = async ({ title, markup, ori
     ...PAGE_SIZES[orientation],
   });
   const pdfFile = new File(uri);
-  await pdfFile.move(new File(Paths.cache, getPdfFileName(title)), { overwrite: true });
+  await pdfFile.move(new File(Paths.cache, createFileName(title, 'pdf')), { overwrite: true });
   await Sharing.shareAsync(pdfFile.uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',
