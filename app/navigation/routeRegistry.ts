@@ -1,5 +1,6 @@
 import { announcementRoutes } from '@/app/announcements/routes';
 import { calendarRoutes } from '@/app/calendar/routes';
+import { compareRoutes } from '@/app/compare/routes';
 import { goalRoutes } from '@/app/goals/routes';
 import { memberRoutes } from '@/app/members/routes';
 import { notificationRoutes } from '@/app/notifications/routes';
@@ -23,6 +24,7 @@ export interface RoleRoutes {
 const ALL_ROUTES: readonly MemberRoute[] = [
   ...todayRoutes,
   ...timetableRoutes,
+  ...compareRoutes,
   ...planRoutes,
   ...goalRoutes,
   ...studentRoutes,

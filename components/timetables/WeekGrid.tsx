@@ -1,14 +1,11 @@
 import { keyBy } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { Touchable } from '@/components/ui/Touchable';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { type CellPosition, getCellKey } from '@/lib/timetables/cellPosition';
-import { describeCell, type GridCell } from '@/lib/timetables/gridCells';
+import type { GridCell } from '@/lib/timetables/gridCells';
 
-import { CELL_RADIUS } from './gridMetrics';
-import { WeekGridCell } from './WeekGridCell';
+import { LabeledGridCell } from './LabeledGridCell';
 import { WeekGridLayout, type WeekGridLayoutProps } from './WeekGridLayout';
 
 interface WeekGridProps extends Omit<WeekGridLayoutProps, 'renderCell'> {
@@ -31,20 +28,16 @@ export function WeekGrid({
 
   function renderCell(position: CellPosition): ReactElement {
     const cell = cellsByKey[getCellKey(position)];
-    const label = describeCell(position, cell);
-    const content = <WeekGridCell cell={cell} showsDetail={isWide} />;
-    return onCellPress && isCellPressable(cell) ? (
-      <Touchable aria-label={label} style={styles.cell} onPress={() => onCellPress(position)}>
-        {content}
-      </Touchable>
-    ) : (
-      <View accessible role="img" aria-label={label} style={styles.cell}>
-        {content}
-      </View>
+    const isPressable = onCellPress && isCellPressable(cell);
+    return (
+      <LabeledGridCell
+        position={position}
+        cell={cell}
+        showsDetail={isWide}
+        onPress={isPressable ? () => onCellPress(position) : undefined}
+      />
     );
   }
 
   return <WeekGridLayout {...layoutProps} renderCell={renderCell} />;
 }
-
-const styles = StyleSheet.create({ cell: { flexGrow: 1, borderRadius: CELL_RADIUS } });

@@ -26,7 +26,8 @@ export function WeekGridCell({ cell, showsDetail }: WeekGridCellProps): ReactEle
   if (!cell) return <View style={[styles.cell, styles.empty]} />;
 
   const toneName = getSubjectTone(cell.subject);
-  const isMuted = cell.isFaint || cell.isHatched;
+  const isFaint = cell.isFaint || cell.isUnattended;
+  const isMuted = isFaint || cell.isHatched;
   // A single word is truncated, because wrapping would split it.
   const canWrap = !cell.hasClash && cell.subject.includes(' ');
   return (
@@ -34,18 +35,20 @@ export function WeekGridCell({ cell, showsDetail }: WeekGridCellProps): ReactEle
       style={[
         styles.cell,
         { backgroundColor: tones[toneName].fill },
-        cell.isFaint && styles.faint,
+        isFaint && styles.faint,
         cell.isHatched && styles.hatched,
         cell.hasClash && styles.clash,
       ]}
     >
-      {cell.isFaint && <View style={[styles.tint, { backgroundColor: tones[toneName].fill }]} />}
+      {isFaint && <View style={[styles.tint, { backgroundColor: tones[toneName].fill }]} />}
       {cell.isHatched && <Hatching />}
       {cell.isSpecial && (
         <View style={[styles.specialBar, { backgroundColor: tones[toneName].accent }]} />
       )}
       {cell.hasClash && <Icon icon={TriangleAlert} size={12} color="clash" />}
-      <CellText text={cell.subject} isMuted={isMuted} lineCount={canWrap ? 2 : 1} />
+      {cell.subject ? (
+        <CellText text={cell.subject} isMuted={isMuted} lineCount={canWrap ? 2 : 1} />
+      ) : null}
       {cell.secondSubject ? <CellText text={cell.secondSubject} isMuted={isMuted} /> : null}
       {showsDetail && cell.detail ? <CellText text={cell.detail} isMuted /> : null}
       {cell.hasStaff && (

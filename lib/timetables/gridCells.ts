@@ -17,6 +17,8 @@ export interface GridCell extends CellPosition {
   isHatched?: boolean;
   /** The lesson comes from a class timetable. */
   isFaint?: boolean;
+  /** A special class lesson during which the student stays inclusive. It is rendered faintly. */
+  isUnattended?: boolean;
   /** The student attends this lesson in the special class. */
   isSpecial?: boolean;
   hasClash?: boolean;
@@ -56,6 +58,7 @@ export function describeCell(position: CellPosition, cell: GridCell | undefined)
     cell?.isSpecial && translate('timetables.grid.special'),
     cell?.hasStaff && translate('timetables.grid.withStaff'),
     cell?.isFaint && translate('timetables.grid.fromClass'),
+    cell?.isUnattended && translate('compare.unattended'),
     cell?.isHatched && translate('timetables.grid.pulledOut'),
     cell?.hasClash && translate('timetables.grid.clash'),
   ]);

@@ -1,1 +1,60 @@
-export const compare = {} as const;
+export const compare = {
+  title: 'Compare',
+  pickStudent: 'Pick a student',
+  changeStudent: 'Change student',
+  addStudent: 'Add student',
+  view: { label: 'View', week: 'Week', day: 'One day' },
+  gridTitle: { inclusive: 'Inclusive class %{name}', special: 'Special class %{name}' },
+  unattended: 'doesn’t attend',
+  clashes: {
+    banner: { one: '1 clash: %{position}', other: '%{count} clashes, the first on %{position}' },
+    resolve: { one: 'Resolve', other: 'Resolve all' },
+    sheetTitle: { one: 'Resolve clash', other: 'Resolve %{count} clashes' },
+    question: {
+      one: 'Where is %{name} on %{position}?',
+      other: 'Where is %{name} in these periods?',
+    },
+    removesLesson: {
+      one: 'The other lesson is removed from %{name}’s own timetable.',
+      other: 'In %{count} periods, the other lesson is removed from %{name}’s own timetable.',
+    },
+    keepsClasses: 'Only %{name}’s timetable changes. The classes stay as they are.',
+    resolved: { one: 'Clash resolved', other: '%{count} clashes resolved' },
+    askOwner: 'Only %{name}’s teachers can resolve clashes. Ask %{ownerName}.',
+    expired: 'Clashes can be resolved again once the subscription is renewed.',
+  },
+  summary: {
+    title: 'Time in each setting',
+    inclusive: 'Inclusive',
+    pulledOut: 'Pulled out',
+    clash: 'Clash',
+    periods: { one: '1 period', other: '%{count} periods' },
+    share: '%{percent}% of week',
+    note: '%{setting}: %{periods}, %{minuteCount} min (%{percent}%)',
+  },
+  missed: {
+    title: 'Missed in the inclusive class',
+    periods: {
+      one: '%{missedCount} of 1 period · %{missedMinuteCount} min',
+      other: '%{missedCount} of %{count} periods · %{missedMinuteCount} min',
+    },
+    all: 'Misses all',
+    none: '%{name} misses no inclusive lessons.',
+  },
+  empty: {
+    noSelection: 'Whose week do you want to compare?',
+    noSelectionHint:
+      'See a student’s inclusive and special class timetables together, with any clashes.',
+    studentNotFound: 'We can’t find this student',
+    studentNotFoundHint: 'The link may be out of date, or the student isn’t shared with you.',
+    noStudents: 'No students yet',
+    noStudentsHint: 'Students appear here once they have been added.',
+    noPeriods: 'Nothing to compare yet',
+    noPeriodsHint: 'An administrator needs to set up the semester and its period times first.',
+    unavailable: 'This semester isn’t on this device',
+    unavailableHint: 'Connect to the internet to load its timetables.',
+    noLessons: 'No timetable yet',
+    noLessonsHint: 'Neither %{name} nor their classes have lessons in this semester.',
+  },
+  editTimetable: 'Edit %{name}’s timetable',
+} as const;

@@ -1,0 +1,15 @@
+import { createLazyArea } from '@/app/navigation/lazyArea';
+import type { MemberRoute } from '@/app/navigation/routeDefinition';
+import { ROLES } from '@/constants/enums';
+
+const { createScreen } = createLazyArea(() => import('./screens'));
+
+export const compareRoutes: MemberRoute[] = [
+  {
+    name: 'Compare',
+    path: 'compare',
+    roles: ROLES,
+    titleKey: 'compare.title',
+    component: createScreen('CompareScreen'),
+  },
+];

@@ -1,0 +1,103 @@
+import { useNavigation } from '@react-navigation/native';
+import { intersectionWith } from 'es-toolkit/array';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import Pencil from 'lucide-react-native/icons/pencil';
+import { type ReactElement, useState } from 'react';
+
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useResolveClashes } from '@/hooks/compare/useResolveClashes';
+import { useWriteAccess } from '@/hooks/data/useWriteAccess';
+import { useCalendar } from '@/hooks/schedule/useCalendar';
+import type { Comparison } from '@/lib/compare/comparison';
+import { listMissedSubjects, listSettingTotals } from '@/lib/compare/summary';
+import { getTimetableId } from '@/lib/documents/ids';
+import { getShortName } from '@/lib/format/shortNames';
+import { type CellPosition, isSamePosition } from '@/lib/timetables/cellPosition';
+import { translate } from '@/locales/translate';
+import type { LocationType, Weekday } from '@/types/primitives';
+
+import { ClashBanner } from './ClashBanner';
+import { DayComparison } from './DayComparison';
+import { Legend } from './Legend';
+import { MissedSubjectList } from './MissedSubjectList';
+import { ResolveSheet } from './ResolveSheet';
+import { SettingTotalsCard } from './SettingTotalsCard';
+import { WeekComparison } from './WeekComparison';
+
+interface ComparisonBodyProps {
+  comparison: Comparison;
+  /** Null shows the whole week. */
+  weekday: Weekday | null;
+}
+
+export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): ReactElement {
+  const { student, semester, placements, clashes } = comparison;
+  const navigation = useNavigation();
+  const calendar = useCalendar();
+  const { canWrite } = useWriteAccess(student);
+  const resolveClashes = useResolveClashes(comparison);
+  const [selectedPositions, setSelectedPositions] = useState<readonly CellPosition[]>([]);
+  const selectedClashes = intersectionWith(clashes, selectedPositions, isSamePosition);
+
+  const name = getShortName(student.name);
+  const timetableId = getTimetableId({
+    semesterId: semester.id,
+    ownerType: 'student',
+    ownerId: student.id,
+  });
+  const editAction = {
+    icon: Pencil,
+    label: translate('compare.editTimetable', { name }),
+    onPress: () => navigation.navigate('TimetableEditor', { timetableId }),
+  };
+
+  function resolveSelectedClashes(location: LocationType): void {
+    setSelectedPositions([]);
+    void resolveClashes(selectedClashes, location);
+  }
+
+  if (placements.every(({ status }) => status === 'free')) {
+    return (
+      <EmptyState
+        icon={CalendarDays}
+        title={translate('compare.empty.noLessons')}
+        message={translate('compare.empty.noLessonsHint', { name })}
+        action={canWrite ? editAction : undefined}
+      />
+    );
+  }
+
+  const selectClash = canWrite
+    ? (position: CellPosition) => setSelectedPositions([position])
+    : undefined;
+  return (
+    <>
+      <ClashBanner comparison={comparison} onResolveAll={() => setSelectedPositions(clashes)} />
+      {weekday ? (
+        <DayComparison comparison={comparison} weekday={weekday} onClashPress={selectClash} />
+      ) : (
+        <WeekComparison comparison={comparison} onClashPress={selectClash} />
+      )}
+      <Legend />
+      <SettingTotalsCard totals={listSettingTotals(calendar, comparison)} />
+      <SectionLabel label={translate('compare.missed.title')} />
+      <MissedSubjectList
+        studentName={name}
+        missedSubjects={listMissedSubjects(calendar, comparison)}
+      />
+      {canWrite && (
+        <>
+          <Button {...editAction} variant="dashed" />
+          <ResolveSheet
+            comparison={comparison}
+            clashes={selectedClashes}
+            onResolve={resolveSelectedClashes}
+            onClose={() => setSelectedPositions([])}
+          />
+        </>
+      )}
+    </>
+  );
+}

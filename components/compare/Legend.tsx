@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { WeekGridCell } from '@/components/timetables/WeekGridCell';
+import { AppText } from '@/components/ui/AppText';
+import { Row } from '@/components/ui/Layout';
+import { toGridCell } from '@/lib/compare/comparison';
+import { translate } from '@/locales/translate';
+
+const LEGEND_MARKERS = ['shaded', 'faint', 'clash'] as const;
+
+export function Legend(): ReactElement {
+  return (
+    <Row wrap justify="center">
+      {LEGEND_MARKERS.map((marker) => (
+        <Row key={marker} gap={6}>
+          <View aria-hidden style={styles.swatch}>
+            <WeekGridCell cell={toGridCell({ weekday: 1, period: 1, slot: null, marker })} />
+          </View>
+          <AppText variant="small">{translate(`exporting.legend.${marker}`)}</AppText>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ swatch: { width: 32, height: 26 } });
