@@ -770,10 +770,11 @@ service cloud.firestore {
       function isValidChunk(data) {
         let maxChunkBytes = 700000;
         return hasExactKeys(data, [
-            'schoolId', 'updatedAt', 'attachmentId', 'index', 'bytes', 'authorId'
+            'schoolId', 'updatedAt', 'recordId', 'attachmentId', 'index', 'bytes', 'authorId'
           ])
           && data.updatedAt == request.time
           && id == data.attachmentId + '_' + string(data.index)
+          && isRandomId(data.recordId)
           && isRandomId(data.attachmentId)
           && data.index >= 0
           && data.bytes is bytes
@@ -781,11 +782,19 @@ service cloud.firestore {
           && isAttachmentByteCount(data.index * maxChunkBytes + data.bytes.size());
       }
 
+      function isReferencedByRecord(chunk) {
+        return exists(getPath('records', chunk.recordId))
+          && getData('records', chunk.recordId).get('attachment', null) != null
+          && getData('records', chunk.recordId).attachment.id == chunk.attachmentId;
+      }
+
       allow get: if isTeacher(resource.data.schoolId);
       allow create, update: if canWriteAsAuthor(request.resource.data)
-        && preservesFields(['schoolId', 'authorId'])
+        && preservesFields(['schoolId', 'authorId', 'recordId'])
         && isValidChunk(request.resource.data);
-      allow delete: if canWriteAsAuthor(resource.data);
+      // Needs no write access, because losing it is the usual reason to roll back an upload.
+      allow delete: if isCaller(resource.data.authorId)
+        && !isReferencedByRecord(resource.data);
       // Makes a replayed deletion, or the clean-up of an interrupted upload, a no-op.
       allow delete: if resource == null
         && isTeacher(getMembership().schoolId);

@@ -147,6 +147,9 @@ export const RADII = {
   pill: 999,
 } as const;
 
+/** The same in both themes. */
+export const PHOTO_VIEWER_BACKGROUND = '#000000';
+
 export const SPACING = { gutter: 20, card: 16, gap: 12, small: 8, tiny: 4 } as const;
 
 export const SIZES = {

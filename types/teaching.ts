@@ -91,6 +91,7 @@ export interface StudentRecord extends SchoolDocument, Versioned {
  */
 export interface AttachmentChunk {
   schoolId: string;
+  recordId: string;
   attachmentId: string;
   index: number;
   bytes: Uint8Array;

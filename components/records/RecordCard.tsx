@@ -1,6 +1,7 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { memo, type ReactElement, useState } from 'react';
 
+import { AttachmentView } from '@/components/attachments/AttachmentView';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
 import { IconBox } from '@/components/ui/IconBox';
@@ -50,6 +51,7 @@ export const RecordCard = memo(function RecordCard({
         )}
       </Row>
       {record.text !== '' && <RecordText text={record.text} />}
+      {record.attachment && <AttachmentView attachment={record.attachment} />}
       {isMenuOpen && (
         <RecordMenu student={student} record={record} onClose={() => setIsMenuOpen(false)} />
       )}

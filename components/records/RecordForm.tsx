@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { AttachmentField } from '@/components/attachments/AttachmentField';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormPickerField } from '@/components/forms/FormPickerField';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { useFieldBinding } from '@/components/forms/useFieldBinding';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ReadOnlyLine } from '@/components/ui/ReadOnlyLine';
 import { Screen } from '@/components/ui/Screen';
 import { RECORD_CATEGORIES } from '@/constants/enums';
+import { useAttachmentPicker } from '@/hooks/attachments/useAttachmentPicker';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { type RecordFormOptions, useRecordForm } from '@/hooks/records/useRecordForm';
 import { translate } from '@/locales/translate';
@@ -22,6 +25,8 @@ const CATEGORY_OPTIONS = RECORD_CATEGORIES.map((category) => ({
 export function RecordForm(options: RecordFormOptions): ReactElement {
   const { student, record } = options;
   const { control, submitForm, isSubmitting, isDraftRestored } = useRecordForm(options);
+  const { value: attachment, onChange: setAttachment } = useFieldBinding(control, 'attachment').valueProps;
+  const picker = useAttachmentPicker(setAttachment);
   const { canWrite, readOnlyReason } = useWriteAccess(record ?? undefined);
   const readOnlyKey =
     readOnlyReason === 'expired' ? 'refusals.subscriptionExpired' : 'records.notAuthor';
@@ -31,7 +36,7 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
       subtitle={student.name}
       footer={
         canWrite ? (
-          <Button label={translate('records.save')} isLoading={isSubmitting} onPress={submitForm} />
+          <Button label={translate('records.save')} isLoading={isSubmitting} disabled={picker.isPicking} onPress={submitForm} />
         ) : (
           <ReadOnlyLine message={translate(readOnlyKey)} />
         )
@@ -56,6 +61,7 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
         />
         <FormDateField control={control} name="date" label={translate('records.fields.date')} />
       </Card>
+      {canWrite && <AttachmentField attachment={attachment} picker={picker} onRemove={() => setAttachment(null)} />}
     </Screen>
   );
 }

@@ -1,5 +1,6 @@
 import { account } from './account';
 import { announcements } from './announcements';
+import { attachments } from './attachments';
 import { auth } from './auth';
 import { common } from './common';
 import { compare } from './compare';
@@ -32,6 +33,7 @@ import { widgets } from './widgets';
 export const en = {
   account,
   announcements,
+  attachments,
   auth,
   common,
   compare,

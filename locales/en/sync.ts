@@ -20,6 +20,7 @@ export const sync = {
   theirs: 'Keep theirs',
   reapply: 'Reload and apply',
   reapplied: 'Reloaded with your changes',
+  attachmentNotSaved: 'The attachment “%{name}” wasn’t kept. You’ll need to attach it again.',
   copy: 'Copy',
   copied: 'Copied',
   copyFailed: 'Couldn’t copy. Select the text and copy it instead.',

@@ -9,6 +9,7 @@ import type { Functions } from 'firebase/functions';
 import type { AppSettings } from '../environment';
 import type { SyncServer } from '../sync/types';
 import { callFunction } from './callables';
+import { deleteChunk, fetchChunk, writeChunk } from './firestoreChunks';
 import { listenToScope } from './firestoreListeners';
 import { commitEdit, fetchDocument, fetchScope } from './firestoreRequests';
 
@@ -35,6 +36,9 @@ export function createFirestoreServer(
       await callFunction(functions, edit.call.name, { ...edit.call.input, editId: edit.id });
       return 'applied';
     },
+    writeChunk: (chunk) => writeChunk(requestClient, chunk),
+    fetchChunk: (attachmentId, index) => fetchChunk(requestClient, attachmentId, index),
+    deleteChunk: (attachmentId, index) => deleteChunk(requestClient, attachmentId, index),
     async resetConnection() {
       // Enqueued as a pair: two consecutive `enableNetwork` calls fail an assertion in the SDK.
       await Promise.all([disableNetwork(listenerClient), enableNetwork(listenerClient)]);

@@ -1,6 +1,8 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { withTimeout } from 'es-toolkit/promise';
 import { signOut, type User } from 'firebase/auth';
 
+import { createAttachmentStorage } from '../device/attachments/attachmentStorage';
 import { createId } from '../device/randomId';
 import { getEnvironment } from '../environment';
 import { reportError } from '../errorReporting';
@@ -10,6 +12,8 @@ import { SyncEngine } from '../sync/syncEngine';
 import { INITIAL_SYNC_STATE, syncStore } from '../sync/syncStore';
 import { sessionStore, type Account } from './sessionStore';
 import { readStoredAccount, writeStoredAccount } from './storedAccount';
+
+const ABORT_UPLOADS_TIMEOUT_MS = 5_000;
 
 let lastTransition: Promise<void> = Promise.resolve();
 let connectedEngine: SyncEngine | null = null;
@@ -25,6 +29,7 @@ async function openSession(account: Account): Promise<void> {
   const engine = new SyncEngine({
     userId: account.userId,
     storage: AsyncStorage,
+    attachmentStorage: createAttachmentStorage(account.userId),
     store: syncStore,
     createId,
   });
@@ -38,6 +43,11 @@ async function closeSession(): Promise<SyncEngine | null> {
   await engine?.stop();
   syncStore.setState(INITIAL_SYNC_STATE);
   return engine;
+}
+
+async function abortUploads(): Promise<void> {
+  const { engine } = sessionStore.getState();
+  if (engine) await withTimeout(() => engine.abortUploads(), ABORT_UPLOADS_TIMEOUT_MS);
 }
 
 async function connectEngine(): Promise<void> {
@@ -87,10 +97,11 @@ export function applyAuthUser(user: User | null): Promise<void> {
   });
 }
 
-/** Signs out and erases the user's copy, queue and drafts from the device. */
+/** Signs out and erases the user's copy, queue, drafts and attachments from the device. */
 export function endSession(): Promise<void> {
   return runTransition(async () => {
     await writeStoredAccount(null);
+    await abortUploads().catch(reportError);
     const [engine] = await Promise.all([closeSession(), signOut(getFirebaseAuth())]);
     await engine?.eraseAllData();
   });

@@ -27,6 +27,7 @@ export class Drafts {
   constructor(
     storage: DurableStorage,
     private readonly refusedEdits: RefusedEdits,
+    private readonly onChange: () => void,
   ) {
     this.section = new DurableSection(storage, 'draft', draftSchema);
   }
@@ -42,14 +43,20 @@ export class Drafts {
     return this.drafts.get(id)?.value;
   }
 
+  listValues(): unknown[] {
+    return [...this.drafts.values()].map(({ value }) => value);
+  }
+
   saveDraft(id: string, value: unknown, { schoolId, role }: Membership): Promise<void> {
     const draft = { id, schoolId, role, value };
     this.drafts.set(id, draft);
+    this.onChange();
     return this.section.writeValue(draft);
   }
 
   removeDraft(id: string): Promise<void> {
     this.drafts.delete(id);
+    this.onChange();
     return this.section.removeValues([id]);
   }
 

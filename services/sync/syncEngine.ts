@@ -1,8 +1,11 @@
 import type { StoreApi } from 'zustand/vanilla';
 
 import type { Membership } from '@/types/school';
+import type { Attachment } from '@/types/teaching';
 
 import { reportError } from '../errorReporting';
+import { AttachmentManager } from './attachments/attachmentManager';
+import type { AttachmentStorage } from './attachments/types';
 import { CopyStorage } from './copy/copyStorage';
 import { CopyWriter } from './copy/copyWriter';
 import { SyncedCopy, type ScopeEntry } from './copy/syncedCopy';
@@ -21,6 +24,7 @@ import { UserStorage } from './userStorage';
 export interface SyncEngineOptions {
   userId: string;
   storage: KeyValueStorage;
+  attachmentStorage: AttachmentStorage;
   store: StoreApi<SyncState>;
   createId: () => string;
 }
@@ -35,6 +39,7 @@ export class SyncEngine {
   private readonly scopeManager: ScopeManager;
   private readonly refusedEdits: RefusedEdits;
   private readonly queue: EditQueue;
+  private readonly attachments: AttachmentManager;
   private readonly publisher: StatePublisher;
   private connection: { server: SyncServer; sender: EditSender } | null = null;
 
@@ -56,20 +61,26 @@ export class SyncEngine {
     this.queue = new EditQueue(storage, this.refusedEdits, (edits) =>
       this.handleQueueChange(edits),
     );
-    this.drafts = new Drafts(storage, this.refusedEdits);
+    this.drafts = new Drafts(storage, this.refusedEdits, () => this.pruneAttachments());
 
-    const { copy, queue, refusedEdits, scopeManager } = this;
+    const { copy, queue, drafts, refusedEdits, scopeManager } = this;
+    this.attachments = new AttachmentManager({ ...options, storage, queue, drafts });
     this.publisher = new StatePublisher(
       options.store,
       { copy, queue, refusedEdits, scopeManager },
-      () => this.pruneDrafts(),
+      () => {
+        this.pruneDrafts();
+        this.pruneAttachments();
+      },
     );
   }
 
   async start(): Promise<void> {
-    await this.copyStorage
-      .readEntries()
-      .then((entries) => this.copy.restoreEntries(entries), reportError);
+    // Attachments load before the queue and drafts, so another tab's files are never seen unreferenced.
+    await Promise.all([
+      this.attachments.loadState().catch(reportError),
+      this.copyStorage.readEntries().then((entries) => this.copy.restoreEntries(entries), reportError),
+    ]);
     await this.reloadQueue();
     await this.drafts.loadDrafts().catch(reportError);
     this.publisher.start();
@@ -77,6 +88,7 @@ export class SyncEngine {
 
   async stop(): Promise<void> {
     this.publisher.stop();
+    this.attachments.stop();
     this.scopeManager.setServer(null);
     const { connection } = this;
     this.connection = null;
@@ -87,21 +99,30 @@ export class SyncEngine {
   /** Erases the synced copy, but keeps the queue and drafts for the user's next sign-in. */
   async eraseCopy(): Promise<void> {
     for (const { scope } of this.copy.listEntries()) this.copy.removeScope(scope);
-    await this.copyWriter.flushChanges();
+    await Promise.all([this.copyWriter.flushChanges(), this.attachments.pruneFiles([])]);
   }
 
-  eraseAllData(): Promise<void> {
-    return this.userStorage.eraseEntries();
+  async eraseAllData(): Promise<void> {
+    await Promise.all([this.userStorage.eraseEntries(), this.options.attachmentStorage.removeAllFiles()]);
+  }
+
+  /** Stops sending and deletes the chunks of unfinished uploads. Call it while still signed in. */
+  async abortUploads(): Promise<void> {
+    if (!this.connection) return;
+    this.connection.sender.stop();
+    await this.attachments.uploads.abortUploads(this.connection.server);
   }
 
   connectServer(server: SyncServer): void {
     const { queue, copy, copyWriter } = this;
+    const { uploads } = this.attachments;
     const onConnectionChange = (isConnected: boolean): void => this.reportConnectivity(isConnected);
     this.connection = {
       server,
-      sender: new EditSender({ server, queue, copy, copyWriter, onConnectionChange }),
+      sender: new EditSender({ server, queue, copy, copyWriter, uploads, onConnectionChange }),
     };
     this.scopeManager.setServer(server);
+    this.options.store.setState({ hasServer: true });
     this.publisher.publishState();
     this.sendQueue();
   }
@@ -140,6 +161,16 @@ export class SyncEngine {
       ),
     );
     this.sendQueue();
+  }
+
+  /** Stores a picked file for the draft or edit that will reference it. Rejects when storage is full. */
+  stageAttachment(attachmentId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
+    return this.attachments.files.stageFile(attachmentId, bytes);
+  }
+
+  /** Resolves to the URI of the attachment's local file, which is downloaded if necessary. */
+  loadAttachment(attachment: Attachment): Promise<string> {
+    return this.attachments.downloads.loadFile(this.connection?.server ?? null, attachment);
   }
 
   async reapplyEdit(id: string, keysToKeepTheirs: readonly string[]): Promise<void> {
@@ -190,6 +221,10 @@ export class SyncEngine {
     for (const { collection } of changedEdits.flatMap(listWrites))
       this.publisher.invalidateCollection(collection);
     this.publisher.publishState();
+  }
+
+  private pruneAttachments(): void {
+    this.attachments.pruneFiles(this.publisher.tables.records.documents).catch(reportError);
   }
 
   private pruneDrafts(): void {

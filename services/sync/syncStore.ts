@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { CollectionName, SchoolData } from '@/types/collections';
 
+import type { Transfer } from './attachments/types';
 import type { Conflict } from './queue/conflicts';
 import { EMPTY_TABLES, type Tables } from './tables';
 import type { Edit, RefusedEdit } from './types';
@@ -12,10 +13,14 @@ export interface SyncState {
   edits: readonly Edit[];
   conflicts: readonly Conflict[];
   refusedEdits: readonly RefusedEdit[];
+  /** The attachment uploads and downloads in progress, by attachment id. */
+  transfers: Readonly<Record<string, Transfer>>;
   loadedScopeKeys: ReadonlySet<string>;
   isMembershipLoaded: boolean;
   isCoreLoaded: boolean;
   isOffline: boolean;
+  /** False until the user is authenticated and the Firestore client is loaded. */
+  hasServer: boolean;
 }
 
 export const INITIAL_SYNC_STATE: SyncState = {
@@ -23,10 +28,12 @@ export const INITIAL_SYNC_STATE: SyncState = {
   edits: [],
   conflicts: [],
   refusedEdits: [],
+  transfers: {},
   loadedScopeKeys: new Set(),
   isMembershipLoaded: false,
   isCoreLoaded: false,
   isOffline: false,
+  hasServer: false,
 };
 
 /** The one store that screens read, through hooks. */

@@ -1,6 +1,7 @@
 import type { CallableInput } from '@/types/callables';
 import type { CollectionName } from '@/types/collections';
 import type { EpochMillis, SyncedDocument, Versioned } from '@/types/primitives';
+import type { AttachmentChunk } from '@/types/teaching';
 
 import type { FailureReason } from '../serverError';
 
@@ -57,7 +58,9 @@ export interface RefusedEdit {
   sequence: number;
   summary: string;
   text: string;
-  reason: FailureReason | 'damaged';
+  reason: FailureReason | 'damaged' | 'fileMissing';
+  /** The name of the attachment that was removed from the device with the edit. */
+  attachmentName?: string;
 }
 
 export interface ScopeObserver {
@@ -74,6 +77,9 @@ export interface SyncServer {
   /** Returns a function that removes the listener. */
   listenToScope(scope: Scope, cursor: EpochMillis | null, observer: ScopeObserver): () => void;
   commitEdit(edit: Edit): Promise<'applied' | 'conflict'>;
+  writeChunk(chunk: AttachmentChunk): Promise<void>;
+  fetchChunk(attachmentId: string, index: number): Promise<Uint8Array>;
+  deleteChunk(attachmentId: string, index: number): Promise<void>;
   /** Reopens the listener connection without waiting for its backoff. */
   resetConnection(): Promise<void>;
   closeConnection(): Promise<void>;

@@ -5,7 +5,7 @@ const STORAGE_FORMAT_VERSION = 1;
 
 export const STORAGE_PREFIX = `stepbell:v${STORAGE_FORMAT_VERSION}:`;
 
-export type StorageSection = 'scope' | 'shard' | 'edit' | 'refused' | 'draft';
+export type StorageSection = 'scope' | 'shard' | 'edit' | 'refused' | 'draft' | 'upload';
 
 /** Returns undefined when `text` is damaged. */
 export function parseStoredJson(text: string): unknown {

@@ -1,10 +1,10 @@
 import { sortBy, uniqBy, xorBy } from 'es-toolkit/array';
 import * as z from 'zod/mini';
 
-import type { FailureReason } from '../../serverError';
+import { findRecordToUpload } from '../attachments/references';
 import { DurableSection, type DurableStorage } from '../durableSection';
 import { COLLECTION_NAMES } from '../tables';
-import type { Edit } from '../types';
+import type { Edit, RefusedEdit } from '../types';
 import type { Conflict } from './conflicts';
 import type { RefusedEdits } from './refusedEdits';
 import { extractTypedText } from './typedText';
@@ -105,12 +105,13 @@ export class EditQueue {
     });
   }
 
-  async refuseEdit(edit: Edit, reason: FailureReason): Promise<void> {
+  async refuseEdit(edit: Edit, reason: RefusedEdit['reason']): Promise<void> {
     const chain = this.getEditChain(edit);
     for (const refusedEdit of chain) {
       const { id, sequence, summary } = refusedEdit;
       const text = extractTypedText(listWrites(refusedEdit).map(getChangedFields));
-      await this.refusedEdits.addItem({ id, sequence, summary, text, reason });
+      const attachmentName = findRecordToUpload(refusedEdit)?.attachment.name;
+      await this.refusedEdits.addItem({ id, sequence, summary, text, reason, attachmentName });
     }
     await this.removeEdits(chain.map(({ id }) => id));
   }

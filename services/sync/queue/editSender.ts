@@ -1,5 +1,7 @@
 import { reportError } from '../../errorReporting';
 import { isTransientError, ServerError } from '../../serverError';
+import type { AttachmentUploads } from '../attachments/attachmentUploads';
+import { findRecordToUpload, listAttachmentIds } from '../attachments/references';
 import type { CopyWriter } from '../copy/copyWriter';
 import type { SyncedCopy } from '../copy/syncedCopy';
 import { RetryTimer } from '../retryTimer';
@@ -13,6 +15,7 @@ interface SenderDependencies {
   queue: EditQueue;
   copy: SyncedCopy;
   copyWriter: CopyWriter;
+  uploads: AttachmentUploads;
   onConnectionChange: (isConnected: boolean) => void;
 }
 
@@ -29,8 +32,10 @@ export class EditSender {
     const { queue, onConnectionChange } = this.dependencies;
     this.isSending = true;
     try {
+      await this.rollBackAbandonedUploads();
       for (let edit = queue.getNextEdit(); edit && !this.isStopped; edit = queue.getNextEdit()) {
         await this.sendEdit(edit);
+        await this.rollBackAbandonedUploads();
         this.retryTimer.resetDelay();
         onConnectionChange(true);
       }
@@ -50,8 +55,13 @@ export class EditSender {
   }
 
   private async sendEdit(edit: Edit): Promise<void> {
-    const { server, queue } = this.dependencies;
+    const { server, queue, uploads } = this.dependencies;
     try {
+      const record = findRecordToUpload(edit);
+      const uploadResult = record && (await uploads.uploadAttachment(server, record));
+      if (uploadResult === 'stopped') return;
+      if (uploadResult === 'fileMissing') return await queue.refuseEdit(edit, 'fileMissing');
+
       const outcome = await server.commitEdit(edit);
       await (outcome === 'applied' ? this.completeEdit(edit) : this.recordConflict(edit));
     } catch (error) {
@@ -66,7 +76,15 @@ export class EditSender {
   private async completeEdit(edit: Edit): Promise<void> {
     await this.fetchWrittenDocuments(edit);
     await this.dependencies.copyWriter.flushChanges();
+    const record = findRecordToUpload(edit);
+    if (record) await this.dependencies.uploads.removeUpload(record.attachment.id);
     await this.dependencies.queue.removeEdits([edit.id]);
+  }
+
+  /** Deletes the chunks of edits that were refused or discarded. */
+  private rollBackAbandonedUploads(): Promise<void> {
+    const { server, queue, uploads } = this.dependencies;
+    return uploads.rollBackUploads(server, listAttachmentIds(queue.edits.map(({ root }) => root.after)));
   }
 
   private async recordConflict(firstEdit: Edit): Promise<void> {

@@ -22,7 +22,8 @@ const TEXT_FIELDS = new Set([
 function collectText(value: unknown, field: string): string[] {
   if (typeof value === 'string') return TEXT_FIELDS.has(field) && value ? [value] : [];
   if (Array.isArray(value)) return value.flatMap((item) => collectText(item, field));
-  if (!isPlainObject(value)) return [];
+  // An attachment's `name` comes from its file, not from the user.
+  if (!isPlainObject(value) || field === 'attachment') return [];
   // `category` is free text on a student, which has a grade, and an enum on a record.
   const studentCategory = 'grade' in value ? collectText(value.category, 'text') : [];
   return [

@@ -51,6 +51,7 @@ test.each<StoredValueCase>([
   ['announcement', 'createdAt', OTHER_TIME],
   ['goal', 'studentId', 'student2'],
   ['attachmentChunk', 'authorId', USERS.coTeacher],
+  ['attachmentChunk', 'recordId', 'record2'],
 ])('an edit of a %s preserves %s', async (name, field, storedValue) => {
   await seedDocument({ ...SAMPLES[name], [field]: storedValue });
   expect(await saveAsWriter(SAMPLES[name])).toBe('denied');

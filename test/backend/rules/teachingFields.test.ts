@@ -123,6 +123,7 @@ describeFields(SAMPLES.record, {
 
 describeFields(SAMPLES.attachmentChunk, {
   id: [['the id of another index', 'attachment1_1', 'attachment1_0']],
+  recordId: RANDOM_ID,
   attachmentId: RANDOM_ID,
   index: getIntegerCases(0, LAST_CHUNK_INDEX),
   bytes: [getByteCountCase(LIMITS.attachmentChunkBytes), ['a string', 'x', new Uint8Array(1)]],

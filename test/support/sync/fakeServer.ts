@@ -1,3 +1,4 @@
+import { getAttachmentChunkId } from '@/lib/documents/ids';
 import { ServerError } from '@/services/serverError';
 import { planCommit } from '@/services/sync/queue/commitPlan';
 import { listWrites } from '@/services/sync/queue/writes';
@@ -10,6 +11,7 @@ export class FakeDatabase {
   readonly commits: { edit: Edit; replacedDocuments: (StoredDocument | null)[] }[] = [];
   /** Edits that deleted a document which another client had already deleted. */
   readonly redundantDeletionIds: string[] = [];
+  readonly chunks = new Map<string, Uint8Array>();
   readonly connections = new Set<FakeConnection>();
   private readonly collections = new Map<string, Map<string, StoredDocument>>();
   private time = Date.UTC(2026, 8, 1);
@@ -99,6 +101,23 @@ export class FakeConnection implements SyncServer {
     const outcome = this.database.applyEdit(edit);
     if (fault === 'lostAcknowledgement') throw new ServerError('unreachable');
     return outcome;
+  }
+
+  async writeChunk({ attachmentId, index, bytes }) {
+    this.assertOnline();
+    this.database.chunks.set(getAttachmentChunkId(attachmentId, index), bytes);
+  }
+
+  async fetchChunk(attachmentId: string, index: number) {
+    this.assertOnline();
+    const bytes = this.database.chunks.get(getAttachmentChunkId(attachmentId, index));
+    if (!bytes) throw new ServerError('notFound');
+    return bytes;
+  }
+
+  async deleteChunk(attachmentId: string, index: number) {
+    this.assertOnline();
+    this.database.chunks.delete(getAttachmentChunkId(attachmentId, index));
   }
 
   async resetConnection() {

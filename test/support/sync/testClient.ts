@@ -18,6 +18,7 @@ import {
   buildTimetable,
 } from '@/test/support/builders';
 
+import { FakeAttachmentStorage } from './fakeAttachmentStorage';
 import { FakeStorage } from './fakeStorage';
 
 export const TEACHER_IDS = ['teacher1', 'teacher2', 'teacher3'];
@@ -36,6 +37,7 @@ export const SHARED_STUDENT_SCHOOL = [
 /** A sync engine on fake storage, with the edits that the tests make. */
 export class TestClient {
   readonly createdEditIds: string[] = [];
+  readonly attachmentStorage = new FakeAttachmentStorage();
   storage = new FakeStorage();
   store;
   engine: SyncEngine;
@@ -52,8 +54,8 @@ export class TestClient {
 
   async start({ isOnline = true } = {}) {
     this.store = createStore(() => INITIAL_SYNC_STATE);
-    const { userId, storage, store } = this;
-    this.engine = new SyncEngine({ userId, storage, store, createId: () => this.createEditId() });
+    const { userId, storage, attachmentStorage, store } = this;
+    this.engine = new SyncEngine({ userId, storage, attachmentStorage, store, createId: () => this.createEditId() });
     await this.engine.start();
     this.connection = this.createConnection(isOnline);
     this.engine.connectServer(this.connection);

@@ -33,6 +33,7 @@ export const SAMPLES = {
     id: 'attachment1_0',
     schoolId: 'school1',
     updatedAt: 0,
+    recordId: 'record1',
     attachmentId: 'attachment1',
     index: 0,
     bytes: new Uint8Array(1),

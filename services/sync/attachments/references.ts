@@ -1,0 +1,21 @@
+import { compact } from 'es-toolkit/array';
+import { isPlainObject } from 'es-toolkit/predicate';
+
+import type { Attachment, StudentRecord } from '@/types/teaching';
+
+import type { Edit } from '../types';
+
+export type RecordWithAttachment = StudentRecord & { attachment: Attachment };
+
+/** Returns the `attachment.id` of each document or draft in `values` that has one. */
+export function listAttachmentIds(values: readonly unknown[]): string[] {
+  return compact(values.filter(isPlainObject).map((value) => (value.attachment as Attachment | null)?.id));
+}
+
+/** Returns the record that `edit` writes when the edit gives it a new attachment, otherwise null. */
+export function findRecordToUpload({ root }: Edit): RecordWithAttachment | null {
+  const [attachmentId] = listAttachmentIds([root.after]);
+  const [previousAttachmentId] = listAttachmentIds([root.before]);
+  const hasNewAttachment = attachmentId !== undefined && attachmentId !== previousAttachmentId;
+  return hasNewAttachment ? (root.after as unknown as RecordWithAttachment) : null;
+}
