@@ -28,14 +28,23 @@ const SETTINGS_ACTION: LabeledAction = {
   onPress: () => Linking.openSettings(),
 };
 
-export function AttachmentField({ attachment, picker, onRemove }: AttachmentFieldProps): ReactElement {
+export function AttachmentField({
+  attachment,
+  picker,
+  onRemove,
+}: AttachmentFieldProps): ReactElement {
   return (
     <>
       <SectionLabel label={translate('attachments.title')} />
       {attachment ? (
         <Card gap={4}>
           <AttachmentView attachment={attachment} />
-          <Button variant="text" icon={Trash} label={translate('attachments.remove')} onPress={onRemove} />
+          <Button
+            variant="text"
+            icon={Trash}
+            label={translate('attachments.remove')}
+            onPress={onRemove}
+          />
         </Card>
       ) : (
         <PickerControls {...picker} />
@@ -50,7 +59,11 @@ function PickerControls({ openPicker, isPicking, error }: AttachmentPicker): Rea
   return (
     <>
       {error && (
-        <Banner tone="error" message={translate(`attachments.errors.${error}`, { limit })} action={error === 'cameraDenied' ? SETTINGS_ACTION : undefined} />
+        <Banner
+          tone="error"
+          message={translate(`attachments.errors.${error}`, { limit })}
+          action={error === 'cameraDenied' ? SETTINGS_ACTION : undefined}
+        />
       )}
       <SourceButtons onSelect={openPicker} />
       <AppText variant="caption">{translate('attachments.hint', { limit })}</AppText>

@@ -11,7 +11,11 @@ import { TransferStatus } from './TransferStatus';
 export function AttachmentView({ attachment }: { attachment: Attachment }): ReactElement {
   return (
     <Column key={attachment.id} gap={SPACING.small}>
-      {attachment.kind === 'photo' ? <PhotoThumbnail attachment={attachment} /> : <DocumentButton attachment={attachment} />}
+      {attachment.kind === 'photo' ? (
+        <PhotoThumbnail attachment={attachment} />
+      ) : (
+        <DocumentButton attachment={attachment} />
+      )}
       <TransferStatus attachmentId={attachment.id} />
     </Column>
   );

@@ -19,10 +19,17 @@ export function DocumentButton({ attachment }: { attachment: Attachment }): Reac
   const { method, exportFile, isExporting } = useAttachmentExport(attachment);
   const details = [formatFileSize(attachment.byteCount), translate(`attachments.${method}`)];
   return (
-    <Touchable disabled={isExporting} aria-busy={isExporting} style={styles.button} onPress={exportFile}>
+    <Touchable
+      disabled={isExporting}
+      aria-busy={isExporting}
+      style={styles.button}
+      onPress={exportFile}
+    >
       <Icon icon={FileText} color="primary" size={24} />
       <Column flex gap={0}>
-        <AppText variant="strong" numberOfLines={2}>{attachment.name}</AppText>
+        <AppText variant="strong" numberOfLines={2}>
+          {attachment.name}
+        </AppText>
         <AppText variant="caption">{details.join(' · ')}</AppText>
       </Column>
       <Icon icon={EXPORT_ICONS[method]} />
@@ -31,5 +38,12 @@ export function DocumentButton({ attachment }: { attachment: Attachment }): Reac
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  button: { flexDirection: 'row', alignItems: 'center', gap: SPACING.gap, padding: SPACING.gap, borderRadius: RADII.iconBox, backgroundColor: colors.fill },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.gap,
+    padding: SPACING.gap,
+    borderRadius: RADII.iconBox,
+    backgroundColor: colors.fill,
+  },
 }));

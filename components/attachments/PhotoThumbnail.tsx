@@ -34,7 +34,9 @@ export function PhotoThumbnail({ attachment }: { attachment: Attachment }): Reac
       <View style={styles.frame}>
         <Icon icon={ImageOff} size={24} />
         <AppText variant="caption" align="center">
-          {translate(state.status === 'offline' ? 'attachments.photoUnavailable' : 'attachments.photoFailed')}
+          {translate(
+            state.status === 'offline' ? 'attachments.photoUnavailable' : 'attachments.photoFailed',
+          )}
         </AppText>
         <Button variant="text" label={translate('common.retry')} onPress={retryLoad} />
       </View>
@@ -42,11 +44,27 @@ export function PhotoThumbnail({ attachment }: { attachment: Attachment }): Reac
   }
   return (
     <>
-      <Touchable aria-label={translate('attachments.viewPhoto')} style={styles.frame} onPress={() => setIsViewerOpen(true)}>
+      <Touchable
+        aria-label={translate('attachments.viewPhoto')}
+        style={styles.frame}
+        onPress={() => setIsViewerOpen(true)}
+      >
         {/* The disk cache would keep a copy after the record is deleted. */}
-        <Image source={{ uri: state.uri }} accessibilityLabel={translate('attachments.photo')} contentFit="cover" cachePolicy="none" style={StyleSheet.absoluteFill} />
+        <Image
+          source={{ uri: state.uri }}
+          accessibilityLabel={translate('attachments.photo')}
+          contentFit="cover"
+          cachePolicy="none"
+          style={StyleSheet.absoluteFill}
+        />
       </Touchable>
-      {isViewerOpen && <PhotoViewer attachment={attachment} uri={state.uri} onClose={() => setIsViewerOpen(false)} />}
+      {isViewerOpen && (
+        <PhotoViewer
+          attachment={attachment}
+          uri={state.uri}
+          onClose={() => setIsViewerOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -48,15 +48,29 @@ export function PhotoViewer({ attachment, uri, onClose }: PhotoViewerProps): Rea
             />
           </ScrollView>
         </ScrollView>
-        <Row gap={SPACING.small} style={[styles.controls, { top: insets.top, right: insets.right }]}>
+        <Row
+          gap={SPACING.small}
+          style={[styles.controls, { top: insets.top, right: insets.right }]}
+        >
           <IconButton
             variant="outlined"
             icon={isZoomed ? ZoomOut : ZoomIn}
             label={translate(isZoomed ? 'attachments.zoomOut' : 'attachments.zoomIn')}
             onPress={() => setIsZoomed(!isZoomed)}
           />
-          <IconButton variant="outlined" icon={EXPORT_ICONS[method]} label={translate(`attachments.${method}`)} disabled={isExporting} onPress={exportFile} />
-          <IconButton variant="outlined" icon={X} label={translate('common.close')} onPress={onClose} />
+          <IconButton
+            variant="outlined"
+            icon={EXPORT_ICONS[method]}
+            label={translate(`attachments.${method}`)}
+            disabled={isExporting}
+            onPress={exportFile}
+          />
+          <IconButton
+            variant="outlined"
+            icon={X}
+            label={translate('common.close')}
+            onPress={onClose}
+          />
         </Row>
       </View>
     </Overlay>

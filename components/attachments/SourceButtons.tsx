@@ -19,14 +19,25 @@ const SOURCES: { source: AttachmentSource; icon: LucideIcon }[] = [
   { source: 'document', icon: FileText },
 ];
 
-export function SourceButtons({ onSelect }: { onSelect: (source: AttachmentSource) => void }): ReactElement {
+export function SourceButtons({
+  onSelect,
+}: {
+  onSelect: (source: AttachmentSource) => void;
+}): ReactElement {
   const styles = useStyles();
   return (
     <Row wrap gap={SPACING.small}>
       {SOURCES.map(({ source, icon }) => (
-        <Touchable key={source} aria-label={translate(`attachments.sourceLabels.${source}`)} style={styles.button} onPress={() => onSelect(source)}>
+        <Touchable
+          key={source}
+          aria-label={translate(`attachments.sourceLabels.${source}`)}
+          style={styles.button}
+          onPress={() => onSelect(source)}
+        >
           <Icon icon={icon} color="primary" size={22} />
-          <AppText variant="strong" color="primary" align="center" maxFontSizeMultiplier={1.2}>{translate(`attachments.sources.${source}`)}</AppText>
+          <AppText variant="strong" color="primary" align="center" maxFontSizeMultiplier={1.2}>
+            {translate(`attachments.sources.${source}`)}
+          </AppText>
         </Touchable>
       ))}
     </Row>

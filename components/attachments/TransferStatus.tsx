@@ -16,12 +16,17 @@ export function TransferStatus({ attachmentId }: { attachmentId: string }): Reac
     return (
       <Row gap={SPACING.small}>
         <Icon icon={CloudUpload} size={16} />
-        <AppText flex variant="caption">{translate('attachments.waiting')}</AppText>
+        <AppText flex variant="caption">
+          {translate('attachments.waiting')}
+        </AppText>
       </Row>
     );
   }
   const percent = Math.round(transfer.fraction * 100);
-  const label = translate(transfer.direction === 'upload' ? 'attachments.uploading' : 'attachments.downloading', { percent });
+  const label = translate(
+    transfer.direction === 'upload' ? 'attachments.uploading' : 'attachments.downloading',
+    { percent },
+  );
   return (
     <Column gap={SPACING.tiny}>
       <ProgressBar fraction={transfer.fraction} label={label} />

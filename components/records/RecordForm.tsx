@@ -25,7 +25,10 @@ const CATEGORY_OPTIONS = RECORD_CATEGORIES.map((category) => ({
 export function RecordForm(options: RecordFormOptions): ReactElement {
   const { student, record } = options;
   const { control, submitForm, isSubmitting, isDraftRestored } = useRecordForm(options);
-  const { value: attachment, onChange: setAttachment } = useFieldBinding(control, 'attachment').valueProps;
+  const { value: attachment, onChange: setAttachment } = useFieldBinding(
+    control,
+    'attachment',
+  ).valueProps;
   const picker = useAttachmentPicker(setAttachment);
   const { canWrite, readOnlyReason } = useWriteAccess(record ?? undefined);
   const readOnlyKey =
@@ -36,7 +39,12 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
       subtitle={student.name}
       footer={
         canWrite ? (
-          <Button label={translate('records.save')} isLoading={isSubmitting} disabled={picker.isPicking} onPress={submitForm} />
+          <Button
+            label={translate('records.save')}
+            isLoading={isSubmitting}
+            disabled={picker.isPicking}
+            onPress={submitForm}
+          />
         ) : (
           <ReadOnlyLine message={translate(readOnlyKey)} />
         )
@@ -61,7 +69,13 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
         />
         <FormDateField control={control} name="date" label={translate('records.fields.date')} />
       </Card>
-      {canWrite && <AttachmentField attachment={attachment} picker={picker} onRemove={() => setAttachment(null)} />}
+      {canWrite && (
+        <AttachmentField
+          attachment={attachment}
+          picker={picker}
+          onRemove={() => setAttachment(null)}
+        />
+      )}
     </Screen>
   );
 }

@@ -28,7 +28,11 @@ export function RefusedEditList(): ReactElement | null {
             <AppText variant="caption" color="error">
               {getRefusalMessage(edit)}
             </AppText>
-            {edit.attachmentName ? <AppText variant="caption">{translate('sync.attachmentNotSaved', { name: edit.attachmentName })}</AppText> : null}
+            {edit.attachmentName ? (
+              <AppText variant="caption">
+                {translate('sync.attachmentNotSaved', { name: edit.attachmentName })}
+              </AppText>
+            ) : null}
           </Column>
           {edit.text ? (
             <Card tone="neutral">

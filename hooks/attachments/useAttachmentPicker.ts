@@ -1,7 +1,11 @@
 import { useState } from 'react';
 
 import { useStorageWrite } from '@/hooks/data/useStorageWrite';
-import { type AttachmentSource, pickAttachment, type PickResult } from '@/services/device/attachments/pickAttachment';
+import {
+  type AttachmentSource,
+  pickAttachment,
+  type PickResult,
+} from '@/services/device/attachments/pickAttachment';
 import { createId } from '@/services/device/randomId';
 import { getSyncEngine } from '@/services/session/sessionStore';
 import type { Attachment } from '@/types/teaching';
@@ -24,7 +28,8 @@ export function useAttachmentPicker(onPick: (attachment: Attachment) => void): A
     if (result.status === 'canceled') return;
     if (result.status !== 'picked') return setError(result.status);
     const attachment = { ...result.details, id: createId(), byteCount: result.bytes.length };
-    if (await awaitWrite(getSyncEngine().stageAttachment(attachment.id, result.bytes))) onPick(attachment);
+    if (await awaitWrite(getSyncEngine().stageAttachment(attachment.id, result.bytes)))
+      onPick(attachment);
   }
 
   async function openPicker(source: AttachmentSource): Promise<void> {

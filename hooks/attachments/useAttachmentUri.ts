@@ -6,10 +6,14 @@ import { getSyncEngine } from '@/services/session/sessionStore';
 import { syncStore } from '@/services/sync/syncStore';
 import type { Attachment } from '@/types/teaching';
 
-export type AttachmentUriState = { status: 'loaded'; uri: string } | { status: 'loading' | 'offline' | 'failed' };
+export type AttachmentUriState =
+  { status: 'loaded'; uri: string } | { status: 'loading' | 'offline' | 'failed' };
 
 /** Loads the attachment's local file, and repeats the request when the connection returns. */
-export function useAttachmentUri(attachment: Attachment): { state: AttachmentUriState; retryLoad: () => void } {
+export function useAttachmentUri(attachment: Attachment): {
+  state: AttachmentUriState;
+  retryLoad: () => void;
+} {
   const [state, setState] = useState<AttachmentUriState>({ status: 'loading' });
   const [retryCount, setRetryCount] = useState(0);
   const isConnected = useStore(syncStore, ({ hasServer, isOffline }) => hasServer && !isOffline);

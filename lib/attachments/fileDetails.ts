@@ -16,7 +16,9 @@ const MAX_PHOTO_SIDE_PIXELS = 1_600;
 export function formatFileSize(byteCount: number): string {
   const kilobyteCount = Math.ceil(byteCount / BYTES_PER_KILOBYTE);
   if (kilobyteCount < 1_000) return translate('attachments.kilobytes', { size: kilobyteCount });
-  const size = (byteCount / BYTES_PER_MEGABYTE).toLocaleString(undefined, { maximumFractionDigits: 1 });
+  const size = (byteCount / BYTES_PER_MEGABYTE).toLocaleString(undefined, {
+    maximumFractionDigits: 1,
+  });
   return translate('attachments.megabytes', { size });
 }
 
@@ -30,7 +32,13 @@ export function sanitizeFileName(name: string): string {
 }
 
 /** Returns the resize constraint for a photo's longer side, or null when it is small enough. */
-export function getPhotoResize({ width, height }: { width: number; height: number }): { width: number } | { height: number } | null {
+export function getPhotoResize({
+  width,
+  height,
+}: {
+  width: number;
+  height: number;
+}): { width: number } | { height: number } | null {
   if (Math.max(width, height) <= MAX_PHOTO_SIDE_PIXELS) return null;
   return width >= height ? { width: MAX_PHOTO_SIDE_PIXELS } : { height: MAX_PHOTO_SIDE_PIXELS };
 }

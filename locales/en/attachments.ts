@@ -2,7 +2,11 @@ export const attachments = {
   title: 'Attachment',
   hint: 'One photo or document, up to %{limit}. Photos are saved without their location.',
   sources: { camera: 'Camera', library: 'Photo', document: 'Document' },
-  sourceLabels: { camera: 'Camera: take a photo', library: 'Photo: choose from your library', document: 'Document: choose a file' },
+  sourceLabels: {
+    camera: 'Camera: take a photo',
+    library: 'Photo: choose from your library',
+    document: 'Document: choose a file',
+  },
   photoName: 'Photo.jpg',
   photo: 'Photo',
   kilobytes: '%{size} KB',
@@ -19,11 +23,13 @@ export const attachments = {
   waiting: 'Waiting to upload. It’s safe on this device.',
   photoUnavailable: 'This photo isn’t on this device yet. It loads when you’re connected.',
   photoFailed: 'Couldn’t load this photo.',
-  openFailed: 'Couldn’t open this attachment. Check your connection and free space, then try again.',
+  openFailed:
+    'Couldn’t open this attachment. Check your connection and free space, then try again.',
   openSettings: 'Settings',
   errors: {
     tooLarge: 'That file is larger than %{limit}. Choose a smaller one.',
-    cameraDenied: 'Stepbell isn’t allowed to use the camera. Allow it in Settings, or choose a photo.',
+    cameraDenied:
+      'Stepbell isn’t allowed to use the camera. Allow it in Settings, or choose a photo.',
     unreadable: 'That file couldn’t be read. Try another one.',
   },
 } as const;

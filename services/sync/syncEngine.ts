@@ -79,7 +79,9 @@ export class SyncEngine {
     // Attachments load before the queue and drafts, so another tab's files are never seen unreferenced.
     await Promise.all([
       this.attachments.loadState().catch(reportError),
-      this.copyStorage.readEntries().then((entries) => this.copy.restoreEntries(entries), reportError),
+      this.copyStorage
+        .readEntries()
+        .then((entries) => this.copy.restoreEntries(entries), reportError),
     ]);
     await this.reloadQueue();
     await this.drafts.loadDrafts().catch(reportError);
@@ -103,7 +105,10 @@ export class SyncEngine {
   }
 
   async eraseAllData(): Promise<void> {
-    await Promise.all([this.userStorage.eraseEntries(), this.options.attachmentStorage.removeAllFiles()]);
+    await Promise.all([
+      this.userStorage.eraseEntries(),
+      this.options.attachmentStorage.removeAllFiles(),
+    ]);
   }
 
   /** Stops sending and deletes the chunks of unfinished uploads. Call it while still signed in. */

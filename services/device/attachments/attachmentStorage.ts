@@ -12,7 +12,11 @@ export function createAttachmentStorage(userId: string): AttachmentStorage {
       return directory
         .list()
         .filter((entry) => entry instanceof File)
-        .map((file) => ({ attachmentId: file.name, byteCount: file.size, storedAt: file.lastModified ?? 0 }));
+        .map((file) => ({
+          attachmentId: file.name,
+          byteCount: file.size,
+          storedAt: file.lastModified ?? 0,
+        }));
     },
     async readFile(attachmentId) {
       const file = new File(directory, attachmentId);

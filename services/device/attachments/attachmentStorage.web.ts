@@ -26,7 +26,12 @@ export function createAttachmentStorage(userId: string): AttachmentStorage {
     writeFile(attachmentId, bytes) {
       // An object URL has the app's origin. With this type, the browser never renders it as a page.
       const blob = new Blob([bytes], { type: BINARY_MIME_TYPE });
-      const entry: StoredBlob = { attachmentId, byteCount: bytes.length, storedAt: Date.now(), blob };
+      const entry: StoredBlob = {
+        attachmentId,
+        byteCount: bytes.length,
+        storedAt: Date.now(),
+        blob,
+      };
       return set(attachmentId, entry, store);
     },
     async getFileUri(attachmentId) {

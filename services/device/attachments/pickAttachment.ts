@@ -1,5 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { type ImagePickerResult, launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  type ImagePickerResult,
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 
 import { LIMITS } from '@/constants/limits';
 import { BINARY_MIME_TYPE, sanitizeFileName } from '@/lib/attachments/fileDetails';
@@ -19,14 +24,20 @@ export type PickResult =
 
 async function readPickedFile(uri: string, details: FileDetails): Promise<PickResult> {
   const bytes = await readTemporaryFile(uri).finally(() => deleteTemporaryFile(uri));
-  return bytes.length > LIMITS.attachmentBytes ? { status: 'tooLarge' } : { status: 'picked', details, bytes };
+  return bytes.length > LIMITS.attachmentBytes
+    ? { status: 'tooLarge' }
+    : { status: 'picked', details, bytes };
 }
 
 async function readPickedPhoto(result: ImagePickerResult): Promise<PickResult> {
   const asset = result.assets?.[0];
   if (!asset) return { status: 'canceled' };
   const jpegUri = await encodePhoto(asset.uri).finally(() => deleteTemporaryFile(asset.uri));
-  return readPickedFile(jpegUri, { kind: 'photo', name: translate('attachments.photoName'), mimeType: 'image/jpeg' });
+  return readPickedFile(jpegUri, {
+    kind: 'photo',
+    name: translate('attachments.photoName'),
+    mimeType: 'image/jpeg',
+  });
 }
 
 async function capturePhoto(): Promise<PickResult> {
@@ -49,7 +60,11 @@ async function pickDocument(): Promise<PickResult> {
     deleteTemporaryFile(asset.uri);
     return { status: 'tooLarge' };
   }
-  return readPickedFile(asset.uri, { kind: 'document', name: sanitizeFileName(asset.name), mimeType: asset.mimeType || BINARY_MIME_TYPE });
+  return readPickedFile(asset.uri, {
+    kind: 'document',
+    name: sanitizeFileName(asset.name),
+    mimeType: asset.mimeType || BINARY_MIME_TYPE,
+  });
 }
 
 const PICKERS = { camera: capturePhoto, library: pickPhoto, document: pickDocument };

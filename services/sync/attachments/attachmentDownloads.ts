@@ -21,7 +21,9 @@ export class AttachmentDownloads {
   loadFile(server: SyncServer | null, attachment: Attachment): Promise<string> {
     const request =
       this.pendingRequests.get(attachment.id) ??
-      this.resolveFileUri(server, attachment).finally(() => this.pendingRequests.delete(attachment.id));
+      this.resolveFileUri(server, attachment).finally(() =>
+        this.pendingRequests.delete(attachment.id),
+      );
     this.pendingRequests.set(attachment.id, request);
     return request;
   }
@@ -33,11 +35,15 @@ export class AttachmentDownloads {
 
     await this.files.writeFile(attachment.id, await this.downloadBytes(server, attachment));
     const downloadedUri = await this.files.getFileUri(attachment);
-    if (!downloadedUri) throw new Error(`Attachment "${attachment.id}" was removed during its download`);
+    if (!downloadedUri)
+      throw new Error(`Attachment "${attachment.id}" was removed during its download`);
     return downloadedUri;
   }
 
-  private async downloadBytes(server: SyncServer, { id, byteCount }: Attachment): Promise<Uint8Array<ArrayBuffer>> {
+  private async downloadBytes(
+    server: SyncServer,
+    { id, byteCount }: Attachment,
+  ): Promise<Uint8Array<ArrayBuffer>> {
     const bytes = new Uint8Array(byteCount);
     const chunkCount = getChunkCount(byteCount);
     try {

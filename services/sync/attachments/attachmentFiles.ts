@@ -39,7 +39,11 @@ export class AttachmentFiles {
   async writeFile(attachmentId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     if (this.isClosed) return;
     await this.storage.writeFile(attachmentId, bytes);
-    this.filesById.set(attachmentId, { attachmentId, byteCount: bytes.length, storedAt: Date.now() });
+    this.filesById.set(attachmentId, {
+      attachmentId,
+      byteCount: bytes.length,
+      storedAt: Date.now(),
+    });
   }
 
   /** Resolves to null for a missing or truncated file. */
@@ -60,7 +64,11 @@ export class AttachmentFiles {
     pinnedIds.forEach((id) => this.stagedIds.delete(id));
     const removableIds: string[] = [];
     let cachedByteCount = 0;
-    for (const { attachmentId, byteCount } of orderBy([...this.filesById.values()], ['storedAt'], ['desc'])) {
+    for (const { attachmentId, byteCount } of orderBy(
+      [...this.filesById.values()],
+      ['storedAt'],
+      ['desc'],
+    )) {
       if (pinnedIds.has(attachmentId) || this.stagedIds.has(attachmentId)) continue;
       const fitsCache = cachedByteCount + byteCount <= ATTACHMENT_CACHE_BYTES;
       if (cacheableIds.has(attachmentId) && fitsCache) cachedByteCount += byteCount;

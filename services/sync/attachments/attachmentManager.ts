@@ -31,7 +31,9 @@ export class AttachmentManager {
     const { attachmentStorage, storage, store } = dependencies;
     const publishTransfer: TransferListener = (attachmentId, transfer) =>
       store.setState(({ transfers }) => ({
-        transfers: transfer ? { ...transfers, [attachmentId]: transfer } : omit(transfers, [attachmentId]),
+        transfers: transfer
+          ? { ...transfers, [attachmentId]: transfer }
+          : omit(transfers, [attachmentId]),
       }));
     this.files = new AttachmentFiles(attachmentStorage);
     this.uploads = new AttachmentUploads(storage, this.files, publishTransfer);

@@ -44,7 +44,10 @@ export class AttachmentUploads {
   }
 
   /** Writes the chunks that the server has not acknowledged, one at a time. */
-  async uploadAttachment(server: SyncServer, record: RecordWithAttachment): Promise<'uploaded' | 'stopped' | 'fileMissing'> {
+  async uploadAttachment(
+    server: SyncServer,
+    record: RecordWithAttachment,
+  ): Promise<'uploaded' | 'stopped' | 'fileMissing'> {
     const { id: recordId, schoolId, authorId, attachment } = record;
     const attachmentId = attachment.id;
     const chunkCount = getChunkCount(attachment.byteCount);
@@ -59,7 +62,14 @@ export class AttachmentUploads {
         if (this.isStopped) return 'stopped';
         this.onTransferChange(attachmentId, { direction: 'upload', fraction: index / chunkCount });
         const bytes = getChunkBytes(fileBytes, index);
-        this.lastChunkWrite = server.writeChunk({ schoolId, authorId, recordId, attachmentId, index, bytes });
+        this.lastChunkWrite = server.writeChunk({
+          schoolId,
+          authorId,
+          recordId,
+          attachmentId,
+          index,
+          bytes,
+        });
         await this.lastChunkWrite;
         await this.saveProgress(attachmentId, index + 1);
       }
@@ -76,7 +86,9 @@ export class AttachmentUploads {
 
   /** Deletes the chunks of each upload whose id is not in `queuedAttachmentIds`. */
   async rollBackUploads(server: SyncServer, queuedAttachmentIds: readonly string[]): Promise<void> {
-    const abandonedUploads = [...this.uploadsById.values()].filter(({ id }) => !queuedAttachmentIds.includes(id));
+    const abandonedUploads = [...this.uploadsById.values()].filter(
+      ({ id }) => !queuedAttachmentIds.includes(id),
+    );
     for (const { id, acknowledgedChunkCount } of abandonedUploads) {
       // One more chunk may have been written without an acknowledgement.
       for (const index of range(acknowledgedChunkCount + 1)) {

@@ -9,7 +9,9 @@ export type RecordWithAttachment = StudentRecord & { attachment: Attachment };
 
 /** Returns the `attachment.id` of each document or draft in `values` that has one. */
 export function listAttachmentIds(values: readonly unknown[]): string[] {
-  return compact(values.filter(isPlainObject).map((value) => (value.attachment as Attachment | null)?.id));
+  return compact(
+    values.filter(isPlainObject).map((value) => (value.attachment as Attachment | null)?.id),
+  );
 }
 
 /** Returns the record that `edit` writes when the edit gives it a new attachment, otherwise null. */

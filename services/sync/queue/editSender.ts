@@ -84,7 +84,10 @@ export class EditSender {
   /** Deletes the chunks of edits that were refused or discarded. */
   private rollBackAbandonedUploads(): Promise<void> {
     const { server, queue, uploads } = this.dependencies;
-    return uploads.rollBackUploads(server, listAttachmentIds(queue.edits.map(({ root }) => root.after)));
+    return uploads.rollBackUploads(
+      server,
+      listAttachmentIds(queue.edits.map(({ root }) => root.after)),
+    );
   }
 
   private async recordConflict(firstEdit: Edit): Promise<void> {

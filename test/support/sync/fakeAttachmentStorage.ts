@@ -8,7 +8,11 @@ export class FakeAttachmentStorage implements AttachmentStorage {
   }
 
   async listFiles() {
-    return [...this.files].map(([attachmentId, { bytes, storedAt }]) => ({ attachmentId, byteCount: bytes.length, storedAt }));
+    return [...this.files].map(([attachmentId, { bytes, storedAt }]) => ({
+      attachmentId,
+      byteCount: bytes.length,
+      storedAt,
+    }));
   }
 
   async readFile(attachmentId: string) {

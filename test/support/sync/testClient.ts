@@ -55,7 +55,13 @@ export class TestClient {
   async start({ isOnline = true } = {}) {
     this.store = createStore(() => INITIAL_SYNC_STATE);
     const { userId, storage, attachmentStorage, store } = this;
-    this.engine = new SyncEngine({ userId, storage, attachmentStorage, store, createId: () => this.createEditId() });
+    this.engine = new SyncEngine({
+      userId,
+      storage,
+      attachmentStorage,
+      store,
+      createId: () => this.createEditId(),
+    });
     await this.engine.start();
     this.connection = this.createConnection(isOnline);
     this.engine.connectServer(this.connection);
