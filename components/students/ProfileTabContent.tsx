@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ScrollView } from 'react-native';
 
+import { StudentGoalsTab } from '@/components/goals/StudentGoalsTab';
 import { StudentRecordsTab } from '@/components/records/StudentRecordsTab';
 import { getBodyStyle } from '@/components/ui/screenLayout';
 import { SPACING } from '@/constants/theme';
@@ -24,6 +25,7 @@ export function ProfileTabContent({ student, tab }: ProfileTabContentProps): Rea
       contentContainerStyle={[getBodyStyle({}), { gap: SPACING.gap }]}
     >
       {tab === 'timetable' && <StudentTimetableTab student={student} />}
+      {tab === 'goals' && <StudentGoalsTab student={student} />}
     </ScrollView>
   );
 }

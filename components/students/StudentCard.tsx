@@ -8,9 +8,12 @@ import { Card } from '@/components/ui/Card';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
+import { useMember } from '@/hooks/session/useSession';
+import { isTaughtBy } from '@/lib/access';
 import { formatEnrollment } from '@/lib/students/studentStatus';
 import type { Student } from '@/types/roster';
 
+import { GoalCountBadges } from './GoalCountBadges';
 import { StudentStatusLine } from './StudentStatusLine';
 
 export const StudentCard = memo(function StudentCard({
@@ -20,6 +23,7 @@ export const StudentCard = memo(function StudentCard({
 }): ReactElement {
   const navigation = useNavigation();
   const schedule = useSchedule();
+  const isOwnStudent = isTaughtBy(student, useMember().userId);
   return (
     <Card gap={10} onPress={() => navigation.navigate('StudentProfile', { studentId: student.id })}>
       <Row>
@@ -31,6 +35,7 @@ export const StudentCard = memo(function StudentCard({
         <Icon icon={ChevronRight} />
       </Row>
       {!student.archived && <StudentStatusLine student={student} />}
+      {!student.archived && isOwnStudent && <GoalCountBadges studentId={student.id} />}
     </Card>
   );
 });

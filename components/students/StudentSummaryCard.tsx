@@ -7,10 +7,12 @@ import { Divider } from '@/components/ui/Divider';
 import { Column, Row } from '@/components/ui/Layout';
 import { useDocument, useDocuments } from '@/hooks/data/useDocuments';
 import { useMemberName } from '@/hooks/data/useMembers';
+import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
 import { sortByName } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
+import { GoalCountBadges } from './GoalCountBadges';
 import { StudentStatusLine } from './StudentStatusLine';
 
 export function StudentSummaryCard({ student }: { student: Student }): ReactElement {
@@ -20,6 +22,7 @@ export function StudentSummaryCard({ student }: { student: Student }): ReactElem
     studentIds.includes(student.id),
   );
   const getMemberName = useMemberName();
+  const areGoalsLoaded = useGoalScopes([student.id]) === 'loaded';
   const staffNames = sortByName(assignedStaff).map(({ name }) => name);
   const teacherNames = [student.ownerTeacherId, ...student.coTeacherIds].map(getMemberName);
   return (
@@ -27,6 +30,7 @@ export function StudentSummaryCard({ student }: { student: Student }): ReactElem
       {!student.archived && (
         <>
           <StudentStatusLine student={student} />
+          {areGoalsLoaded && <GoalCountBadges studentId={student.id} />}
           <Divider />
         </>
       )}

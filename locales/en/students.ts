@@ -44,6 +44,12 @@ export const students = {
     noLessons: 'No lessons today',
     withStaff: 'with %{names}',
   },
+  goalCounts: {
+    readyToAchieve: { one: '1 goal reached', other: '%{count} goals reached' },
+    onTrack: { one: '1 goal on track', other: '%{count} goals on track' },
+    needsAttention: { one: '1 needs a look', other: '%{count} need a look' },
+    notScored: { one: '1 to score', other: '%{count} to score' },
+  },
   fields: {
     name: 'Name',
     nameRequired: 'Enter the student’s name.',
