@@ -9,6 +9,7 @@ export const DEV_PORTS = {
   auth: 9099,
   firestore: 8080,
   functions: 5001,
+  hub: 4400,
   smtp: 2525,
   inbox: 2580,
   app: 8081,

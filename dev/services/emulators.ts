@@ -4,7 +4,7 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { DEV_PORTS, DEV_PROJECT_ID } from '../settings';
+import { DEV_PORTS, DEV_PROJECT_ID, LOOPBACK_HOST } from '../settings';
 import { BACKEND_SOURCE } from './backendBundle';
 import { startProcess } from './lifecycle';
 import { EMULATOR_DIRECTORY, ROOT_DIRECTORY } from './paths';
@@ -28,6 +28,7 @@ async function writeEmulatorConfig(host: string): Promise<void> {
       auth: { host, port: DEV_PORTS.auth },
       firestore: { host, port: DEV_PORTS.firestore },
       functions: { host, port: DEV_PORTS.functions },
+      hub: { host: LOOPBACK_HOST, port: DEV_PORTS.hub },
       ui: { enabled: false },
       singleProjectMode: false,
     },

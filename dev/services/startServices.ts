@@ -1,12 +1,12 @@
 import type { ChildProcess } from 'node:child_process';
 
-import { EMULATOR_ENVIRONMENT } from '../settings';
+import { DEV_PORTS, EMULATOR_ENVIRONMENT, LOOPBACK_HOST } from '../settings';
 import { watchBackend } from './backendBundle';
 import { startEmulators, type EmulatorOptions } from './emulators';
 import { startMailServer } from './mailServer';
 import { assertPortAvailable, assertPrerequisites } from './preflight';
 
-const SERVICES = ['auth', 'firestore', 'functions', 'smtp', 'inbox'] as const;
+const SERVICES = ['auth', 'firestore', 'functions', 'hub', 'smtp', 'inbox'] as const;
 
 /**
  * Starts the mail server, the backend's watch build and the emulators, and points this process
@@ -20,5 +20,6 @@ export async function startServices(options: EmulatorOptions): Promise<ChildProc
   await Promise.all([startMailServer(), watchBackend()]);
   const emulators = await startEmulators(options);
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
+  process.env.FIREBASE_EMULATOR_HUB = `${LOOPBACK_HOST}:${DEV_PORTS.hub}`;
   return emulators;
 }
