@@ -1,7 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { PeriodTimesTile } from '@/components/periods/PeriodTimesTile';
 import { AccountTile } from '@/components/school/AccountTile';
-import { ROLES } from '@/constants/enums';
+import { SchoolDetailsTile } from '@/components/school/SchoolDetailsTile';
+import { ActiveSemesterCard } from '@/components/semesters/ActiveSemesterCard';
+import { SemestersTile } from '@/components/semesters/SemestersTile';
+import { ADMIN_ROLES, ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
 export const HUB_SECTIONS = ['life', 'settings', 'personal'] as const;
@@ -15,5 +19,9 @@ export interface HubEntry {
 
 /** The contents of the School tab, in display order within each section. */
 export const HUB_ENTRIES: readonly HubEntry[] = [
+  { section: 'summary', roles: ROLES, Component: ActiveSemesterCard },
+  { section: 'settings', roles: ADMIN_ROLES, Component: SemestersTile },
+  { section: 'settings', roles: ADMIN_ROLES, Component: PeriodTimesTile },
+  { section: 'settings', roles: ADMIN_ROLES, Component: SchoolDetailsTile },
   { section: 'personal', roles: ROLES, Component: AccountTile },
 ];

@@ -1,5 +1,8 @@
 import type { ComponentType } from 'react';
 
+import { NextSemesterNotice } from '@/components/semesters/NextSemesterNotice';
+import { SetupChecklist } from '@/components/semesters/SetupChecklist';
+import { ADMIN_ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
 export interface TodayNotice {
@@ -9,4 +12,7 @@ export interface TodayNotice {
 }
 
 /** The cards and banners above the lessons, in display order. */
-export const TODAY_NOTICES: readonly TodayNotice[] = [];
+export const TODAY_NOTICES: readonly TodayNotice[] = [
+  { roles: ADMIN_ROLES, Component: SetupChecklist },
+  { roles: ADMIN_ROLES, Component: NextSemesterNotice },
+];

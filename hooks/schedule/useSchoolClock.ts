@@ -5,11 +5,15 @@ import { getZonedDateTime, type ZonedDateTime } from '@/lib/time/zones';
 import { getCurrentMinute, subscribeToClock } from '@/services/device/clock';
 import type { IsoDate } from '@/types/primitives';
 
-/** The current date and time in the school's zone. Re-renders every minute. */
-export function useSchoolClock(): ZonedDateTime {
-  const { timeZone } = useSchool();
+/** The current date and time in `timeZone`. Re-renders every minute. */
+export function useZonedClock(timeZone: string): ZonedDateTime {
   const currentMinute = useSyncExternalStore(subscribeToClock, getCurrentMinute);
   return useMemo(() => getZonedDateTime(currentMinute, timeZone), [currentMinute, timeZone]);
+}
+
+/** The current date and time in the school's zone. Re-renders every minute. */
+export function useSchoolClock(): ZonedDateTime {
+  return useZonedClock(useSchool().timeZone);
 }
 
 /** The current date in the school's zone. The clock re-renders it only when the date changes. */

@@ -68,6 +68,17 @@ function selectBellSchedule(
   );
 }
 
+/** A period is held only when both `regularPeriods` and a schedule's `spans` contain it. */
+export function listHeldPeriods(
+  regularPeriods: readonly BellPeriod[],
+  spans: readonly PeriodSpan[],
+): BellPeriod[] {
+  return regularPeriods.flatMap(({ number, label }) => {
+    const span = spans.find((candidate) => candidate.number === number);
+    return span ? [{ number, label, start: span.start, end: span.end }] : [];
+  });
+}
+
 /** A null `grade` matches only the schedules for all grades. */
 export function getPatternBells(
   calendar: Calendar,
@@ -76,12 +87,7 @@ export function getPatternBells(
 ): Bells {
   const settings = calendar.getSemesterSettings(pattern.semesterId);
   const bellSchedule = selectBellSchedule(settings.bellSchedules, pattern, grade);
-  const spans: PeriodSpan[] = bellSchedule?.periods ?? settings.periods;
-  // A period is held only when both the regular periods and the selected schedule contain it.
-  const periods = settings.periods.flatMap(({ number, label }) => {
-    const span = spans.find((candidate) => candidate.number === number);
-    return span ? [{ number, label, start: span.start, end: span.end }] : [];
-  });
+  const periods = listHeldPeriods(settings.periods, bellSchedule?.periods ?? settings.periods);
   return { bellSchedule, periods: sortBy(periods, ['start']) };
 }
 

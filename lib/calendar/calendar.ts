@@ -17,6 +17,7 @@ export interface SemesterSettings {
   /** The regular periods, ordered by number: the rows of the semester's grids. */
   periods: PeriodTime[];
   bellSchedules: BellSchedule[];
+  /** Excludes the dates of deleted bell schedules. */
   calendarDays: CalendarDay[];
 }
 
@@ -32,11 +33,19 @@ function selectSemesterSettings(data: CalendarData, semesterId: string): Semeste
     return document.semesterId === semesterId;
   }
 
+  const bellSchedules = data.bellSchedules.filter(isInSemester);
+  // A schedule's dates have their own versions, so they cannot be deleted atomically with it.
+  const calendarDays = data.calendarDays
+    .filter(isInSemester)
+    .filter(
+      ({ bellScheduleId }) =>
+        bellScheduleId === null || bellSchedules.some(({ id }) => id === bellScheduleId),
+    );
   return {
     periods: sortBy(data.periodTimes.filter(isInSemester), ['number']),
-    bellSchedules: sortBy(data.bellSchedules.filter(isInSemester), ['name', 'id']),
+    bellSchedules: sortBy(bellSchedules, ['name', 'id']),
     // Two administrators can save overlapping ranges offline. A fixed order makes devices agree.
-    calendarDays: sortBy(data.calendarDays.filter(isInSemester), ['startDate', 'id']),
+    calendarDays: sortBy(calendarDays, ['startDate', 'id']),
   };
 }
 

@@ -2,9 +2,10 @@ import { isPlainObject } from 'es-toolkit/predicate';
 
 import { formatDate, formatWeekday } from '@/lib/format/dates';
 import { formatShortGrade } from '@/lib/format/names';
-import { formatTime } from '@/lib/format/times';
+import { formatTime, formatTimeRange } from '@/lib/format/times';
 import { conflicts } from '@/locales/en/conflicts';
 import { translate } from '@/locales/translate';
+import type { PeriodSpan } from '@/types/calendar';
 import type { Weekday } from '@/types/primitives';
 
 export type FieldName = keyof typeof conflicts.fields;
@@ -36,9 +37,17 @@ function formatScalar(field: string, text: string, namesById: NamesById): string
     : text;
 }
 
+function formatPeriod(period: PeriodSpan & { label?: string }): string {
+  return translate('fields.labeledValue', {
+    label: period.label || translate('periods.period', { number: period.number }),
+    value: formatTimeRange(period),
+  });
+}
+
 export function formatValue(field: string, value: unknown, namesById: NamesById): string {
   if (isEmptyValue(value)) return translate('conflicts.empty');
   if (typeof value === 'boolean') return translate(value ? 'conflicts.yes' : 'conflicts.no');
+  if (field === 'periods') return (value as PeriodSpan[]).map(formatPeriod).join('\n');
   if (Array.isArray(value)) {
     const separator = value.some(isPlainObject) ? '\n' : ', ';
     return value.map((item) => formatValue(field, item, namesById)).join(separator);

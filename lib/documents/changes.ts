@@ -33,3 +33,16 @@ export function buildDelete<Name extends CollectionName>(
 ): DocumentChange {
   return { collection, id: base.id, base, fields: null };
 }
+
+/**
+ * Deletes `id` although the user saw no such document, so that one created concurrently is part of
+ * the conflict. `retainedFields` are the collection's `TOMBSTONE_FIELDS`.
+ */
+export function buildTombstone<Name extends CollectionName>(
+  collection: Name,
+  id: string,
+  retainedFields: Partial<Fields<Name>>,
+): DocumentChange {
+  const base = { ...retainedFields, id, updatedAt: 0, deleted: true };
+  return { collection, id, base, fields: null };
+}

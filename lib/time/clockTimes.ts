@@ -4,6 +4,8 @@ import type { ClockTime } from '@/types/primitives';
 
 export const CLOCK_TIME_FORMAT = 'HH:mm';
 
+export const LAST_MINUTE_OF_DAY = 24 * 60 - 1;
+
 /** Includes `start` and excludes `end`. */
 export interface TimeSpan {
   start: ClockTime;
@@ -21,6 +23,10 @@ export function getMinuteOfDay(time: ClockTime): number {
 /** Wraps around midnight. */
 export function addMinutes(time: ClockTime, minuteCount: number): ClockTime {
   return moment.utc(time, CLOCK_TIME_FORMAT).add(minuteCount, 'minutes').format(CLOCK_TIME_FORMAT);
+}
+
+export function getClockTime(minuteOfDay: number): ClockTime {
+  return addMinutes('00:00', minuteOfDay);
 }
 
 /** Negative when `end` precedes `start`. */

@@ -75,3 +75,13 @@ export function isDateInRange(date: IsoDate, { startDate, endDate }: DateRange):
 export function doDateRangesOverlap(first: DateRange, second: DateRange): boolean {
   return first.startDate <= second.endDate && second.startDate <= first.endDate;
 }
+
+export function getMonthRange(month: IsoMonth): DateRange {
+  const startDate = `${month}-01`;
+  return { startDate, endDate: parseDate(startDate).endOf('month').format(ISO_DATE_FORMAT) };
+}
+
+export function clampDate(date: IsoDate, { startDate, endDate }: DateRange): IsoDate {
+  if (date < startDate) return startDate;
+  return date > endDate ? endDate : date;
+}

@@ -1,3 +1,4 @@
+import { compact, partition } from 'es-toolkit/array';
 import { omit, pick } from 'es-toolkit/object';
 import { isEqual } from 'es-toolkit/predicate';
 
@@ -28,6 +29,17 @@ export interface Overlap {
 /** Bookkeeping fields that the user never chooses between. */
 const FIELDS_FROM_EDIT = ['updatedBy', 'editedAt'];
 const FIELDS_FROM_SERVER = ['createdAt'];
+
+/** The overlap key that a semester's regular periods share. */
+const PERIOD_SET_KEY = 'periodTimes';
+
+function isPeriodWrite(write: DocumentWrite): boolean {
+  return write.collection === 'periodTimes';
+}
+
+function getChildKey(write: DocumentWrite): string {
+  return isPeriodWrite(write) ? PERIOD_SET_KEY : getAddressKey(write);
+}
 
 function combineWrites(earlier: DocumentWrite, later: DocumentWrite): DocumentWrite {
   const isReplacement = earlier.after.deleted || later.after.deleted;
@@ -90,15 +102,28 @@ function findFieldOverlaps(write: DocumentWrite, theirs: StoredDocument): Overla
     }));
 }
 
-/** The root document merges field by field, and each child document as a whole. */
+/** Periods merge as one set, because a mix of two valid sets can contain overlapping times. */
+function findPeriodSetOverlaps(conflict: Conflict, writes: DocumentWrite[]): Overlap[] {
+  const base = compact(writes.map(({ before }) => getContent(before)));
+  const mine = compact(writes.map(({ after }) => getContent(after)));
+  const theirs = compact(writes.map((write) => getContent(getServerDocument(conflict, write))));
+  if (isEqual(theirs, base) || isEqual(theirs, mine)) return [];
+  return [{ key: PERIOD_SET_KEY, collection: 'periodTimes', field: 'periods', mine, theirs }];
+}
+
+/** The root merges field by field, the periods as one set, and each other child as a whole. */
 export function findOverlaps(conflict: Conflict): Overlap[] {
   const { root, children } = conflict.edit;
   const serverRoot = getServerDocument(conflict, root);
+  const [periodWrites, otherWrites] = partition(children, isPeriodWrite);
   return [
     ...(serverRoot && !root.after.deleted
       ? findFieldOverlaps(root, serverRoot)
       : findDocumentOverlaps(root, serverRoot)),
-    ...children.flatMap((write) => findDocumentOverlaps(write, getServerDocument(conflict, write))),
+    ...findPeriodSetOverlaps(conflict, periodWrites),
+    ...otherWrites.flatMap((write) =>
+      findDocumentOverlaps(write, getServerDocument(conflict, write)),
+    ),
   ];
 }
 
@@ -135,7 +160,7 @@ export function rebaseConflict(
       editId,
     ),
     children: children
-      .filter((write) => !keysToKeepTheirs.includes(getAddressKey(write)))
+      .filter((write) => !keysToKeepTheirs.includes(getChildKey(write)))
       .map((write) => ({ ...write, before: getServerDocument(conflict, write) })),
   };
 }

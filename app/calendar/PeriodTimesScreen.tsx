@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+
+import { PeriodTimesEditor } from '@/components/periods/PeriodTimesEditor';
+import { MissingSemesterScreen } from '@/components/semesters/MissingSemesterScreen';
+import { useDocument } from '@/hooks/data/useDocuments';
+import { useRouteParams } from '@/hooks/navigation/useRouteParams';
+import { useCalendar } from '@/hooks/schedule/useCalendar';
+import { findDefaultSemester } from '@/lib/semesters/semesterStatus';
+import { translate } from '@/locales/translate';
+
+export function PeriodTimesScreen(): ReactElement {
+  const { semesterId } = useRouteParams<'PeriodTimes'>();
+  const defaultSemester = findDefaultSemester(useCalendar());
+  const semester = useDocument('semesters', semesterId ?? defaultSemester?.id);
+  if (!semester) return <MissingSemesterScreen title={translate('periods.title')} />;
+  return <PeriodTimesEditor key={semesterId} semester={semester} />;
+}

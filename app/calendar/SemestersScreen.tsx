@@ -1,0 +1,44 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+
+import { NextSemesterNotice } from '@/components/semesters/NextSemesterNotice';
+import { NoSemestersState } from '@/components/semesters/NoSemestersState';
+import { SemesterCard } from '@/components/semesters/SemesterCard';
+import { SettingsReadOnlyLine } from '@/components/semesters/SettingsReadOnlyLine';
+import { Screen } from '@/components/ui/Screen';
+import { useWriteAccess } from '@/hooks/data/useWriteAccess';
+import { useCalendar } from '@/hooks/schedule/useCalendar';
+import { useSchool } from '@/hooks/session/useSession';
+import { translate } from '@/locales/translate';
+
+export function SemestersScreen(): ReactElement {
+  const navigation = useNavigation();
+  const school = useSchool();
+  const { semesters } = useCalendar();
+  const { canWrite } = useWriteAccess('admin');
+  const addAction = {
+    icon: Plus,
+    label: translate('semesters.add'),
+    onPress: () => navigation.navigate('SemesterEditor', {}),
+  };
+  return (
+    <Screen
+      title={translate('semesters.title')}
+      subtitle={school.name}
+      fab={canWrite && semesters.length > 0 ? addAction : undefined}
+    >
+      <SettingsReadOnlyLine />
+      <NextSemesterNotice />
+      {semesters.length === 0 && <NoSemestersState />}
+      {[...semesters].reverse().map((semester) => (
+        <SemesterCard
+          key={semester.id}
+          semester={semester}
+          showsYears
+          onPress={() => navigation.navigate('SemesterCalendar', { semesterId: semester.id })}
+        />
+      ))}
+    </Screen>
+  );
+}

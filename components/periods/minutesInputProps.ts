@@ -1,0 +1,5 @@
+export const MINUTES_INPUT_PROPS = {
+  inputMode: 'numeric',
+  selectTextOnFocus: true,
+  returnKeyType: 'done',
+} as const;

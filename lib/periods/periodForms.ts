@@ -1,0 +1,91 @@
+import * as z from 'zod/mini';
+
+import { createIssueCheck } from '@/lib/validation/fieldIssue';
+import {
+  createIntegerSchema,
+  createOptionalTextSchema,
+  createTimeSchema,
+} from '@/lib/validation/fields';
+import { translate } from '@/locales/translate';
+import type { PeriodSpan } from '@/types/calendar';
+
+import { type DayLayout, DEFAULT_DAY_LAYOUT, endsBeforeMidnight } from './generator';
+import { canShiftPeriods } from './periodSpans';
+
+const MIN_LESSON_MINUTES = 5;
+const MAX_MINUTES = 240;
+const MINUTES_UNIT_PATTERN = /m(in(ute)?s?)?\.?\s*$/i;
+
+export const SHIFT_DIRECTIONS = ['earlier', 'later'] as const;
+
+/** Parses typed minutes such as "45" or "45 min". Empty text is 0. */
+function createMinutesSchema(min: number): z.ZodMiniType<number, string> {
+  return z.pipe(
+    z.transform((text: string) => Number(text.normalize('NFKC').replace(MINUTES_UNIT_PATTERN, ''))),
+    createIntegerSchema(min, MAX_MINUTES),
+  );
+}
+
+export const generatorSchema = z
+  .object({
+    firstBell: createTimeSchema(),
+    periodCount: z.number(),
+    lessonMinutes: createMinutesSchema(MIN_LESSON_MINUTES),
+    breakMinutes: createMinutesSchema(0),
+    periodsBeforeLunch: z.number(),
+    lunchMinutes: createMinutesSchema(0),
+  })
+  .check(
+    z.refine<DayLayout>(endsBeforeMidnight, {
+      path: ['firstBell'],
+      error: translate('periods.errors.pastMidnight'),
+    }),
+  );
+
+export type GeneratorInput = z.input<typeof generatorSchema>;
+
+export function getGeneratorInput(periodCount: number): GeneratorInput {
+  const { firstBell, lessonMinutes, breakMinutes, periodsBeforeLunch, lunchMinutes } =
+    DEFAULT_DAY_LAYOUT;
+  return {
+    firstBell,
+    periodCount,
+    lessonMinutes: String(lessonMinutes),
+    breakMinutes: String(breakMinutes),
+    periodsBeforeLunch: periodsBeforeLunch < periodCount ? periodsBeforeLunch : 0,
+    lunchMinutes: String(lunchMinutes),
+  };
+}
+
+interface PeriodOptionsInput {
+  label: string;
+  direction: (typeof SHIFT_DIRECTIONS)[number];
+  minutes: string;
+}
+
+interface PeriodOptions extends Omit<PeriodOptionsInput, 'minutes'> {
+  minutes: number;
+}
+
+export function getShiftOffset({ direction, minutes }: PeriodOptions): number {
+  return direction === 'earlier' ? -minutes : minutes;
+}
+
+export function createPeriodOptionsSchema(
+  periods: readonly PeriodSpan[],
+  periodNumber: number,
+): z.ZodMiniType<PeriodOptions, PeriodOptionsInput> {
+  return z
+    .object({
+      label: createOptionalTextSchema(),
+      direction: z.enum(SHIFT_DIRECTIONS),
+      minutes: createMinutesSchema(0),
+    })
+    .check(
+      createIssueCheck<PeriodOptions>((options) =>
+        canShiftPeriods(periods, periodNumber, getShiftOffset(options))
+          ? null
+          : { field: 'minutes', message: translate('periods.errors.pastMidnight') },
+      ),
+    );
+}

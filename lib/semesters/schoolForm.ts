@@ -1,0 +1,31 @@
+import { union } from 'es-toolkit/array';
+import * as z from 'zod/mini';
+
+import { LIMITS } from '@/constants/limits';
+import { listTimeZones } from '@/lib/time/zones';
+import { createRequiredTextSchema } from '@/lib/validation/fields';
+import { translate } from '@/locales/translate';
+
+/** Excludes abbreviations and `Etc/GMT±N`, whose sign is the reverse of the usual notation. */
+const REGIONAL_ZONE_PATTERN = /^(?!Etc\/)\w+\//;
+
+export const schoolSchema = z.object({
+  name: createRequiredTextSchema(
+    LIMITS.shortTextLength,
+    translate('semesters.schoolDetails.nameRequired'),
+  ),
+  timeZone: z.string(),
+});
+
+export function formatTimeZone(name: string): string {
+  return name.replaceAll('_', ' ').replaceAll('/', ' / ');
+}
+
+/** Lists `currentTimeZone` first. */
+export function getTimeZoneOptions(currentTimeZone: string): { value: string; label: string }[] {
+  const regionalZones = listTimeZones().filter((name) => REGIONAL_ZONE_PATTERN.test(name));
+  return union([currentTimeZone], regionalZones).map((name) => ({
+    value: name,
+    label: formatTimeZone(name),
+  }));
+}

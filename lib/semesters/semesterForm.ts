@@ -1,0 +1,46 @@
+import * as z from 'zod/mini';
+
+import { LIMITS } from '@/constants/limits';
+import type { DateRange } from '@/lib/time/dates';
+import { createIssueCheck } from '@/lib/validation/fieldIssue';
+import { createDateSchema, createRequiredTextSchema } from '@/lib/validation/fields';
+import { translate } from '@/locales/translate';
+import type { Semester } from '@/types/calendar';
+import type { IsoDate } from '@/types/primitives';
+
+import { findSemesterDateIssue } from './dateIssues';
+
+export interface SemesterInput {
+  name: string;
+  startDate: IsoDate | null;
+  endDate: IsoDate | null;
+  /** Applies only to a new semester. */
+  copiesPeriods: boolean;
+}
+
+export type SemesterValues = SemesterInput & DateRange;
+
+export function createSemesterSchema(
+  otherSemesters: readonly Semester[],
+): z.ZodMiniType<SemesterValues, SemesterInput> {
+  return z
+    .object({
+      name: createRequiredTextSchema(
+        LIMITS.shortTextLength,
+        translate('semesters.editor.nameRequired'),
+      ),
+      startDate: createDateSchema(),
+      endDate: createDateSchema(),
+      copiesPeriods: z.boolean(),
+    })
+    .check(createIssueCheck<DateRange>((range) => findSemesterDateIssue(range, otherSemesters)));
+}
+
+export function getSemesterInput(semester: Semester | undefined): SemesterInput {
+  return {
+    name: semester?.name ?? '',
+    startDate: semester?.startDate ?? null,
+    endDate: semester?.endDate ?? null,
+    copiesPeriods: true,
+  };
+}

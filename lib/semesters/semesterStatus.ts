@@ -1,0 +1,28 @@
+import type { Calendar } from '@/lib/calendar/calendar';
+import type { Semester } from '@/types/calendar';
+import type { IsoDate } from '@/types/primitives';
+
+export type SemesterStatus = 'active' | 'upcoming' | 'inactive' | 'ended';
+
+export function getSemesterStatus(semester: Semester, today: IsoDate): SemesterStatus {
+  if (semester.active) return 'active';
+  if (today < semester.startDate) return 'upcoming';
+  return today > semester.endDate ? 'ended' : 'inactive';
+}
+
+/** The semester that settings open by default: the active one, or else the latest. */
+export function findDefaultSemester({ activeSemester, semesters }: Calendar): Semester | undefined {
+  return activeSemester ?? semesters.at(-1);
+}
+
+/** The earliest semester that has not ended by `today`. */
+export function findUnfinishedSemester(calendar: Calendar, today: IsoDate): Semester | undefined {
+  return calendar.semesters.find(({ endDate }) => endDate >= today);
+}
+
+/** The latest semester that has periods. */
+export function findCopySource(calendar: Calendar): Semester | undefined {
+  return calendar.semesters
+    .filter(({ id }) => calendar.getSemesterSettings(id).periods.length > 0)
+    .at(-1);
+}
