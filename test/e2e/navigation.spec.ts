@@ -73,3 +73,21 @@ test('an expired subscription shows its banner', async ({ emptySchool, openApp }
 
   await expect(page.getByText('Stepbell is read-only')).toBeVisible();
 });
+
+test('the side rail follows the browser history', async ({ emptySchool, openApp }) => {
+  const viewport = { width: 1280, height: 800 };
+  const page = await openApp(emptySchool.accounts.teacher, '/', { viewport });
+  await page.getByRole('tab', { name: 'School' }).click();
+  await expect(page).toHaveURL('/school');
+
+  await page.goBack();
+
+  await expect(page).toHaveURL('/today');
+  await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
+});
+
+test('a link that the role may not open falls back to Today', async ({ emptySchool, openApp }) => {
+  const page = await openApp(emptySchool.accounts.aide, '/student-editor');
+
+  await expect(page).toHaveURL('/today');
+});
