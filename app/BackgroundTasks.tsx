@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import { PushListener } from '@/components/notifications/PushListener';
 import { RefusalToast } from '@/components/sync/RefusalToast';
 
 import { AreaPrefetcher } from './navigation/AreaPrefetcher';
@@ -8,6 +9,7 @@ import { AreaPrefetcher } from './navigation/AreaPrefetcher';
 const BACKGROUND_COMPONENTS: readonly ComponentType[] = [
   // One entry a line.
   AreaPrefetcher,
+  PushListener,
   RefusalToast,
 ];
 

@@ -1,1 +1,4 @@
-export const account = { title: 'Account' } as const;
+export const account = {
+  title: 'Account',
+  notificationPrefsSummary: 'Notification settings',
+} as const;
