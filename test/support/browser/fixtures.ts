@@ -19,7 +19,7 @@ import { WEB_EXPORT_DIRECTORY } from '@/dev/services/paths';
 import { createAuthStorageEntry, type Credentials } from './authState';
 import { DEFAULT_NOW } from './clock';
 import { createSeedOptions } from './database';
-import { createProxiedContext } from './network';
+import { closeProxiedContext, createProxiedContext } from './network';
 import { startServer } from './servers';
 
 interface DeviceOptions extends BrowserContextOptions {
@@ -82,7 +82,7 @@ export const test = baseTest.extend<TestFixtures, { appOrigin: string }>({
       return page;
     });
 
-    await Promise.all(contexts.map((context) => context.close()));
+    await Promise.all(contexts.map(closeProxiedContext));
     expect(pageErrors, 'uncaught page errors').toEqual([]);
   },
 

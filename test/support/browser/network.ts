@@ -20,10 +20,19 @@ export async function createProxiedContext(
   return context.on('close', proxy.close);
 }
 
+function getProxy(context: BrowserContext): NetworkProxy {
+  const proxy = proxiesByContext.get(context);
+  if (!proxy) throw new Error('context must come from the openApp or createPage fixture');
+  return proxy;
+}
+
+export async function closeProxiedContext(context: BrowserContext): Promise<void> {
+  await context.close();
+  await getProxy(context).removeListeners();
+}
+
 async function setServerReachable(page: Page, isReachable: boolean): Promise<void> {
-  const proxy = proxiesByContext.get(page.context());
-  if (!proxy) throw new Error('page must come from the openApp or createPage fixture');
-  proxy.setBackendReachable(isReachable);
+  getProxy(page.context()).setBackendReachable(isReachable);
 
   // These events make the Firestore SDK restart its streams at once instead of after a backoff.
   const eventType = isReachable ? 'online' : 'offline';

@@ -2,12 +2,14 @@ import { request as sendRequest, type IncomingMessage, type ServerResponse } fro
 
 import { LOOPBACK_HOST } from '@/dev/settings';
 
+import { createChannelTracker } from './listenChannels';
 import { startServer, type LocalServer } from './servers';
 
 const LOOPBACK_HOSTNAMES = [LOOPBACK_HOST, 'localhost'];
 
 export interface NetworkProxy extends LocalServer {
   setBackendReachable: (isReachable: boolean) => void;
+  removeListeners: () => Promise<void>;
 }
 
 function forwardRequest(url: URL, request: IncomingMessage, response: ServerResponse): void {
@@ -33,6 +35,7 @@ function forwardRequest(url: URL, request: IncomingMessage, response: ServerResp
  */
 export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
   const openBackendResponses = new Set<ServerResponse>();
+  const { trackRequest, removeListeners } = createChannelTracker();
   let isBackendReachable = true;
 
   const server = await startServer((request, response) => {
@@ -42,7 +45,15 @@ export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
       response.destroy();
       return;
     }
+    // A terminated session would keep its listeners, and could no longer remove them.
+    if (url.searchParams.get('TYPE') === 'terminate') {
+      response.end();
+      return;
+    }
     if (isBackendRequest) {
+      const chunks: Buffer[] = [];
+      request.on('data', (chunk) => chunks.push(chunk));
+      request.on('end', () => trackRequest(url, Buffer.concat(chunks).toString()));
       openBackendResponses.add(response);
       response.on('close', () => openBackendResponses.delete(response));
     }
@@ -54,5 +65,5 @@ export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
     if (!isReachable) openBackendResponses.forEach((response) => response.destroy());
   }
 
-  return { ...server, setBackendReachable };
+  return { ...server, setBackendReachable, removeListeners };
 }
