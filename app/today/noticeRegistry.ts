@@ -2,7 +2,8 @@ import type { ComponentType } from 'react';
 
 import { NextSemesterNotice } from '@/components/semesters/NextSemesterNotice';
 import { SetupChecklist } from '@/components/semesters/SetupChecklist';
-import { ADMIN_ROLES } from '@/constants/enums';
+import { DayOffPlansNotice } from '@/components/plans/DayOffPlansNotice';
+import { ADMIN_ROLES, TEACHING_ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
 export interface TodayNotice {
@@ -15,4 +16,5 @@ export interface TodayNotice {
 export const TODAY_NOTICES: readonly TodayNotice[] = [
   { roles: ADMIN_ROLES, Component: SetupChecklist },
   { roles: ADMIN_ROLES, Component: NextSemesterNotice },
+  { roles: TEACHING_ROLES, Component: DayOffPlansNotice },
 ];

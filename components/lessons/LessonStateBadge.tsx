@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
-import { useLessonPlans, useLessonState } from '@/hooks/lessons/useLessonState';
+import { useLessonLog, useLessonPlans, useStudentScores } from '@/hooks/lessons/useLessonState';
 import { usePlansLoadStatus } from '@/hooks/plans/usePlansLoadStatus';
 import { createDatedLesson } from '@/lib/lessons/datedLesson';
 import { countScores } from '@/lib/lessons/scoring';
@@ -24,7 +24,8 @@ export function LessonStateBadge({ date, lesson }: LessonStateBadgeProps): React
   const loadStatus = usePlansLoadStatus();
   const datedLesson = createDatedLesson(date, lesson);
   const [plan = null] = useLessonPlans(datedLesson);
-  const { log, studentScores } = useLessonState(datedLesson, plan);
+  const log = useLessonLog(datedLesson);
+  const studentScores = useStudentScores({ lesson: datedLesson, plan, log });
   const { goalCount, scoredCount } = countScores(studentScores);
   const isFullyScored = goalCount > 0 && scoredCount === goalCount;
 

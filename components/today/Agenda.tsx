@@ -40,6 +40,7 @@ export function Agenda({ date, periods, currentTime }: AgendaProps): ReactElemen
           <View key={period.number} style={hasMargin && styles.margin}>
             {breakSpan && <BreakLine span={breakSpan} currentTime={currentTime} />}
             <PeriodSection
+              date={date}
               period={period}
               currentTime={currentTime}
               onOpenLesson={({ slotId }) => navigation.navigate('LessonDetail', { date, slotId })}

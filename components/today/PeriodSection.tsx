@@ -4,6 +4,7 @@ import DoorOpen from 'lucide-react-native/icons/door-open';
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 
+import { LessonStateBadge } from '@/components/lessons/LessonStateBadge';
 import { Icon } from '@/components/ui/Icon';
 import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
@@ -12,7 +13,7 @@ import { findCurrentPeriod, getPeriodProgress } from '@/lib/schedule/currentPeri
 import type { Lesson } from '@/lib/schedule/types';
 import type { DayPeriod } from '@/lib/schedule/userDay';
 import { formatLinesSummary } from '@/lib/today/lessonText';
-import type { ClockTime } from '@/types/primitives';
+import type { ClockTime, IsoDate } from '@/types/primitives';
 
 import { AgendaLine } from './AgendaLine';
 import { LessonCard } from './LessonCard';
@@ -20,6 +21,7 @@ import { LessonLine } from './LessonLine';
 import { OtherLessonsCard } from './OtherLessonsCard';
 
 interface PeriodSectionProps {
+  date: IsoDate;
   period: DayPeriod;
   /** Null when the displayed date is not today. */
   currentTime: ClockTime | null;
@@ -28,6 +30,7 @@ interface PeriodSectionProps {
 
 /** Cards, then lines. Outside the current period, several lines collapse into one summary. */
 export function PeriodSection({
+  date,
   period,
   currentTime,
   onOpenLesson,
@@ -52,6 +55,7 @@ export function PeriodSection({
           <LessonCard
             key={lesson.slotId}
             lesson={lesson}
+            badge={<LessonStateBadge date={date} lesson={lesson} />}
             progress={currentTime ? getPeriodProgress(lesson, currentTime) : null}
             onPress={() => onOpenLesson(lesson)}
           />

@@ -19,6 +19,14 @@ export interface EvaluationFormValues {
   date: IsoDate | null;
 }
 
+export const scoreSchema = z.object({
+  level: z.pipe(
+    z.nullable(z.literal(LEVELS)),
+    z.literal(LEVELS, translate('goals.evaluation.levelRequired')),
+  ),
+  comment: createOptionalTextSchema(LIMITS.mediumTextLength),
+});
+
 /** A date on or before `today`. */
 export function createPastDateSchema(today: IsoDate): z.ZodMiniType<IsoDate, IsoDate | null> {
   return createDateSchema().check(
@@ -29,14 +37,7 @@ export function createPastDateSchema(today: IsoDate): z.ZodMiniType<IsoDate, Iso
 export function createEvaluationSchema(
   today: IsoDate,
 ): z.ZodMiniType<EvaluationContent, EvaluationFormValues> {
-  return z.object({
-    level: z.pipe(
-      z.nullable(z.literal(LEVELS)),
-      z.literal(LEVELS, translate('goals.evaluation.levelRequired')),
-    ),
-    comment: createOptionalTextSchema(LIMITS.mediumTextLength),
-    date: createPastDateSchema(today),
-  });
+  return z.extend(scoreSchema, { date: createPastDateSchema(today) });
 }
 
 export function createTeachingChangeSchema(

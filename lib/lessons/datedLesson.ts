@@ -15,6 +15,16 @@ export interface DatedLesson {
   scheduled: Lesson | null;
 }
 
+export interface RecordableLesson extends DatedLesson {
+  period: number;
+}
+
+/** The fields that link a plan to a lesson. */
+export type PlanLink = Pick<
+  LessonPlan,
+  'date' | 'period' | 'slotId' | 'lessonSubject' | 'studentIds'
+>;
+
 type Course = Pick<DatedLesson, 'subject' | 'studentIds'>;
 
 export function createDatedLesson(date: IsoDate, lesson: Lesson): DatedLesson {
@@ -22,9 +32,19 @@ export function createDatedLesson(date: IsoDate, lesson: Lesson): DatedLesson {
   return { date, period, subject, studentIds: students.map(({ id }) => id), scheduled: lesson };
 }
 
-export function createStandaloneLesson(plan: LessonPlan): DatedLesson {
+export function createStandaloneLesson(plan: PlanLink): DatedLesson {
   const { date, period, lessonSubject, studentIds } = plan;
   return { date, period, subject: lessonSubject, studentIds, scheduled: null };
+}
+
+export function createPlanLink(lesson: DatedLesson): PlanLink {
+  const { date, period, subject, studentIds, scheduled } = lesson;
+  return { date, period, slotId: scheduled?.slotId ?? null, lessonSubject: subject, studentIds };
+}
+
+/** Scores, absences and "taught" require a period, and a date that is not after `today`. */
+export function isRecordable(lesson: DatedLesson, today: IsoDate): lesson is RecordableLesson {
+  return lesson.period !== null && lesson.date <= today;
 }
 
 export function isSameSubject(subject: string, otherSubject: string): boolean {
@@ -40,7 +60,7 @@ export function isSameCourse(course: Course, otherCourse: Course): boolean {
   return hasMatchingStudents && isSameSubject(course.subject, otherCourse.subject);
 }
 
-export function isPlanOfLesson(plan: LessonPlan, lesson: DatedLesson): boolean {
+export function isPlanOfLesson(plan: PlanLink, lesson: DatedLesson): boolean {
   if (plan.date !== lesson.date || plan.period !== lesson.period) return false;
   // A slot id encodes only a position, so another subject that moves there takes over the id.
   const hasSlot = plan.slotId !== null && lesson.scheduled?.slotIds.includes(plan.slotId);

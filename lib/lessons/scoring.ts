@@ -22,10 +22,15 @@ export interface ScoreCounts {
   scoredCount: number;
 }
 
-export interface ScoringInput {
+export interface LessonState {
   lesson: DatedLesson;
   plan: LessonPlan | null;
   log: LessonLog | null;
+  /** Also lists the active goals that `plan` does not link. */
+  includesUnlinkedGoals?: boolean;
+}
+
+interface ScoringInput extends LessonState {
   userId: string;
   goalsByStudentId: Readonly<Record<string, readonly Goal[]>>;
   evaluationsById: ReadonlyMap<string, GoalEvaluation>;
@@ -38,8 +43,9 @@ function findEvaluation(goal: Goal, input: ScoringInput): GoalEvaluation | null 
   return input.evaluationsById.get(id) ?? null;
 }
 
-function isGoalOffered(goal: Goal, plan: LessonPlan | null): boolean {
-  return goal.status === 'active' && (plan === null || plan.goalIds.includes(goal.id));
+function isGoalOffered(goal: Goal, { plan, includesUnlinkedGoals }: ScoringInput): boolean {
+  if (goal.status !== 'active') return false;
+  return includesUnlinkedGoals || plan === null || plan.goalIds.includes(goal.id);
 }
 
 /**
@@ -53,7 +59,7 @@ export function listStudentScores(input: ScoringInput): StudentScores[] {
     isAbsent: log?.absentStudentIds.includes(studentId) ?? false,
     scores: sortBy(goalsByStudentId[studentId] ?? [], ['createdAt', 'id'])
       .map((goal) => ({ goal, evaluation: findEvaluation(goal, input) }))
-      .filter(({ goal, evaluation }) => evaluation !== null || isGoalOffered(goal, plan)),
+      .filter(({ goal, evaluation }) => evaluation !== null || isGoalOffered(goal, input)),
   }));
 }
 

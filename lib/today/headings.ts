@@ -17,7 +17,7 @@ export function formatGreeting(displayName: string, time: ClockTime): string {
   return translate('today.greeting.evening', { name });
 }
 
-function formatBellScheduleNames(names: readonly string[]): string {
+export function formatBellScheduleNames(names: readonly string[]): string {
   if (names.length === 0) return translate('today.regularBells');
   const name = names.join(', ');
   return SELF_DESCRIBING_NAME_PATTERN.test(name) ? name : translate('today.namedBells', { name });

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import FilePenLine from 'lucide-react-native/icons/file-pen-line';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Avatar } from '@/components/ui/Avatar';
+import { Card } from '@/components/ui/Card';
+import { Chip } from '@/components/ui/Chip';
+import { IconButton } from '@/components/ui/IconButton';
+import { Column, Row } from '@/components/ui/Layout';
+import { Touchable } from '@/components/ui/Touchable';
+import { SPACING } from '@/constants/theme';
+import { useDocument } from '@/hooks/data/useDocuments';
+import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
+import type { LessonScoring } from '@/hooks/lessons/useLessonScoring';
+import { formatGrade } from '@/lib/format/names';
+import type { DatedLesson } from '@/lib/lessons/datedLesson';
+import type { StudentScores } from '@/lib/lessons/scoring';
+import { translate } from '@/locales/translate';
+
+import { GoalScoreRow } from './GoalScoreRow';
+
+interface StudentScoreCardProps {
+  lesson: DatedLesson;
+  studentScores: StudentScores;
+  /** Null renders the card without controls. */
+  scoring: LessonScoring | null;
+  /** True when `studentScores` omits the goals that the plan does not link. */
+  isLimitedToPlan: boolean;
+}
+
+export function StudentScoreCard({
+  lesson,
+  studentScores,
+  scoring,
+  isLimitedToPlan,
+}: StudentScoreCardProps): ReactElement | null {
+  const { studentId, isAbsent, scores } = studentScores;
+  const navigation = useNavigation();
+  const student = useDocument('students', studentId);
+  const loadStatus = useGoalScopes([studentId]);
+  if (!student) return null;
+  const { name, grade } = student;
+
+  function getEmptyMessage(): string | null {
+    if (isAbsent) return translate('lessons.absence.hint');
+    if (loadStatus !== 'loading' && scores.length > 0) return null;
+    if (loadStatus === 'loaded' && isLimitedToPlan) return translate('lessons.goals.noneLinked');
+    return translate(`lessons.goals.empty.${loadStatus}`);
+  }
+  const emptyMessage = getEmptyMessage();
+
+  return (
+    <Card role="group" aria-label={name} gap={10} style={styles.card}>
+      <Row wrap gap={SPACING.small}>
+        <Touchable
+          onPress={() => navigation.navigate('StudentProfile', { studentId, tab: 'goals' })}
+          style={styles.student}
+        >
+          <Avatar name={name} />
+          <Column flex gap={0}>
+            <AppText variant="cardTitle">{name}</AppText>
+            <AppText variant="caption">{formatGrade(grade)}</AppText>
+          </Column>
+        </Touchable>
+        {scoring && (
+          <Row gap={6}>
+            <IconButton
+              variant="outlined"
+              icon={FilePenLine}
+              label={translate('lessons.addRecordFor', { name })}
+              onPress={() => navigation.navigate('RecordEditor', { studentId, date: lesson.date })}
+            />
+            <Chip
+              label={translate('lessons.absence.absent')}
+              aria-label={translate('lessons.absence.absentLabel', { name })}
+              isSelected={isAbsent}
+              onPress={() => scoring.toggleAbsence(studentScores, name)}
+            />
+          </Row>
+        )}
+      </Row>
+      {emptyMessage ? (
+        <AppText style={styles.emptyMessage}>{emptyMessage}</AppText>
+      ) : (
+        <View>
+          {scores.map((score) => (
+            <GoalScoreRow key={score.goal.id} lesson={lesson} score={score} scoring={scoring} />
+          ))}
+        </View>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The last row's touch targets supply the rest of the bottom padding.
+  card: { paddingBottom: SPACING.tiny },
+  student: { flexGrow: 1, flexBasis: 115, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  emptyMessage: { paddingBottom: SPACING.gap },
+});

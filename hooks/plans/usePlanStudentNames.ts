@@ -1,0 +1,15 @@
+import { compact } from 'es-toolkit/array';
+
+import { useDocumentsById } from '@/hooks/data/useDocuments';
+import { useOwnStudents } from '@/hooks/schedule/useOwnStudents';
+import { formatShortNames } from '@/lib/format/shortNames';
+import type { LessonPlan } from '@/types/teaching';
+
+/** Example: "Mina, Owen". */
+export function usePlanStudentNames(plan: LessonPlan): string {
+  const studentsById = useDocumentsById('students');
+  return formatShortNames(
+    compact(plan.studentIds.map((id) => studentsById.get(id))),
+    useOwnStudents(),
+  );
+}
