@@ -8,4 +8,6 @@ export * from './database';
 export { test } from './fixtures';
 export { disconnectServer, reconnectServer } from './network';
 export { capturePrinting, renderPdf } from './printing';
+export { waitForStoredCopy } from './storedCopy';
+export { writeStudentSchool } from './studentSchool';
 export { startTapCounter } from './taps';
