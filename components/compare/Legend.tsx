@@ -11,9 +11,9 @@ const LEGEND_MARKERS = ['shaded', 'faint', 'clash'] as const;
 
 export function Legend(): ReactElement {
   return (
-    <Row wrap justify="center">
+    <Row wrap justify="center" gap={10}>
       {LEGEND_MARKERS.map((marker) => (
-        <Row key={marker} gap={6}>
+        <Row key={marker} gap={4}>
           <View aria-hidden style={styles.swatch}>
             <WeekGridCell cell={toGridCell({ weekday: 1, period: 1, slot: null, marker })} />
           </View>
@@ -24,4 +24,4 @@ export function Legend(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ swatch: { width: 32, height: 26 } });
+const styles = StyleSheet.create({ swatch: { width: 26, height: 24 } });

@@ -11,6 +11,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 interface AgendaLineProps {
   icon?: LucideIcon;
   text: string;
+  numberOfLines?: number;
   onPress?: () => void;
   trailing?: ReactNode;
   /** Static content below the text. */
@@ -21,6 +22,7 @@ interface AgendaLineProps {
 export function AgendaLine({
   icon,
   text,
+  numberOfLines,
   onPress,
   trailing,
   children,
@@ -30,7 +32,9 @@ export function AgendaLine({
     <>
       {icon && <Icon icon={icon} size={17} />}
       <Column flex gap={0}>
-        <AppText variant="caption">{text}</AppText>
+        <AppText variant="caption" numberOfLines={numberOfLines}>
+          {text}
+        </AppText>
         {children}
       </Column>
       {trailing}

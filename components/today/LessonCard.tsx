@@ -7,6 +7,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { RADII, SPACING } from '@/constants/theme';
 import { useOwnStudents } from '@/hooks/schedule/useOwnStudents';
+import { useMember } from '@/hooks/session/useSession';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { useTheme } from '@/hooks/ui/useTheme';
 import type { PeriodProgress } from '@/lib/schedule/currentPeriod';
@@ -39,9 +40,12 @@ export function LessonCard({
 }: LessonCardProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  const { staffId } = useMember();
+  const ownStudents = useOwnStudents();
   const title = getLessonTitle(lesson);
   const tone = getSubjectTone(title);
-  const details = formatLessonDetails(lesson, useOwnStudents());
+  const otherStaff = lesson.staff.filter(({ id }) => id !== staffId);
+  const details = formatLessonDetails({ ...lesson, staff: otherStaff }, ownStudents);
   return (
     <Card tone={tone} onPress={onPress} style={[styles.card, progress && styles.current]}>
       <Row gap={SPACING.gap}>

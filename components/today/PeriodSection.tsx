@@ -65,6 +65,7 @@ export function PeriodSection({
         <AgendaLine
           icon={DoorOpen}
           text={formatLinesSummary(lines, ownStudents)}
+          numberOfLines={1}
           trailing={<Icon icon={ChevronDown} size={17} />}
           onPress={() => setIsExpanded(true)}
         />

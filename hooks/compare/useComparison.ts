@@ -1,9 +1,11 @@
+import { isTaughtBy } from '@/lib/access';
 import { compareWeek, type Comparison } from '@/lib/compare/comparison';
 import type { RootParamList } from '@/types/routes';
 
 import { useDocuments } from '../data/useDocuments';
 import { useIsSchoolLoaded } from '../data/useScopes';
 import { useSchedule } from '../schedule/useSchedule';
+import { useMember } from '../session/useSession';
 import { useSemesterTimetables } from '../timetables/useSemesterTimetables';
 
 export type NoComparisonReason =
@@ -18,6 +20,7 @@ export function useComparison({
   studentId,
   semesterId,
 }: RootParamList['Compare']): ComparisonResult {
+  const { userId } = useMember();
   const schedule = useSchedule();
   const students = useDocuments('students');
   const isSchoolLoaded = useIsSchoolLoaded();
@@ -34,7 +37,8 @@ export function useComparison({
   if (!semester || schedule.getSemesterSettings(semester.id).periods.length === 0)
     return { reason: 'noPeriods' };
   if (loadStatus === 'loading') return { reason: 'loading' };
-  // The user's own part of the active semester is stored even when the copy is incomplete.
-  if (loadStatus === 'unavailable' && !semester.active) return { reason: 'unavailable' };
+  // An incomplete copy still holds the active timetables of the user's own students.
+  const isAlwaysStored = semester.active && isTaughtBy(student, userId);
+  if (loadStatus === 'unavailable' && !isAlwaysStored) return { reason: 'unavailable' };
   return { comparison: compareWeek(schedule, student, semester) };
 }

@@ -5,35 +5,24 @@ import { useCalendar } from '@/hooks/schedule/useCalendar';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useSchoolClock, useSchoolDate } from '@/hooks/schedule/useSchoolClock';
 import { useUserDay } from '@/hooks/schedule/useUserDay';
-import { sessionStore } from '@/services/session/sessionStore';
-import { INITIAL_SYNC_STATE, syncStore } from '@/services/sync/syncStore';
 import {
   buildGoal,
-  buildMembership,
   buildPeriodTime,
   buildSchool,
   buildSemester,
   buildSlot,
   buildStudent,
 } from '@/test/support/builders';
-import type { CollectionName, Collections } from '@/types/collections';
-
-function setDocuments<Name extends CollectionName>(name: Name, documents: Collections[Name][]) {
-  const byId = new Map(documents.map((document) => [document.id, document]));
-  syncStore.setState(({ tables }) => ({ tables: { ...tables, [name]: { documents, byId } } }));
-}
+import { setSchoolData, startMemberSession } from '@/test/support/memberSession';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2026-09-14T23:58:30+09:00') });
-  syncStore.setState(INITIAL_SYNC_STATE);
-  sessionStore.setState({
-    account: { userId: 'teacher1', email: 'dana@maple.test', displayName: 'Dana' },
+  startMemberSession({
+    schools: [buildSchool({ timeZone: 'Asia/Seoul' })],
+    semesters: [buildSemester()],
+    periodTimes: [buildPeriodTime()],
+    students: [buildStudent()],
   });
-  setDocuments('schools', [buildSchool({ timeZone: 'Asia/Seoul' })]);
-  setDocuments('memberships', [buildMembership()]);
-  setDocuments('semesters', [buildSemester()]);
-  setDocuments('periodTimes', [buildPeriodTime()]);
-  setDocuments('students', [buildStudent()]);
 });
 
 afterEach(() => {
@@ -74,19 +63,19 @@ test('useSchedule returns one index to all components', () => {
 test('useSchedule keeps its index when an unrelated collection changes', () => {
   const { result } = renderHook(useSchedule);
   const initialSchedule = result.current;
-  act(() => setDocuments('goals', [buildGoal()]));
+  act(() => setSchoolData({ goals: [buildGoal()] }));
   expect(result.current).toBe(initialSchedule);
 });
 
 test('useCalendar keeps its index when slots change', () => {
   const { result } = renderHook(useCalendar);
   const initialCalendar = result.current;
-  act(() => setDocuments('slots', [buildSlot()]));
+  act(() => setSchoolData({ slots: [buildSlot()] }));
   expect(result.current).toBe(initialCalendar);
 });
 
 test('useUserDay includes a newly saved slot', () => {
   const { result } = renderHook(() => useUserDay('2026-09-14'));
-  act(() => setDocuments('slots', [buildSlot({ subject: 'Speech' })]));
+  act(() => setSchoolData({ slots: [buildSlot({ subject: 'Speech' })] }));
   expect(result.current.ownLessons).toMatchObject([{ subject: 'Speech' }]);
 });
