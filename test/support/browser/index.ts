@@ -6,7 +6,7 @@ export * from './authSteps';
 export * from './clock';
 export * from './database';
 export { test } from './fixtures';
-export { disconnectServer, reconnectServer } from './network';
+export { closeProxiedContext, disconnectServer, reconnectServer } from './network';
 export { capturePrinting, renderPdf } from './printing';
 export { waitForStoredCopy } from './storedCopy';
 export { writeStudentSchool } from './studentSchool';
