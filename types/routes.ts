@@ -34,7 +34,8 @@ export type RootParamList = {
 
   /** The timetable need not exist yet: its id encodes the semester and the class or student. */
   TimetableEditor: { timetableId: string };
-  ClassEditor: { classId?: string };
+  /** With `timetableSemesterId`, saving a new class opens its timetable in that semester. */
+  ClassEditor: { classId?: string; timetableSemesterId?: string };
   Compare: { studentId?: string; semesterId?: string };
 
   StudentProfile: { studentId: string; tab?: 'timetable' | 'goals' | 'records' };

@@ -23,9 +23,9 @@ export function ActionMenu({ actions, ...sheetProps }: ActionMenuProps): ReactEl
   return (
     <Sheet {...sheetProps}>
       <View>
-        {actions.map(({ icon, label, description, isDestructive, onPress }) => (
+        {actions.map(({ icon, label, description, isDestructive, onPress }, index) => (
           <ListRow
-            key={label}
+            key={index}
             title={label}
             titleColor={isDestructive ? 'error' : 'heading'}
             subtitle={description}

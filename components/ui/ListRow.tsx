@@ -12,6 +12,7 @@ import { Touchable } from './Touchable';
 export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
+  titleVariant?: 'strong' | 'cardTitle';
   subtitle?: string;
   leading?: ReactNode;
   /** Static content inside the pressable area. */
@@ -27,6 +28,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleVariant = 'strong',
   subtitle,
   leading,
   trailing,
@@ -39,7 +41,7 @@ export function ListRow({
     <>
       {leading}
       <Column flex gap={1}>
-        <AppText variant="strong" color={titleColor}>
+        <AppText variant={titleVariant} color={titleColor}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -1,7 +1,4 @@
-import { getTimetableId } from '@/lib/documents/ids';
-import { findTimetableStaffClashes } from '@/lib/schedule/staffWeek';
-import { buildPreviewSlots } from '@/lib/timetables/slotDrafts';
-import { formatStaffClashWarning } from '@/lib/timetables/staffClashWarning';
+import { findSaveClashes, formatStaffClashWarning } from '@/lib/timetables/staffClashWarning';
 import { buildTimetableEdit, type TimetableSave } from '@/lib/timetables/timetableChanges';
 import { translate } from '@/locales/translate';
 
@@ -11,33 +8,31 @@ import { useMember } from '../session/useSession';
 import { useDialog } from '../ui/useDialog';
 
 /**
- * Returns a function that queues the changed slots as one transaction, after a warning about staff
- * clashes. It resolves to false when the user cancels or the edit cannot be stored.
+ * Returns a function that queues each timetable's changed slots as one transaction, after a warning
+ * about staff clashes. It resolves to false when the user cancels or the edits cannot be stored.
  */
-export function useSaveTimetable(): (save: TimetableSave) => Promise<boolean> {
+export function useSaveTimetable(): (...saves: TimetableSave[]) => Promise<boolean> {
   const schedule = useSchedule();
   const { userId } = useMember();
-  const { saveEdit } = useEdits();
+  const { saveEdits } = useEdits();
   const { confirm } = useDialog();
 
-  async function confirmStaffClashes({ base: { key }, slots }: TimetableSave): Promise<boolean> {
-    const previewSchedule = schedule.replaceTimetableSlots(
-      getTimetableId(key),
-      buildPreviewSlots(key, slots),
-    );
-    const clashes = findTimetableStaffClashes(previewSchedule, key);
+  async function confirmStaffClashes(saves: TimetableSave[]): Promise<boolean> {
+    const clashes = findSaveClashes(schedule, saves);
     if (clashes.length === 0) return true;
     return confirm({
       title: translate('timetables.staffClash.title', { count: clashes.length }),
-      message: formatStaffClashWarning(previewSchedule, clashes),
+      message: formatStaffClashWarning(schedule, clashes),
       confirmLabel: translate('timetables.staffClash.confirm'),
       cancelLabel: translate('timetables.staffClash.cancel'),
     });
   }
 
-  return async (save) => {
-    const edit = buildTimetableEdit(save, userId);
-    if (edit.children.length === 0) return true;
-    return (await confirmStaffClashes(save)) && saveEdit(edit);
+  return async (...saves) => {
+    const edits = saves
+      .map((save) => buildTimetableEdit(save, userId))
+      .filter(({ children }) => children.length > 0);
+    if (edits.length === 0) return true;
+    return (await confirmStaffClashes(saves)) && saveEdits(edits);
   };
 }

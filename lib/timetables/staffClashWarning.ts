@@ -1,12 +1,29 @@
-import { compact } from 'es-toolkit/array';
+import { compact, uniqBy } from 'es-toolkit/array';
 
+import { getTimetableId } from '@/lib/documents/ids';
 import { formatWeekday } from '@/lib/format/dates';
 import { formatTime } from '@/lib/format/times';
-import type { StaffClash } from '@/lib/schedule/staffWeek';
-import type { DocumentIndex, Lesson } from '@/lib/schedule/types';
+import { findTimetableStaffClashes, type StaffClash } from '@/lib/schedule/staffWeek';
+import type { DocumentIndex, Lesson, Schedule } from '@/lib/schedule/types';
 import { translate } from '@/locales/translate';
 
+import { buildPreviewSlots } from './slotDrafts';
+import type { TimetableSave } from './timetableChanges';
+
 const MAX_LISTED_CLASH_COUNT = 3;
+
+/** The staff clashes that the saved timetables would have after all of `saves`. */
+export function findSaveClashes(schedule: Schedule, saves: readonly TimetableSave[]): StaffClash[] {
+  const previewSchedule = saves.reduce(
+    (preview, { base: { key }, slots }) =>
+      preview.replaceTimetableSlots(getTimetableId(key), buildPreviewSlots(key, slots)),
+    schedule,
+  );
+  return uniqBy(
+    saves.flatMap(({ base }) => findTimetableStaffClashes(previewSchedule, base.key)),
+    ({ staffId, lessons }) => [staffId, ...lessons.map(({ slotId }) => slotId)].join(),
+  );
+}
 
 function describeLesson({ subject, room, schoolClass, location }: Lesson): string {
   const locationText =

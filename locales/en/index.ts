@@ -2,6 +2,7 @@ import { account } from './account';
 import { announcements } from './announcements';
 import { attachments } from './attachments';
 import { auth } from './auth';
+import { classes } from './classes';
 import { common } from './common';
 import { compare } from './compare';
 import { conflicts } from './conflicts';
@@ -35,6 +36,7 @@ export const en = {
   announcements,
   attachments,
   auth,
+  classes,
   common,
   compare,
   conflicts,

@@ -1,0 +1,27 @@
+import { type ReactElement, useState } from 'react';
+
+import { TimetableList } from '@/components/timetables/list/TimetableList';
+import { SetUpState } from '@/components/timetables/SetUpState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
+import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
+import { useReadableSemesters } from '@/hooks/timetables/useReadableSemesters';
+import { translate } from '@/locales/translate';
+
+export function TimetablesScreen(): ReactElement {
+  const semesters = useReadableSemesters();
+  const isSchoolLoaded = useIsSchoolLoaded();
+  const [selectedSemesterId, setSelectedSemesterId] = useState<string | null>(null);
+  const semester =
+    semesters.find(({ id }) => id === selectedSemesterId) ??
+    semesters.find(({ active }) => active) ??
+    semesters.at(-1);
+
+  if (semester)
+    return <TimetableList semester={semester} onSemesterChange={setSelectedSemesterId} />;
+  return (
+    <Screen title={translate('navigation.tabs.timetables')}>
+      {isSchoolLoaded ? <SetUpState /> : <LoadingState />}
+    </Screen>
+  );
+}

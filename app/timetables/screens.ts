@@ -1,0 +1,2 @@
+export { ClassEditorScreen } from './ClassEditorScreen';
+export { TimetablesScreen } from './TimetablesScreen';

@@ -1,0 +1,156 @@
+import { compact } from 'es-toolkit/array';
+import Copy from 'lucide-react-native/icons/copy';
+import Move from 'lucide-react-native/icons/move';
+import Plus from 'lucide-react-native/icons/plus';
+import Trash from 'lucide-react-native/icons/trash';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { Button } from '@/components/ui/Button';
+import { Row } from '@/components/ui/Layout';
+import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/theme';
+import { useSchedule } from '@/hooks/schedule/useSchedule';
+import { useRecentSlots } from '@/hooks/timetables/useRecentSlots';
+import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
+import { useZodForm } from '@/hooks/ui/useZodForm';
+import { getWeekdayBells } from '@/lib/calendar/bells';
+import { formatTimeRange } from '@/lib/format/times';
+import { type CellPosition, formatCellPosition } from '@/lib/timetables/cellPosition';
+import { type EditorMode, IDLE_MODE } from '@/lib/timetables/editorState';
+import { createSlotSchema } from '@/lib/timetables/schemas';
+import { buildBlankContent, listInheritableSlots } from '@/lib/timetables/slotDefaults';
+import type { SlotContent } from '@/lib/timetables/slotDrafts';
+import { isSchoolClass, type TimetableOwner } from '@/lib/timetables/timetableOwners';
+import { translate } from '@/locales/translate';
+
+import { LessonSourceField } from './LessonSourceField';
+import { SlotFields } from './SlotFields';
+
+interface SlotSheetProps {
+  editor: TimetableEditor;
+  owner: TimetableOwner;
+  position: CellPosition;
+  /** Undefined for a new slot. */
+  slot: SlotContent | undefined;
+  /** The slot with the other location in a student's cell. */
+  otherSlot: SlotContent | undefined;
+  onAddSecondSlot: () => void;
+}
+
+export function SlotSheet({
+  editor,
+  owner,
+  position,
+  slot,
+  otherSlot,
+  onAddSecondSlot,
+}: SlotSheetProps): ReactElement {
+  const { state, dispatch } = editor;
+  const { semesterId } = state.base.key;
+  const schedule = useSchedule();
+  const recentSlots = useRecentSlots(state.slots);
+  const form = useZodForm(
+    createSlotSchema(otherSlot?.location),
+    slot ?? buildBlankContent(owner, otherSlot?.location),
+  );
+  const classSlots = listInheritableSlots(schedule, owner, { semesterId, ...position }).filter(
+    ({ location }) => location !== otherSlot?.location,
+  );
+  const { periods } = getWeekdayBells(schedule, semesterId, position.weekday, owner.grade);
+  const period = periods.find(({ number }) => number === position.period);
+
+  function setMode(mode: EditorMode): void {
+    dispatch({ type: 'setMode', mode });
+  }
+
+  /** Returns a handler that validates the form, writes it to the cell and calls `onApplied`. */
+  function createSubmitHandler(onApplied: (content: SlotContent) => void): () => void {
+    return form.handleSubmit((content) => {
+      dispatch({ type: 'replaceCell', position, contents: compact([otherSlot, content]) });
+      onApplied(content);
+    });
+  }
+
+  function deleteSlot(): void {
+    dispatch({ type: 'replaceCell', position, contents: compact([otherSlot]) });
+    setMode(IDLE_MODE);
+  }
+
+  const applyAndClose = createSubmitHandler(() => setMode(IDLE_MODE));
+  const applyAndCopy = createSubmitHandler((content) =>
+    setMode({ kind: 'brush', contents: [content] }),
+  );
+  const applyAndMove = createSubmitHandler(() =>
+    setMode({ kind: 'move', source: position, canSwap: true }),
+  );
+
+  const footer = slot ? (
+    <>
+      <Row gap={SPACING.small}>
+        <Button
+          compact
+          variant="secondary"
+          icon={Copy}
+          label={translate('timetables.slot.copy')}
+          onPress={applyAndCopy}
+          style={styles.action}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon={Move}
+          label={translate('timetables.slot.move')}
+          onPress={applyAndMove}
+          style={styles.action}
+        />
+        <Button
+          compact
+          variant="secondary"
+          icon={Trash}
+          label={translate('common.delete')}
+          onPress={deleteSlot}
+          style={styles.action}
+        />
+      </Row>
+      <Button label={translate('common.done')} onPress={applyAndClose} />
+    </>
+  ) : (
+    <Row gap={SPACING.small}>
+      <Button
+        variant="secondary"
+        icon={Copy}
+        label={translate('timetables.slot.addAndCopy')}
+        onPress={applyAndCopy}
+      />
+      <Button label={translate('common.add')} onPress={applyAndClose} style={styles.action} />
+    </Row>
+  );
+
+  return (
+    <Sheet
+      title={formatCellPosition(position)}
+      subtitle={period ? formatTimeRange(period) : translate('timetables.slot.notHeld')}
+      isDirty={form.formState.isDirty}
+      onClose={() => setMode(IDLE_MODE)}
+      footer={footer}
+    >
+      {(classSlots.length > 0 || slot?.inherited) && (
+        <LessonSourceField form={form} classSlots={classSlots} />
+      )}
+      <SlotFields control={form.control} recentSlots={recentSlots} onSubmit={applyAndClose} />
+      {slot && !otherSlot && !isSchoolClass(owner) && (
+        <Button
+          variant="dashed"
+          icon={Plus}
+          label={translate('timetables.slot.addSecond')}
+          onPress={createSubmitHandler(onAddSecondSlot)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.small },
+});
