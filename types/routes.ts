@@ -39,7 +39,8 @@ export type RootParamList = {
   Compare: { studentId?: string; semesterId?: string };
 
   StudentProfile: { studentId: string; tab?: 'timetable' | 'goals' | 'records' };
-  StudentEditor: { studentId?: string };
+  /** With `timetableSemesterId`, saving a new student opens their timetable in that semester. */
+  StudentEditor: { studentId?: string; timetableSemesterId?: string };
   RecordEditor: { studentId: string; recordId?: string; date?: IsoDate };
 
   StaffOverview: undefined;

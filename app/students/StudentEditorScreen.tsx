@@ -6,8 +6,10 @@ import { useDocument } from '@/hooks/data/useDocuments';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 
 export function StudentEditorScreen(): ReactElement {
-  const { studentId } = useRouteParams<'StudentEditor'>();
+  const { studentId, timetableSemesterId } = useRouteParams<'StudentEditor'>();
   const student = useDocument('students', studentId);
   if (studentId && !student) return <MissingStudentScreen />;
-  return <StudentForm key={studentId} student={student} />;
+  return (
+    <StudentForm key={studentId} student={student} timetableSemesterId={timetableSemesterId} />
+  );
 }

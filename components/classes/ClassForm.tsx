@@ -58,9 +58,9 @@ export function ClassForm({ baseClass, timetableSemesterId }: ClassFormProps): R
     ({ value }) => !isKindFixed || value === schoolClass?.kind,
   );
 
-  function closeForm(): void {
+  function returnToList(): void {
     allowLeaving();
-    goBack();
+    navigation.navigate('Tabs', { screen: 'Timetables' }, { pop: true });
   }
 
   const submitForm = handleSubmit(async (values) => {
@@ -74,14 +74,14 @@ export function ClassForm({ baseClass, timetableSemesterId }: ClassFormProps): R
     const summary = translate('classes.editSummary', { name: values.name });
     if (!(await saveEdit({ summary, change }))) return;
     showToast(translate('classes.saved'));
-    if (!timetableSemesterId) return closeForm();
+    allowLeaving();
+    if (!timetableSemesterId) return goBack();
 
     const timetableId = getTimetableId({
       semesterId: timetableSemesterId,
       ownerType: 'class',
       ownerId: change.id,
     });
-    allowLeaving();
     navigation.dispatch(StackActions.replace('TimetableEditor', { timetableId }));
   });
 
@@ -128,7 +128,7 @@ export function ClassForm({ baseClass, timetableSemesterId }: ClassFormProps): R
         <DeleteClassButton
           schoolClass={schoolClass}
           hasStudents={students.length > 0}
-          onDeleted={closeForm}
+          onDeleted={returnToList}
         />
       )}
     </Screen>

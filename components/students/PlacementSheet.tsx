@@ -16,15 +16,15 @@ import { formatCellPosition } from '@/lib/timetables/cellPosition';
 import { translate } from '@/locales/translate';
 
 interface PlacementSheetProps {
-  placement: Placement;
+  placement: Pick<Placement, 'weekday' | 'period' | 'slots'>;
   onClose: () => void;
 }
 
-/** The read-only details of one cell of a student's week. */
+/** The read-only details of one cell of a week. */
 export function PlacementSheet({ placement, onClose }: PlacementSheetProps): ReactElement {
   return (
     <Sheet title={formatCellPosition(placement)} onClose={onClose}>
-      {placement.status === 'clash' && (
+      {placement.slots.length > 1 && (
         <Banner tone="error" message={translate('students.profile.clash')} />
       )}
       {placement.slots.map((slot) => (

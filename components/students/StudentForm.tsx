@@ -1,3 +1,4 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
@@ -8,16 +9,24 @@ import { useStudentActions } from '@/hooks/students/useStudentActions';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useZodForm } from '@/hooks/ui/useZodForm';
+import { getTimetableId } from '@/lib/documents/ids';
 import { getStudentFormInput, studentSchema } from '@/lib/students/studentForm';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
 import { StudentFields } from './StudentFields';
 
+interface StudentFormProps {
+  student: Student | undefined;
+  /** After the save, opens the student's timetable in this semester. */
+  timetableSemesterId?: string;
+}
+
 /** Edits `student`, or creates a student when it is undefined. */
-export function StudentForm({ student }: { student: Student | undefined }): ReactElement {
+export function StudentForm({ student, timetableSemesterId }: StudentFormProps): ReactElement {
   const [base] = useState(student);
   const [createdCount, setCreatedCount] = useState(0);
+  const navigation = useNavigation();
   const goBack = useGoBack();
   const { readOnlyReason } = useWriteAccess(student);
   const { createStudent, updateStudent } = useStudentActions();
@@ -27,11 +36,24 @@ export function StudentForm({ student }: { student: Student | undefined }): Reac
   );
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
-  const saveAndClose = handleSubmit(async (values) => {
-    const isSaved = await (base ? updateStudent(base, values) : createStudent(values));
-    if (!isSaved) return;
+  function closeForm(ownerId: string): void {
     allowLeaving();
-    goBack();
+    if (!timetableSemesterId) return goBack();
+    const timetableId = getTimetableId({
+      semesterId: timetableSemesterId,
+      ownerType: 'student',
+      ownerId,
+    });
+    navigation.dispatch(StackActions.replace('TimetableEditor', { timetableId }));
+  }
+
+  const saveAndClose = handleSubmit(async (values) => {
+    if (base) {
+      if (await updateStudent(base, values)) closeForm(base.id);
+      return;
+    }
+    const studentId = await createStudent(values);
+    if (studentId) closeForm(studentId);
   });
 
   const saveAndReset = handleSubmit(async (values) => {

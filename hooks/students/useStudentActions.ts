@@ -10,7 +10,8 @@ import type { Student } from '@/types/roster';
 
 /** Each action resolves to false when the user cancels or the edit cannot be stored. */
 interface StudentActions {
-  createStudent: (values: StudentFormValues) => Promise<boolean>;
+  /** Resolves to the new student's id, or to null when nothing was saved. */
+  createStudent: (values: StudentFormValues) => Promise<string | null>;
   updateStudent: (base: Student, values: StudentFormValues) => Promise<boolean>;
   archiveStudent: (student: Student) => Promise<boolean>;
   restoreStudent: (student: Student) => Promise<boolean>;
@@ -47,9 +48,10 @@ export function useStudentActions(): StudentActions {
   return {
     async createStudent(values) {
       const { name } = values;
-      if (hasStudentNamed(students, name) && !(await confirmDuplicateName(name))) return false;
+      if (hasStudentNamed(students, name) && !(await confirmDuplicateName(name))) return null;
       const fields = { ...values, ownerTeacherId: userId, coTeacherIds: [], archived: false };
-      return saveChange(name, buildCreate('students', createId(), fields), 'students.editor.added');
+      const change = buildCreate('students', createId(), fields);
+      return (await saveChange(name, change, 'students.editor.added')) ? change.id : null;
     },
     updateStudent(base, values) {
       return saveChange(values.name, buildUpdate('students', base, values), 'common.saved');

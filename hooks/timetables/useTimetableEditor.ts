@@ -45,7 +45,9 @@ export function useTimetableEditor(key: TimetableKey, ownerName: string): Timeta
   const { base, slots } = state;
   const isDirty = hasUnsavedChanges(state);
 
-  if (base !== snapshot && canReplaceBase(state)) dispatch({ type: 'replaceBase', base: snapshot });
+  // During a save, `snapshot` shows an edit that is withdrawn if it cannot be stored.
+  if (!isSaving && base !== snapshot && canReplaceBase(state, snapshot))
+    dispatch({ type: 'replaceBase', base: snapshot });
 
   useDiscardGuard(isDirty, clearDraft);
 

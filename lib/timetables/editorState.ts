@@ -58,15 +58,17 @@ export function hasUnsavedOrphans(
   return orphanedSlots.some(({ id }) => !base.slots.some((baseSlot) => baseSlot.id === id));
 }
 
-/** False during an edit: a newer base would let the save overwrite a colleague's change. */
-export function canReplaceBase(state: EditorState): boolean {
-  return state.mode.kind !== 'sheet' && !hasUnsavedChanges(state);
+/** False during an edit that `base` lacks: the save would overwrite a colleague's change. */
+export function canReplaceBase(state: EditorState, base: TimetableSnapshot): boolean {
+  if (state.mode.kind === 'sheet') return false;
+  return !hasUnsavedChanges(state) || areSlotsEqual(state.slots, base.slots.map(toSlotDraft));
 }
 
 /** Keeps the undo history only when `base` holds the slots that are already shown. */
 export function replaceBase(state: EditorState, base: TimetableSnapshot): EditorState {
   const nextState = createEditorState(base);
-  if (areSlotsEqual(nextState.slots, state.slots)) return { ...state, base };
+  if (areSlotsEqual(nextState.slots, state.slots))
+    return { ...state, base, savedSlots: state.slots };
   return { ...nextState, mode: state.mode };
 }
 

@@ -2,7 +2,7 @@ import { compact, sortBy, uniqBy } from 'es-toolkit/array';
 
 import { findOrphanedSlots } from '@/lib/schedule/orphans';
 import { getStudentWeek, listAttendedSlots } from '@/lib/schedule/placement';
-import type { Schedule } from '@/lib/schedule/types';
+import type { ResolvedSlot, Schedule } from '@/lib/schedule/types';
 import { translate } from '@/locales/translate';
 import type { SchoolClass, Student } from '@/types/roster';
 import type { Slot } from '@/types/timetable';
@@ -18,7 +18,7 @@ export interface StudentClash extends CellPosition {
 export interface TimetableWeek {
   cells: GridCell[];
   /** The lessons that `cells` show, with inherited fields filled in. */
-  shownSlots: Slot[];
+  shownSlots: ResolvedSlot[];
   /** Ordered by weekday and period. For a class, the clashes in which its slots take part. */
   clashes: StudentClash[];
   orphanedSlots: Slot[];
@@ -40,7 +40,7 @@ function buildClassWeek(schedule: Schedule, { id }: SchoolClass, slots: Slot[]):
     ...buildSlotCell(slot),
     hasClash: clashes.some((clash) => isSamePosition(clash, slot)),
   }));
-  return { cells, shownSlots: slots, clashes };
+  return { cells, shownSlots: slots.map((slot) => ({ ...slot, classId: id })), clashes };
 }
 
 function buildStudentWeek(schedule: Schedule, student: Student, semesterId: string): WeekContent {

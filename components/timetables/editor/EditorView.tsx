@@ -1,17 +1,14 @@
 import { compact } from 'es-toolkit/array';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
-import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
-import { TimetableExportSheet } from '@/components/export/TimetableExportSheet';
 import { TeachersSheet } from '@/components/students/TeachersSheet';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Screen } from '@/components/ui/Screen';
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useTimetableEditor } from '@/hooks/timetables/useTimetableEditor';
-import { buildPreviewSlots } from '@/lib/timetables/slotDrafts';
 import {
   getTimetableKey,
   isSchoolClass,
@@ -39,14 +36,9 @@ export function EditorView({ owner, semester }: EditorViewProps): ReactElement {
   const [sheetName, setSheetName] = useState<EditorSheetName | null>(null);
   const menuActions = useEditorMenuActions(editor, owner, setSheetName);
   const closeSheet = (): void => setSheetName(null);
-  const { mode, slots } = editor.state;
+  const { mode } = editor.state;
 
   const headerActions: HeaderAction[] = compact([
-    {
-      icon: Share,
-      label: translate('timetables.editor.export'),
-      onPress: () => setSheetName('export'),
-    },
     menuActions.length > 0 && {
       icon: Ellipsis,
       label: translate('common.moreActions'),
@@ -83,13 +75,6 @@ export function EditorView({ owner, semester }: EditorViewProps): ReactElement {
         <TeachersSheet
           collection={isSchoolClass(owner) ? 'schoolClasses' : 'students'}
           document={owner}
-          onClose={closeSheet}
-        />
-      )}
-      {sheetName === 'export' && (
-        <TimetableExportSheet
-          timetableKey={key}
-          slots={buildPreviewSlots(key, slots)}
           onClose={closeSheet}
         />
       )}

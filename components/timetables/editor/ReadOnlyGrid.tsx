@@ -1,13 +1,12 @@
 import { type ReactElement, useState } from 'react';
 
-import { Sheet } from '@/components/ui/Sheet';
-import { type CellPosition, formatCellPosition } from '@/lib/timetables/cellPosition';
+import { PlacementSheet } from '@/components/students/PlacementSheet';
+import type { CellPosition } from '@/lib/timetables/cellPosition';
 import { listCellSlots } from '@/lib/timetables/slotOperations';
 import type { TimetableWeek } from '@/lib/timetables/timetableWeek';
 
 import { WeekGrid } from '../WeekGrid';
 import type { WeekGridLayoutProps } from '../WeekGridLayout';
-import { SlotDetails } from './SlotDetails';
 
 interface ReadOnlyGridProps extends Omit<WeekGridLayoutProps, 'renderCell'> {
   week: TimetableWeek;
@@ -19,11 +18,10 @@ export function ReadOnlyGrid({ week, ...layoutProps }: ReadOnlyGridProps): React
     <>
       <WeekGrid {...layoutProps} cells={week.cells} onCellPress={setOpenPosition} />
       {openPosition && (
-        <Sheet title={formatCellPosition(openPosition)} onClose={() => setOpenPosition(null)}>
-          {listCellSlots(week.shownSlots, openPosition).map((slot) => (
-            <SlotDetails key={slot.id} slot={slot} />
-          ))}
-        </Sheet>
+        <PlacementSheet
+          placement={{ ...openPosition, slots: listCellSlots(week.shownSlots, openPosition) }}
+          onClose={() => setOpenPosition(null)}
+        />
       )}
     </>
   );
