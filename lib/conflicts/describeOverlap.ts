@@ -1,7 +1,7 @@
 import { compact } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
-import { formatWeekday } from '@/lib/format/dates';
+import { formatCellPosition } from '@/lib/timetables/cellPosition';
 import { translate } from '@/locales/translate';
 import type { CollectionName } from '@/types/collections';
 import type { Slot } from '@/types/timetable';
@@ -11,6 +11,7 @@ import {
   type FieldValues,
   formatFields,
   formatValue,
+  isEmptyValue,
   listFilledFields,
   type NamesById,
 } from './formatValues';
@@ -29,25 +30,25 @@ interface OverlapDescription {
   theirs: string;
 }
 
-/** Listed only when the two slots differ in them. */
 const SLOT_DETAIL_FIELDS = ['location', 'teacherId', 'staffIds', 'note'] as const;
 
-function formatSlotPosition({ weekday, period }: Slot): string {
-  return translate('conflicts.slotPosition', { weekday: formatWeekday(weekday), period });
+/** A student's cell can hold two slots, so its title also names the location. */
+function formatSlotTitle(slot: Slot): string {
+  const position = formatCellPosition(slot);
+  if (slot.ownerType === 'class') return position;
+  return `${position} · ${translate(`timetables.locations.${slot.location}`)}`;
 }
 
+/** Lists the details that differ from `otherSlot` or, when that is deleted, all that are filled. */
 function describeSlot(slot: Slot | null, otherSlot: Slot | null, namesById: NamesById): string {
-  if (!slot) return translate('conflicts.deleted');
+  if (!slot) return translate('conflicts.emptyCell');
   const lesson = slot.inherited
     ? translate('conflicts.inheritedSlot')
     : compact([slot.subject, slot.room]).join(', ');
-  const differingFields = SLOT_DETAIL_FIELDS.filter(
-    (field) => otherSlot && !isEqual(slot[field], otherSlot[field]),
+  const listedFields = SLOT_DETAIL_FIELDS.filter((field) =>
+    otherSlot ? !isEqual(slot[field], otherSlot[field]) : !isEmptyValue(slot[field]),
   );
-  return [
-    translate('fields.labeledValue', { label: formatSlotPosition(slot), value: lesson }),
-    ...formatFields({ ...slot }, differingFields, namesById),
-  ].join('\n');
+  return [lesson, ...formatFields({ ...slot }, listedFields, namesById)].join('\n');
 }
 
 function describeDocument(document: FieldValues | null, namesById: NamesById): string {
@@ -73,7 +74,7 @@ export function describeOverlap(
     const mySlot = mine as Slot | null;
     const theirSlot = theirs as Slot | null;
     return {
-      title: formatSlotPosition((mySlot ?? theirSlot) as Slot),
+      title: formatSlotTitle((mySlot ?? theirSlot) as Slot),
       mine: describeSlot(mySlot, theirSlot, namesById),
       theirs: describeSlot(theirSlot, mySlot, namesById),
     };

@@ -5,7 +5,7 @@ export const conflicts = {
   no: 'No',
   unknownName: 'No longer listed',
   wholeDocument: 'The whole entry',
-  slotPosition: '%{weekday}, period %{period}',
+  emptyCell: 'No lesson (moved or deleted)',
   inheritedSlot: 'Follows the class timetable',
   fields: {
     name: 'Name',

@@ -94,7 +94,6 @@ export const timetables = {
     save: 'Save timetable',
     saved: 'Timetable saved',
     restored: 'Your unsaved changes are back',
-    export: 'Export',
     studentProfile: 'Student profile',
     clear: 'Clear the week',
     clearHint: 'You can undo this',

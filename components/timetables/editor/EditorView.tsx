@@ -1,8 +1,10 @@
 import { compact } from 'es-toolkit/array';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Share from 'lucide-react-native/icons/share';
 import { type ReactElement, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
+import { TimetableExportSheet } from '@/components/export/TimetableExportSheet';
 import { TeachersSheet } from '@/components/students/TeachersSheet';
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { Screen } from '@/components/ui/Screen';
@@ -36,9 +38,14 @@ export function EditorView({ owner, semester }: EditorViewProps): ReactElement {
   const [sheetName, setSheetName] = useState<EditorSheetName | null>(null);
   const menuActions = useEditorMenuActions(editor, owner, setSheetName);
   const closeSheet = (): void => setSheetName(null);
-  const { mode } = editor.state;
+  const { mode, slots } = editor.state;
 
   const headerActions: HeaderAction[] = compact([
+    {
+      icon: Share,
+      label: translate('exporting.title'),
+      onPress: () => setSheetName('export'),
+    },
     menuActions.length > 0 && {
       icon: Ellipsis,
       label: translate('common.moreActions'),
@@ -77,6 +84,9 @@ export function EditorView({ owner, semester }: EditorViewProps): ReactElement {
           document={owner}
           onClose={closeSheet}
         />
+      )}
+      {sheetName === 'export' && (
+        <TimetableExportSheet timetableKey={key} slots={slots} onClose={closeSheet} />
       )}
     </GestureHandlerRootView>
   );

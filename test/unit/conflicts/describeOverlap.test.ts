@@ -2,24 +2,42 @@ import { describeOverlap } from '@/lib/conflicts/describeOverlap';
 import { buildSlot } from '@/test/support/builders';
 
 const namesById = new Map([['rosa', 'Rosa Alvarez']]);
-const mathSlot = buildSlot({ weekday: 1, period: 2, subject: 'Math', room: 'Room 104' });
+const mathSlot = buildSlot({
+  ownerType: 'class',
+  weekday: 1,
+  period: 2,
+  subject: 'Math',
+  room: 'Room 104',
+});
 
 function describeSlots(mine: unknown, theirs: unknown) {
   return describeOverlap({ collection: 'slots', field: null, mine, theirs }, namesById);
 }
 
-test('describes a slot by position, subject and room, and a deleted slot as deleted', () => {
-  expect(describeSlots(mathSlot, null)).toEqual({
+test('describes a slot by position, subject and room', () => {
+  expect(describeSlots(mathSlot, { ...mathSlot, subject: 'Art' })).toEqual({
     title: 'Monday, period 2',
-    mine: 'Monday, period 2: Math, Room 104',
-    theirs: 'Deleted',
+    mine: 'Math, Room 104',
+    theirs: 'Art, Room 104',
   });
+});
+
+test('against a deleted slot, lists the note that would be lost', () => {
+  expect(describeSlots(null, { ...mathSlot, note: 'Bring coins' })).toMatchObject({
+    mine: 'No lesson (moved or deleted)',
+    theirs: expect.stringContaining('Note: Bring coins'),
+  });
+});
+
+test('the title of a student’s slot names its location', () => {
+  const studentSlot = { ...mathSlot, ownerType: 'student', location: 'special' };
+  expect(describeSlots(studentSlot, null).title).toBe('Monday, period 2 · Special class');
 });
 
 test('adds the fields in which two slots differ', () => {
   expect(describeSlots({ ...mathSlot, staffIds: ['rosa'] }, mathSlot)).toMatchObject({
-    mine: 'Monday, period 2: Math, Room 104\nSupport staff: Rosa Alvarez',
-    theirs: 'Monday, period 2: Math, Room 104\nSupport staff: Empty',
+    mine: 'Math, Room 104\nSupport staff: Rosa Alvarez',
+    theirs: 'Math, Room 104\nSupport staff: Empty',
   });
 });
 
