@@ -65,7 +65,7 @@ export function ChartCanvas({
         <Path testID="chart-points" d={paths.points} />
         {emphasizedPoint && (
           <Circle
-            cx={emphasizedPoint.x}
+            testID="chart-emphasized-point" cx={emphasizedPoint.x}
             cy={emphasizedPoint.y}
             r={geometry.pointRadius + 2}
             stroke={colors.card}
