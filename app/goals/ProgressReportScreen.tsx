@@ -40,9 +40,9 @@ export function ProgressReportScreen(): ReactElement {
 }
 
 function ProgressReportForm({ student }: { student: Student }): ReactElement {
-  const { loadStatus, standings, fullRange, renderReport } = useProgressReport(student);
+  const { loadStatus, standings, rangeOptions, renderReport } = useProgressReport(student);
   const { printDocument, sharePdf } = usePrint();
-  const form = useReportForm(student.id);
+  const form = useReportForm(student.id, rangeOptions);
   const { control, handleSubmit, formState } = form;
   const isBusy = formState.isSubmitting || loadStatus === 'loading';
 
@@ -75,7 +75,7 @@ function ProgressReportForm({ student }: { student: Student }): ReactElement {
       {loadStatus === 'unavailable' && (
         <Banner tone="warning" message={translate('reports.incomplete')} />
       )}
-      <ReportDatesCard form={form} fullRange={fullRange} />
+      <ReportDatesCard form={form} rangeOptions={rangeOptions} />
       {standings.length > 0 && <ReportGoalsCard form={form} standings={standings} />}
       <SectionLabel label={translate('reports.form.extras')} />
       <Card>

@@ -12,7 +12,7 @@ import { SPACING } from '@/constants/theme';
 import { useDocumentsById } from '@/hooks/data/useDocuments';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
-import { useCaseloadStudents } from '@/hooks/goals/useCaseloadStudents';
+import { useOwnStudents } from '@/hooks/schedule/useOwnStudents';
 import { useCaseloadStandings, useGoalScopes } from '@/hooks/goals/useGoalStandings';
 import { groupCaseload } from '@/lib/goals/caseload';
 import { translate } from '@/locales/translate';
@@ -25,7 +25,7 @@ import { GoalsUnavailable } from './GoalsUnavailable';
 /** The goals of all the user's students. It scrolls, so it belongs directly in a `ScreenFrame`. */
 export function CaseloadOverview(): ReactElement {
   const { canWrite } = useWriteAccess();
-  const students = useCaseloadStudents();
+  const students = useOwnStudents();
   const studentsById = useDocumentsById('students');
   const studentIds = useMemo(() => students.map(({ id }) => id), [students]);
   const standings = useCaseloadStandings(studentIds);

@@ -65,7 +65,8 @@ export function ChartCanvas({
         <Path testID="chart-points" d={paths.points} />
         {emphasizedPoint && (
           <Circle
-            testID="chart-emphasized-point" cx={emphasizedPoint.x}
+            testID="chart-emphasized-point"
+            cx={emphasizedPoint.x}
             cy={emphasizedPoint.y}
             r={geometry.pointRadius + 2}
             stroke={colors.card}

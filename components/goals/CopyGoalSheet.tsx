@@ -3,9 +3,10 @@ import { useState, type ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/fields/OptionSheet';
 import { useDocument } from '@/hooks/data/useDocuments';
-import { useCaseloadStudents } from '@/hooks/goals/useCaseloadStudents';
+import { useOwnStudents } from '@/hooks/schedule/useOwnStudents';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
 import { formatGrade } from '@/lib/format/names';
+import { sortByName } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Goal } from '@/types/teaching';
 
@@ -20,7 +21,7 @@ export function CopyGoalSheet({
   onClose: () => void;
 }): ReactElement {
   const today = useSchoolDate();
-  const otherStudents = useCaseloadStudents().filter(({ id }) => id !== goal.studentId);
+  const otherStudents = sortByName(useOwnStudents()).filter(({ id }) => id !== goal.studentId);
   const [recipientId, setRecipientId] = useState<string | null>(null);
   const recipient = useDocument('students', recipientId);
 

@@ -10,6 +10,7 @@ import { getShortLevelLabel } from '@/lib/goals/levels';
 import { translate } from '@/locales/translate';
 
 import { ChartCanvas } from './ChartCanvas';
+import { ChartLegend } from './ChartLegend';
 import { PointDetails } from './PointDetails';
 
 const HEIGHT = 214;
@@ -74,6 +75,7 @@ export function GoalChart({ goal, evaluations, range }: ChartData): ReactElement
           </>
         )}
       </View>
+      {geometry && <ChartLegend geometry={geometry} />}
       {geometry?.points.length === 0 && evaluations.length > 0 && (
         <AppText variant="caption" align="center">
           {translate('goals.chart.emptyRange')}

@@ -6,9 +6,9 @@ import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
 import { Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
-import { useRangeOptions } from '@/hooks/goals/useRangeOptions';
+import { useCurrentSemester } from '@/hooks/goals/useCurrentSemester';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
-import { getFullRange, type RangeName } from '@/lib/goals/chart/ranges';
+import { getFullRange, listRangeOptions, type RangeName } from '@/lib/goals/chart/ranges';
 import type { GoalStanding } from '@/lib/goals/standing';
 import { translate } from '@/locales/translate';
 
@@ -20,12 +20,16 @@ export function GoalChartCard({
   standing: GoalStanding;
 }): ReactElement {
   const today = useSchoolDate();
+  const semester = useCurrentSemester();
   const [rangeName, setRangeName] = useState<RangeName>('all');
   const fullRange = useMemo(
     () => getFullRange(goal, evaluations, today),
     [goal, evaluations, today],
   );
-  const rangeOptions = useRangeOptions(fullRange);
+  const rangeOptions = useMemo(
+    () => listRangeOptions(today, semester, fullRange),
+    [today, semester, fullRange],
+  );
   const range = rangeOptions.find(({ value }) => value === rangeName)?.range ?? fullRange;
   return (
     <Card gap={SPACING.small}>

@@ -1,6 +1,5 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 
 import { FormDateField } from '@/components/forms/FormDateField';
 import { FormPickerField } from '@/components/forms/FormPickerField';
@@ -15,12 +14,13 @@ import { getDefaultLevelLabel, getLevelOptions } from '@/lib/goals/levels';
 import { translate } from '@/locales/translate';
 
 /** The optional part of the goal form: the baseline and the wording of the five levels. */
-export function GoalLevelFields({ form: { control, setValue } }: { form: GoalForm }): ReactElement {
+export function GoalLevelFields({
+  form: { control, values, setValue },
+}: {
+  form: GoalForm;
+}): ReactElement {
   const today = useSchoolDate();
-  const [baselineLevel, levelLabels] = useWatch({
-    control,
-    name: ['baselineLevel', 'levelLabels'],
-  });
+  const { baselineLevel, levelLabels } = values;
   const [isWordingVisible, setIsWordingVisible] = useState(levelLabels.some(Boolean));
 
   function clearBaseline(): void {

@@ -1,35 +1,38 @@
 import { isEqual } from 'es-toolkit/predicate';
-import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
 
+import { FieldPair } from '@/components/fields/FieldPair';
 import { FormDateField } from '@/components/forms/FormDateField';
 import { Card } from '@/components/ui/Card';
 import { ChipGroup } from '@/components/ui/ChipGroup';
-import { Row } from '@/components/ui/Layout';
-import { useRangeOptions } from '@/hooks/goals/useRangeOptions';
 import type { ReportForm } from '@/hooks/reports/useReportForm';
-import type { RangeName } from '@/lib/goals/chart/ranges';
-import type { DateRange } from '@/lib/time/dates';
+import type { RangeName, RangeOption } from '@/lib/goals/chart/ranges';
 import { translate } from '@/locales/translate';
 
 interface ReportDatesCardProps {
   form: ReportForm;
-  fullRange: DateRange;
+  rangeOptions: readonly RangeOption[];
 }
 
-export function ReportDatesCard({
-  form: { control, setValue },
-  fullRange,
-}: ReportDatesCardProps): ReactElement {
-  const rangeOptions = useRangeOptions(fullRange);
-  const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
-  const matchingOption = rangeOptions.find(({ range }) => isEqual(range, { startDate, endDate }));
+export function ReportDatesCard({ form, rangeOptions }: ReportDatesCardProps): ReactElement {
+  const {
+    control,
+    setValue,
+    values: { startDate, endDate },
+  } = form;
+  const [chosenName, setChosenName] = useState<RangeName>('semester');
+  // Several options can have the same range, such as "Semester" and "All" for a new student.
+  const matchingNames = rangeOptions
+    .filter(({ range }) => isEqual(range, { startDate, endDate }))
+    .map(({ value }) => value);
+  const selectedName = matchingNames.includes(chosenName) ? chosenName : (matchingNames[0] ?? null);
 
   function selectRange(rangeName: RangeName): void {
-    const range = rangeOptions.find(({ value }) => value === rangeName)?.range ?? fullRange;
-    setValue('startDate', range.startDate, { shouldValidate: true });
-    setValue('endDate', range.endDate, { shouldValidate: true });
+    const option = rangeOptions.find(({ value }) => value === rangeName);
+    if (!option) return;
+    setChosenName(rangeName);
+    setValue('startDate', option.range.startDate);
+    setValue('endDate', option.range.endDate);
   }
 
   return (
@@ -37,27 +40,17 @@ export function ReportDatesCard({
       <ChipGroup
         label={translate('goals.chart.range')}
         options={rangeOptions}
-        value={matchingOption?.value ?? null}
+        value={selectedName}
         onChange={selectRange}
       />
-      <Row wrap align="flex-start">
-        <View style={styles.dateField}>
-          <FormDateField
-            control={control}
-            name="startDate"
-            label={translate('reports.form.startDate')}
-          />
-        </View>
-        <View style={styles.dateField}>
-          <FormDateField
-            control={control}
-            name="endDate"
-            label={translate('reports.form.endDate')}
-          />
-        </View>
-      </Row>
+      <FieldPair>
+        <FormDateField
+          control={control}
+          name="startDate"
+          label={translate('reports.form.startDate')}
+        />
+        <FormDateField control={control} name="endDate" label={translate('reports.form.endDate')} />
+      </FieldPair>
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ dateField: { flexGrow: 1, flexBasis: 148 } });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { OptionRow } from '@/components/fields/OptionRow';
@@ -18,13 +17,10 @@ interface ReportGoalsCardProps {
 }
 
 export function ReportGoalsCard({
-  form: { control, setValue },
+  form: { values, setValue },
   standings,
 }: ReportGoalsCardProps): ReactElement {
-  const [startDate, endDate, goalOverrides] = useWatch({
-    control,
-    name: ['startDate', 'endDate', 'goalOverrides'],
-  });
+  const { startDate, endDate, goalOverrides } = values;
   const range = { startDate: startDate ?? '', endDate: endDate ?? '' };
   return (
     <>

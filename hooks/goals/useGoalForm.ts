@@ -1,5 +1,3 @@
-import type { UseFormReturn } from 'react-hook-form';
-
 import {
   createGoalSchema,
   getGoalFormValues,
@@ -9,9 +7,9 @@ import {
 
 import { useCalendar } from '../schedule/useCalendar';
 import { useSchoolDate } from '../schedule/useSchoolClock';
-import { useZodForm } from '../ui/useZodForm';
+import { useCrossFieldForm, type CrossFieldForm } from '../ui/useCrossFieldForm';
 
-export type GoalForm = UseFormReturn<GoalFormValues, unknown, GoalContent>;
+export type GoalForm = CrossFieldForm<GoalFormValues, GoalContent>;
 
 /** Without `initialContent.targetDate`, the target defaults to the end of the active semester. */
 export function useGoalForm(initialContent: Partial<GoalContent> = {}): GoalForm {
@@ -19,7 +17,7 @@ export function useGoalForm(initialContent: Partial<GoalContent> = {}): GoalForm
   const semesterEnd = useCalendar().activeSemester?.endDate;
   const defaultTargetDate = semesterEnd && semesterEnd > today ? semesterEnd : undefined;
   const targetDate = initialContent.targetDate ?? defaultTargetDate;
-  return useZodForm(
+  return useCrossFieldForm(
     createGoalSchema(today, initialContent.targetDate),
     getGoalFormValues({ ...initialContent, targetDate }, today),
   );

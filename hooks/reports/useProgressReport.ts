@@ -1,24 +1,25 @@
 import { useMemo } from 'react';
 
-import { getEnclosingRange } from '@/lib/goals/chart/ranges';
+import { getEnclosingRange, listRangeOptions, type RangeOption } from '@/lib/goals/chart/ranges';
 import type { GoalStanding } from '@/lib/goals/standing';
 import type { PaperContent } from '@/lib/printing/paperLayout';
 import { renderProgressReport } from '@/lib/reports/progressReport';
 import type { ReportOptions } from '@/lib/reports/reportOptions';
-import type { DateRange } from '@/lib/time/dates';
+import { clampDate } from '@/lib/time/dates';
 import type { Student } from '@/types/roster';
 
 import { useDocumentsBy } from '../data/useDocuments';
 import { useMemberName } from '../data/useMembers';
 import { useScopes, type LoadStatus } from '../data/useScopes';
+import { useCurrentSemester } from '../goals/useCurrentSemester';
 import { useGoalStandings } from '../goals/useGoalStandings';
 import { useSchoolDate } from '../schedule/useSchoolClock';
 
 interface ProgressReport {
   loadStatus: LoadStatus;
   standings: GoalStanding[];
-  /** From the student's first evaluation or record until today. */
-  fullRange: DateRange;
+  /** No range ends after today. */
+  rangeOptions: RangeOption[];
   renderReport: (options: ReportOptions) => PaperContent;
 }
 
@@ -32,18 +33,24 @@ export function useProgressReport(student: Student): ProgressReport {
   const standings = useGoalStandings(student.id);
   const records = useDocumentsBy('records', 'studentId', student.id);
   const getMemberName = useMemberName();
-  const fullRange = useMemo(() => {
+  const semester = useCurrentSemester();
+  const rangeOptions = useMemo(() => {
     const datedDocuments = [...standings.flatMap(({ evaluations }) => evaluations), ...records];
-    return getEnclosingRange(
+    const fullRange = getEnclosingRange(
       today,
       datedDocuments.map(({ date }) => date),
     );
-  }, [today, standings, records]);
+    const semesterRange = semester && {
+      startDate: semester.startDate,
+      endDate: clampDate(today, semester),
+    };
+    return listRangeOptions(today, semesterRange, fullRange);
+  }, [today, semester, standings, records]);
 
   return {
     loadStatus,
     standings,
-    fullRange,
+    rangeOptions,
     renderReport: (options) =>
       renderProgressReport({ student, standings, records, getMemberName }, options),
   };

@@ -1,7 +1,6 @@
 import { useEffect } from 'react';
-import type { UseFormReturn } from 'react-hook-form';
 
-import { getFourWeekRange } from '@/lib/goals/chart/ranges';
+import type { RangeOption } from '@/lib/goals/chart/ranges';
 import {
   reportSchema,
   type ReportFormValues,
@@ -9,20 +8,16 @@ import {
 } from '@/lib/reports/reportOptions';
 
 import { useDraft } from '../data/useDraft';
-import { useCurrentSemester } from '../goals/useRangeOptions';
-import { useSchoolDate } from '../schedule/useSchoolClock';
-import { useZodForm } from '../ui/useZodForm';
+import { useCrossFieldForm, type CrossFieldForm } from '../ui/useCrossFieldForm';
 
-export type ReportForm = UseFormReturn<ReportFormValues, unknown, ReportOptions>;
+export type ReportForm = CrossFieldForm<ReportFormValues, ReportOptions>;
 
 /** The report's options. The summary is not synced, so it persists as a draft on the device. */
-export function useReportForm(studentId: string): ReportForm {
-  const today = useSchoolDate();
-  const { startDate, endDate } = useCurrentSemester() ?? getFourWeekRange(today);
+export function useReportForm(studentId: string, rangeOptions: readonly RangeOption[]): ReportForm {
+  const initialOption = rangeOptions.find(({ value }) => value === 'semester') ?? rangeOptions[0];
   const { initialDraft, saveDraft, clearDraft } = useDraft<string>(`reportSummary-${studentId}`);
-  const form = useZodForm(reportSchema, {
-    startDate,
-    endDate,
+  const form = useCrossFieldForm(reportSchema, {
+    ...initialOption?.range,
     goalOverrides: {},
     includesComments: true,
     recordCategories: [],

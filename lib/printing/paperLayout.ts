@@ -33,7 +33,7 @@ const BASE_STYLES = `
   h1 { font-size: 19pt; line-height: 1.2; }
   h2 { font-size: 12.5pt; margin: 14pt 0 4pt; break-after: avoid; }
   h3 { font-size: 10.5pt; margin: 8pt 0 2pt; break-after: avoid; }
-  table { width: 100%; border-collapse: collapse; table-layout: fixed; }
+  table { width: calc(100% - 1px); border-collapse: collapse; table-layout: fixed; }
   th, td { border: 0.5pt solid ${rule}; padding: 4pt 6pt; text-align: left; vertical-align: top; }
   thead th { background: ${fill}; }
   tr, .block { break-inside: avoid; }

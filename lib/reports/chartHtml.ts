@@ -77,15 +77,15 @@ export function renderChartLegend(): Html {
   const center = { x: 12, y: 7 };
   const entries = [
     {
-      label: translate('reports.legend.evaluation'),
+      label: translate('goals.chart.legend.evaluation'),
       symbol: html`<circle cx="12" cy="7" r="4" />`,
     },
     {
-      label: translate('reports.legend.aim'),
+      label: translate('goals.chart.legend.aim'),
       symbol: html`<path class="chart-aim" d="M0 7H23" />`,
     },
-    { label: translate('reports.legend.baseline'), symbol: renderBaseline(center) },
-    { label: translate('reports.legend.target'), symbol: renderTarget(center) },
+    { label: translate('goals.chart.legend.baseline'), symbol: renderBaseline(center) },
+    { label: translate('goals.chart.legend.target'), symbol: renderTarget(center) },
     {
       label: translate('goals.teachingChange.title'),
       symbol: html`<path class="chart-line" d="M16 0V14" />`,

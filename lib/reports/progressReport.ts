@@ -28,13 +28,15 @@ const BLANK_SUMMARY_LINE_COUNT = 5;
 
 const SIGNATORIES = ['teacher', 'guardian', 'administrator'] as const;
 
-const CLOSING_STYLES = `
+const PAGE_STYLES = `
+  @page { @bottom-right { content: counter(page) " / " counter(pages); font: 8pt sans-serif; } }
   .writing-line { height: 21pt; border-bottom: 0.5pt solid ${PAPER_COLORS.rule}; }
   .signatures { display: flex; gap: 18pt; padding-top: 44pt; }
   .signatures p { flex: 1; padding-top: 3pt; border-top: 0.75pt solid ${PAPER_COLORS.ink}; font-size: 9pt; }
 `;
 
-function renderClosing(summary: string): Html {
+/** `caption` identifies the report, because the signatures may fall on a page of their own. */
+function renderClosing(summary: string, caption: string): Html {
   const writingLines = range(BLANK_SUMMARY_LINE_COUNT).map(
     () => html`<div class="writing-line"></div>`,
   );
@@ -48,6 +50,7 @@ function renderClosing(summary: string): Html {
   );
   return html`<section class="block">
     <h2>${translate('reports.summary')}</h2>
+    <p class="muted">${caption}</p>
     ${summary ? html`<p>${renderMultilineText(summary)}</p>` : writingLines}
     <div class="signatures block">${signatureLines}</div>
   </section>`;
@@ -58,6 +61,7 @@ export function renderProgressReport(
   options: ReportOptions,
 ): PaperContent {
   const { startDate, endDate, recordCategories } = options;
+  const period = formatDateRange(options, 'withYear');
   const teacherNames = compact(
     [student.ownerTeacherId, ...student.coTeacherIds].map(getMemberName),
   );
@@ -73,16 +77,12 @@ export function renderProgressReport(
     goalSections.length > 0 && renderChartLegend(),
     goalSections,
     renderRecordsSection(includedRecords, getMemberName),
-    renderClosing(options.summary),
+    renderClosing(options.summary, `${student.name} · ${period}`),
   ];
   return {
     title: translate('reports.documentTitle', { name: student.name }),
-    subtitle: compact([
-      formatGrade(student.grade),
-      formatDateRange(options, 'withYear'),
-      teacherNames.join(', '),
-    ]).join(' · '),
-    styles: CHART_STYLES + GOAL_SECTION_STYLES + CLOSING_STYLES,
+    subtitle: compact([formatGrade(student.grade), period, teacherNames.join(', ')]).join(' · '),
+    styles: CHART_STYLES + GOAL_SECTION_STYLES + PAGE_STYLES,
     body: html`${sections}`,
   };
 }

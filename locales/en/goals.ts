@@ -87,6 +87,7 @@ export const goals = {
     title: 'Progress',
     range: 'Date range',
     ranges: { fourWeeks: '4 weeks', semester: 'Semester', all: 'All' },
+    legend: { evaluation: 'Evaluation', aim: 'Aim line', baseline: 'Baseline', target: 'Target' },
     emptyRange: 'No evaluations in these dates.',
     description: 'Progress chart, %{range}.',
     pointDescription: {

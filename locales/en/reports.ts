@@ -23,7 +23,6 @@ export const reports = {
     evaluationCount: { one: '1 evaluation', other: '%{count} evaluations' },
     sinceChange: 'Since the change on %{date}',
   },
-  legend: { evaluation: 'Evaluation', aim: 'Aim line', baseline: 'Baseline', target: 'Target' },
   summary: 'Summary',
   signatures: {
     teacher: 'Teacher',

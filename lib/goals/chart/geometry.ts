@@ -46,7 +46,7 @@ function getSeriesStyle(pointCount: number, { left, right }: PlotBounds): Series
   const widthPerPoint = (right - left) / pointCount;
   if (widthPerPoint >= 12) return { pointRadius: 4, lineWidth: 2.25, lineOpacity: 1 };
   if (widthPerPoint >= 4) return { pointRadius: 2.75, lineWidth: 1.25, lineOpacity: 0.6 };
-  return { pointRadius: 1.75, lineWidth: 0.75, lineOpacity: 0.2 };
+  return { pointRadius: 1.5, lineWidth: 0.75, lineOpacity: 0.12 };
 }
 
 /** The line breaks at each teaching change, as is the convention for progress charts. */

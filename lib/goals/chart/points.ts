@@ -9,7 +9,9 @@ export interface ChartPoint extends Position {
 }
 
 /** The share of the distance between two levels that one stack of points may occupy. */
-const MAX_STACK_FRACTION = 0.7;
+const MAX_STACK_FRACTION = 0.4;
+
+const MIN_ROW_SPACING = 3.5;
 
 function getCenteredOffset(index: number, count: number, spacing: number): number {
   return (index - (count - 1) / 2) * spacing;
@@ -25,6 +27,8 @@ export function layOutPoints(
   pointRadius: number,
 ): ChartPoint[] {
   const clearance = 2 * pointRadius + 1;
+  const maxStackHeight = MAX_STACK_FRACTION * scale.levelHeight;
+  const maxRowCount = Math.floor(maxStackHeight / MIN_ROW_SPACING) + 1;
   const evaluationsByDate = groupBy(sortedEvaluations, ({ date }) => date);
   return Object.values(evaluationsByDate).flatMap((dayEvaluations) => {
     const xSpacing = Math.min(2 * clearance, scale.dayWidth / dayEvaluations.length);
@@ -33,13 +37,13 @@ export function layOutPoints(
         xSpacing < clearance
           ? dayEvaluations.filter(({ level }) => level === evaluation.level)
           : [evaluation];
-      const ySpacing = Math.min(clearance, (MAX_STACK_FRACTION * scale.levelHeight) / stack.length);
+      const rowCount = Math.min(stack.length, maxRowCount);
+      const rowSpacing = Math.min(clearance, maxStackHeight / Math.max(rowCount - 1, 1));
+      const rowIndex = stack.indexOf(evaluation) % rowCount;
       return {
         evaluation,
         x: scale.getX(evaluation.date) + getCenteredOffset(index, dayEvaluations.length, xSpacing),
-        y:
-          scale.getY(evaluation.level) -
-          getCenteredOffset(stack.indexOf(evaluation), stack.length, ySpacing),
+        y: scale.getY(evaluation.level) - getCenteredOffset(rowIndex, rowCount, rowSpacing),
       };
     });
   });

@@ -15,7 +15,7 @@ export interface RangeOption {
 
 const FOUR_WEEK_DAY_COUNT = 28;
 
-export function getFourWeekRange(today: IsoDate): DateRange {
+function getFourWeekRange(today: IsoDate): DateRange {
   return { startDate: addDays(today, 1 - FOUR_WEEK_DAY_COUNT), endDate: today };
 }
 

@@ -34,12 +34,18 @@ describe('getChartGeometry', () => {
 
   test('centers a point in a one-day range', () => {
     const range = { startDate: '2026-09-01', endDate: '2026-09-01' };
-    expect(buildGeometry({ evaluations: buildDailyScores([2]), range }).points).toMatchObject([{ x: 200, y: 100 }]);
+    expect(buildGeometry({ evaluations: buildDailyScores([2]), range }).points).toMatchObject([
+      { x: 200, y: 100 },
+    ]);
   });
 
   test('spaces points in proportion to their dates', () => {
-    const evaluations = ['2026-09-01', '2026-09-11', '2026-10-11'].map((date) => buildScore(date, 1));
-    const [firstX = 0, secondX = 0, thirdX = 0] = buildGeometry({ evaluations }).points.map(({ x }) => x);
+    const evaluations = ['2026-09-01', '2026-09-11', '2026-10-11'].map((date) =>
+      buildScore(date, 1),
+    );
+    const [firstX = 0, secondX = 0, thirdX = 0] = buildGeometry({ evaluations }).points.map(
+      ({ x }) => x,
+    );
     expect(thirdX - secondX).toBeCloseTo(3 * (secondX - firstX));
   });
 
@@ -59,21 +65,36 @@ describe('getChartGeometry', () => {
   });
 
   test('breaks the line at a teaching change', () => {
-    const { paths } = buildGeometry({ goal: buildGoalWithChanges('2026-09-03'), evaluations: buildDailyScores([1, 1, 2, 3]) });
+    const { paths } = buildGeometry({
+      goal: buildGoalWithChanges('2026-09-03'),
+      evaluations: buildDailyScores([1, 1, 2, 3]),
+    });
     expect(paths.line.match(/M/g)).toHaveLength(2);
   });
 
   test('labels a crowded teaching change with its number', () => {
-    const { changeMarkers } = buildGeometry({ goal: buildGoalWithChanges('2026-09-26', '2026-10-01', '2026-10-06') });
-    expect(changeMarkers.map(({ label }) => label?.text)).toEqual(['Real coins', '2', 'Real coins']);
+    const { changeMarkers } = buildGeometry({
+      goal: buildGoalWithChanges('2026-09-26', '2026-10-01', '2026-10-06'),
+    });
+    expect(changeMarkers.map(({ label }) => label?.text)).toEqual([
+      'Real coins',
+      '2',
+      'Real coins',
+    ]);
   });
 
   test('labels the target, the start and the months that fit', () => {
-    expect(buildGeometry({}).dateLabels.map(({ text }) => text)).toEqual(['Oct 31', 'Sep 1', 'Oct 1']);
+    expect(buildGeometry({}).dateLabels.map(({ text }) => text)).toEqual([
+      'Oct 31',
+      'Sep 1',
+      'Oct 1',
+    ]);
   });
 
   test('shrinks the points of a crowded series', () => {
-    const evaluations = listIntegers(500).map((index) => buildScore(addDays(RANGE.startDate, index % 60), 2, index));
+    const evaluations = listIntegers(500).map((index) =>
+      buildScore(addDays(RANGE.startDate, index % 60), 2, index),
+    );
     expect(buildGeometry({ evaluations }).pointRadius).toBeLessThan(buildGeometry({}).pointRadius);
   });
 
@@ -81,8 +102,14 @@ describe('getChartGeometry', () => {
     const scoreArbitrary = fc.tuple(fc.integer({ min: 0, max: 60 }), fc.constantFrom(...LEVELS));
     assertProperty(
       fc.property(fc.array(scoreArbitrary, { maxLength: 80, size: 'max' }), (scores) => {
-        const evaluations = scores.map(([dayOffset, level], index) => buildScore(addDays(RANGE.startDate, dayOffset), level, index));
-        const xValues = [BOUNDS.left, ...buildGeometry({ evaluations }).points.map(({ x }) => x), BOUNDS.right];
+        const evaluations = scores.map(([dayOffset, level], index) =>
+          buildScore(addDays(RANGE.startDate, dayOffset), level, index),
+        );
+        const xValues = [
+          BOUNDS.left,
+          ...buildGeometry({ evaluations }).points.map(({ x }) => x),
+          BOUNDS.right,
+        ];
         expect(new Set(xValues).size).toBe(scores.length + 2);
         expect(xValues).toEqual([...xValues].sort((first, second) => first - second));
       }),
@@ -103,7 +130,11 @@ describe('findNearestPoint', () => {
 });
 
 test('describeChart states the points, the aim line and the teaching changes', () => {
-  const data = { goal: buildGoalWithChanges('2026-09-02'), evaluations: buildDailyScores([1, 3]), range: RANGE };
+  const data = {
+    goal: buildGoalWithChanges('2026-09-02'),
+    evaluations: buildDailyScores([1, 3]),
+    range: RANGE,
+  };
   expect(describeChart(data, buildGeometry(data))).toBe(
     'Progress chart, Sep 1 – Oct 31. 2 evaluations, from 1, Physical help, on Sep 1 to 3, Verbal cue, on Sep 2. ' +
       'The aim line runs from level 1 on Sep 1 to level 4 on Oct 31. Teaching change on Sep 2: Real coins.',
@@ -120,6 +151,9 @@ describe('ranges', () => {
   });
 
   test('there is no semester option without a semester', () => {
-    expect(listRangeOptions('2026-10-14', null, RANGE).map(({ value }) => value)).toEqual(['fourWeeks', 'all']);
+    expect(listRangeOptions('2026-10-14', null, RANGE).map(({ value }) => value)).toEqual([
+      'fourWeeks',
+      'all',
+    ]);
   });
 });

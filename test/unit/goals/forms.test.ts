@@ -9,7 +9,12 @@ function parseGoal(overrides: Partial<GoalFormValues>, storedTargetDate?: string
 }
 
 function parseEvaluation(overrides: object) {
-  return createEvaluationSchema(TODAY).safeParse({ level: 0, comment: '', date: TODAY, ...overrides });
+  return createEvaluationSchema(TODAY).safeParse({
+    level: 0,
+    comment: '',
+    date: TODAY,
+    ...overrides,
+  });
 }
 
 describe('goal schema', () => {
@@ -42,10 +47,14 @@ describe('evaluation schema', () => {
   });
 
   test('requires a level', () => {
-    expect(parseEvaluation({ level: null }).error?.issues).toMatchObject([{ message: 'Choose a level.' }]);
+    expect(parseEvaluation({ level: null }).error?.issues).toMatchObject([
+      { message: 'Choose a level.' },
+    ]);
   });
 
   test('rejects a future date', () => {
-    expect(parseEvaluation({ date: '2026-10-15' }).error?.issues).toMatchObject([{ message: 'Choose today or an earlier date.' }]);
+    expect(parseEvaluation({ date: '2026-10-15' }).error?.issues).toMatchObject([
+      { message: 'Choose today or an earlier date.' },
+    ]);
   });
 });

@@ -11,7 +11,10 @@ import { buildDailyScores, buildScore, goal } from './fixtures';
 const BEHIND_SCORES = ['21', '23', '25', '28'].map((day) => buildScore(`2026-09-${day}`, 1));
 
 function buildStanding(today: string, evaluations: GoalEvaluation[], overrides?: Partial<Goal>) {
-  return getGoalStanding({ ...goal, ...overrides }, evaluations, { today, timeZone: 'America/Chicago' });
+  return getGoalStanding({ ...goal, ...overrides }, evaluations, {
+    today,
+    timeZone: 'America/Chicago',
+  });
 }
 
 describe('attention reason', () => {
@@ -44,7 +47,12 @@ test('groupCaseload lists the goals that need attention first', () => {
     buildStanding('2026-09-28', BEHIND_SCORES),
     buildStanding('2026-09-28', buildDailyScores([4])),
   ];
-  expect(groupCaseload(standings).map(({ key }) => key)).toEqual(['readyToAchieve', 'reviewTeaching', 'active', 'dropped']);
+  expect(groupCaseload(standings).map(({ key }) => key)).toEqual([
+    'readyToAchieve',
+    'reviewTeaching',
+    'active',
+    'dropped',
+  ]);
 });
 
 test.each([
@@ -72,9 +80,14 @@ test.each<[Goal['status'], Level[], Level[], boolean]>([
   ['achieved', [4, 4], [4], false],
   ['achieved', [2, 3], [2], false],
   ['active', [3, 4], [3], false],
-])('shouldOfferReopening for an %s goal going from %j to %j is %s', (status, before, after, expected) => {
-  expect(shouldOfferReopening({ status }, buildDailyScores(before), buildDailyScores(after))).toBe(expected);
-});
+])(
+  'shouldOfferReopening for an %s goal going from %j to %j is %s',
+  (status, before, after, expected) => {
+    expect(
+      shouldOfferReopening({ status }, buildDailyScores(before), buildDailyScores(after)),
+    ).toBe(expected);
+  },
+);
 
 test('listGoalHistory puts a teaching change below the evaluations of its date', () => {
   const changedGoal = { ...goal, teachingChanges: [{ date: '2026-09-02', note: 'Real coins' }] };

@@ -30,12 +30,24 @@ const RECORDS = [
 ];
 
 function buildStanding(evaluations: GoalEvaluation[], overrides?: Partial<Goal>) {
-  return getGoalStanding({ ...goal, ...overrides }, evaluations, { today: '2026-10-14', timeZone: 'UTC' });
+  return getGoalStanding({ ...goal, ...overrides }, evaluations, {
+    today: '2026-10-14',
+    timeZone: 'UTC',
+  });
 }
 
-function renderReport(options: Partial<ReportOptions>, comment = 'Used dimes', goalOverrides?: Partial<Goal>) {
+function renderReport(
+  options: Partial<ReportOptions>,
+  comment = 'Used dimes',
+  goalOverrides?: Partial<Goal>,
+) {
   const standings = [buildStanding([{ ...buildScore('2026-09-10', 2), comment }], goalOverrides)];
-  const data = { student: buildStudent(), standings, records: RECORDS, getMemberName: () => 'Dana' };
+  const data = {
+    student: buildStudent(),
+    standings,
+    records: RECORDS,
+    getMemberName: () => 'Dana',
+  };
   return renderProgressReport(data, { ...OPTIONS, ...options }).body.markup;
 }
 
@@ -61,7 +73,9 @@ describe('isGoalIncluded', () => {
   });
 
   test('follows the user’s override', () => {
-    expect(isGoalIncluded(droppedStanding, { ...OPTIONS, goalOverrides: { [goal.id]: true } })).toBe(true);
+    expect(
+      isGoalIncluded(droppedStanding, { ...OPTIONS, goalOverrides: { [goal.id]: true } }),
+    ).toBe(true);
   });
 });
 
@@ -88,7 +102,9 @@ describe('renderProgressReport', () => {
 });
 
 test('reportSchema rejects a reversed range', () => {
-  expect(reportSchema.safeParse({ ...OPTIONS, endDate: '2026-09-01' }).error?.issues).toMatchObject([{ path: ['endDate'] }]);
+  expect(reportSchema.safeParse({ ...OPTIONS, endDate: '2026-09-01' }).error?.issues).toMatchObject(
+    [{ path: ['endDate'] }],
+  );
 });
 
 test('renderDataSheet escapes typed markup', () => {
