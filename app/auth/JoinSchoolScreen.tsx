@@ -1,13 +1,15 @@
 import { type ReactElement, useEffect } from 'react';
 
+import { DeleteAccountLink } from '@/components/account/DeleteAccountLink';
 import { BrandScreen } from '@/components/auth/BrandScreen';
-import { NAME_INPUT_PROPS, NEXT_KEY_PROPS } from '@/components/auth/inputProps';
+import { CODE_INPUT_PROPS, NAME_INPUT_PROPS, NEXT_KEY_PROPS } from '@/components/auth/inputProps';
 import { JoinError } from '@/components/auth/JoinError';
 import { SignOutLink } from '@/components/auth/SignOutLink';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { RefusedEditList } from '@/components/sync/RefusedEditList';
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
+import { Column } from '@/components/ui/Layout';
 import { useRedeemCode } from '@/hooks/auth/useRedeemCode';
 import { useAccount, useOwnMembership } from '@/hooks/session/useSession';
 import { useZodForm } from '@/hooks/ui/useZodForm';
@@ -33,7 +35,12 @@ export function JoinSchoolScreen(): ReactElement {
     <BrandScreen
       title={translate('auth.join.title')}
       subtitle={translate('auth.join.intro')}
-      footer={<SignOutLink />}
+      footer={
+        <Column gap={0}>
+          <SignOutLink />
+          <DeleteAccountLink />
+        </Column>
+      }
     >
       {wasRemoved && (
         <Banner
@@ -52,14 +59,11 @@ export function JoinSchoolScreen(): ReactElement {
         onSubmitEditing={() => setFocus('code')}
       />
       <FormTextField
+        {...CODE_INPUT_PROPS}
         control={control}
         name="code"
         label={translate('auth.join.code')}
         hint={translate('auth.join.codeHint')}
-        autoCapitalize="characters"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="go"
         onSubmitEditing={() => submitForm()}
       />
       {errorReason && <JoinError reason={errorReason} onRetry={submitForm} />}

@@ -1,40 +1,77 @@
+import DoorOpen from 'lucide-react-native/icons/door-open';
 import LogOut from 'lucide-react-native/icons/log-out';
-import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement } from 'react';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash';
+import { type ReactElement, useState } from 'react';
 
-import { AppText } from '@/components/ui/AppText';
-import { Button } from '@/components/ui/Button';
-import { Card } from '@/components/ui/Card';
+import { DeleteAccountSheet } from '@/components/account/DeleteAccountSheet';
+import { DisplayNameSheet } from '@/components/account/DisplayNameSheet';
+import { LeaveSchoolSheet } from '@/components/account/LeaveSchoolSheet';
+import { ProfileCard } from '@/components/account/ProfileCard';
 import { IconBox } from '@/components/ui/IconBox';
-import { Column, Row } from '@/components/ui/Layout';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
+import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
-import { useAccount, useMember, useSchool } from '@/hooks/session/useSession';
+import { SectionLabel } from '@/components/ui/SectionLabel';
+import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
+import { useIsSubscriptionActive } from '@/hooks/data/useWriteAccess';
+import { useSchool } from '@/hooks/session/useSession';
 import { useSignOut } from '@/hooks/session/useSignOut';
 import { translate } from '@/locales/translate';
 
 export function AccountScreen(): ReactElement {
-  const member = useMember();
   const school = useSchool();
-  const account = useAccount();
   const signOut = useSignOut();
+  const isSchoolLoaded = useIsSchoolLoaded();
+  // Not `useWriteAccess`: support staff may change their own name too.
+  const canChangeName = useIsSubscriptionActive();
+  const [openSheet, setOpenSheet] = useState<'name' | 'leave' | 'delete' | null>(null);
+  const closeSheet = (): void => setOpenSheet(null);
 
   return (
     <Screen title={translate('account.title')} subtitle={school.name}>
-      <Card>
-        <Row>
-          <IconBox icon={UserRound} />
-          <Column flex gap={0}>
-            <AppText variant="cardTitle">{member.displayName}</AppText>
-            <AppText variant="caption">{account?.email}</AppText>
-          </Column>
-        </Row>
-      </Card>
-      <Button
-        variant="secondary"
-        icon={LogOut}
-        label={translate('auth.signOut.action')}
-        onPress={signOut}
-      />
+      <ProfileCard />
+      <ListCard>
+        {canChangeName && (
+          <ListRow
+            title={translate('account.name.title')}
+            subtitle={translate('account.name.hint')}
+            leading={<IconBox icon={Pencil} />}
+            onPress={() => setOpenSheet('name')}
+          />
+        )}
+        <ListRow
+          title={translate('auth.signOut.action')}
+          subtitle={translate('account.signOutHint')}
+          leading={<IconBox icon={LogOut} tone="sky" />}
+          hasChevron={false}
+          onPress={signOut}
+        />
+      </ListCard>
+      <SectionLabel label={translate('account.departureSection')} />
+      {isSchoolLoaded ? (
+        <ListCard>
+          <ListRow
+            title={translate('account.leave.title')}
+            subtitle={translate('account.leave.hint')}
+            leading={<IconBox icon={DoorOpen} tone="orange" />}
+            onPress={() => setOpenSheet('leave')}
+          />
+          <ListRow
+            title={translate('account.delete.title')}
+            titleColor="error"
+            subtitle={translate('account.delete.hint')}
+            leading={<IconBox icon={Trash} tone="error" />}
+            onPress={() => setOpenSheet('delete')}
+          />
+        </ListCard>
+      ) : (
+        <LoadingState />
+      )}
+      {openSheet === 'name' && <DisplayNameSheet onClose={closeSheet} />}
+      {openSheet === 'leave' && <LeaveSchoolSheet onClose={closeSheet} />}
+      {openSheet === 'delete' && <DeleteAccountSheet onClose={closeSheet} />}
     </Screen>
   );
 }

@@ -1,10 +1,14 @@
 import type { ComponentType } from 'react';
 
+import { AnnouncementsTile } from '@/components/announcements/AnnouncementsTile';
+import { InviteCodesTile } from '@/components/invites/InviteCodesTile';
+import { MembersTile } from '@/components/members/MembersTile';
 import { PeriodTimesTile } from '@/components/periods/PeriodTimesTile';
 import { AccountTile } from '@/components/school/AccountTile';
 import { SchoolDetailsTile } from '@/components/school/SchoolDetailsTile';
 import { ActiveSemesterCard } from '@/components/semesters/ActiveSemesterCard';
 import { SemestersTile } from '@/components/semesters/SemestersTile';
+import { SubscriptionTile } from '@/components/subscription/SubscriptionTile';
 import { ADMIN_ROLES, ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
@@ -20,8 +24,12 @@ export interface HubEntry {
 /** The contents of the School tab, in display order within each section. */
 export const HUB_ENTRIES: readonly HubEntry[] = [
   { section: 'summary', roles: ROLES, Component: ActiveSemesterCard },
+  { section: 'life', roles: ROLES, Component: AnnouncementsTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: SemestersTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: PeriodTimesTile },
+  { section: 'settings', roles: ADMIN_ROLES, Component: MembersTile },
+  { section: 'settings', roles: ADMIN_ROLES, Component: InviteCodesTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: SchoolDetailsTile },
+  { section: 'settings', roles: ADMIN_ROLES, Component: SubscriptionTile },
   { section: 'personal', roles: ROLES, Component: AccountTile },
 ];

@@ -1,10 +1,10 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
-import Bell from 'lucide-react-native/icons/bell';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';
 
+import { useBellAction } from '@/components/announcements/useBellAction';
 import { DaySection } from '@/components/today/DaySection';
 import { Banner } from '@/components/ui/Banner';
 import { LoadingState } from '@/components/ui/LoadingState';
@@ -24,7 +24,7 @@ import { translate } from '@/locales/translate';
 import { TODAY_NOTICES } from './noticeRegistry';
 
 export function TodayScreen(): ReactElement {
-  const navigation = useNavigation();
+  const bellAction = useBellAction();
   const member = useMember();
   const school = useSchool();
   const { activeSemester } = useCalendar();
@@ -41,13 +41,7 @@ export function TodayScreen(): ReactElement {
     <Screen
       eyebrow={compact([school.name, weekLabel]).join(' · ')}
       title={formatGreeting(member.displayName, time)}
-      headerActions={[
-        {
-          icon: Bell,
-          label: translate('today.announcements'),
-          onPress: () => navigation.navigate('Announcements'),
-        },
-      ]}
+      headerActions={[bellAction]}
       headerContent={
         <WeekdayPills
           value={getWeekday(date)}

@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 
+import { TodayAnnouncements } from '@/components/announcements/TodayAnnouncements';
 import { NextSemesterNotice } from '@/components/semesters/NextSemesterNotice';
 import { SetupChecklist } from '@/components/semesters/SetupChecklist';
 import { DayOffPlansNotice } from '@/components/plans/DayOffPlansNotice';
-import { ADMIN_ROLES, TEACHING_ROLES } from '@/constants/enums';
+import { RenewalNotice } from '@/components/subscription/RenewalNotice';
+import { ADMIN_ROLES, ROLES, TEACHING_ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
 export interface TodayNotice {
@@ -14,7 +16,9 @@ export interface TodayNotice {
 
 /** The cards and banners above the lessons, in display order. */
 export const TODAY_NOTICES: readonly TodayNotice[] = [
+  { roles: ADMIN_ROLES, Component: RenewalNotice },
   { roles: ADMIN_ROLES, Component: SetupChecklist },
   { roles: ADMIN_ROLES, Component: NextSemesterNotice },
   { roles: TEACHING_ROLES, Component: DayOffPlansNotice },
+  { roles: ROLES, Component: TodayAnnouncements },
 ];

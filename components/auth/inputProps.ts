@@ -13,6 +13,13 @@ export const NAME_INPUT_PROPS = {
   autoCorrect: false,
 } satisfies TextInputProps;
 
+export const CODE_INPUT_PROPS = {
+  autoCapitalize: 'characters',
+  autoComplete: 'off',
+  autoCorrect: false,
+  enterKeyHint: 'go',
+} satisfies TextInputProps;
+
 /** Keeps the keyboard open while `onSubmitEditing` focuses the next field. */
 export const NEXT_KEY_PROPS = {
   enterKeyHint: 'next',

@@ -13,6 +13,8 @@ export interface ListRowProps {
   title: string;
   titleColor?: ColorName;
   titleVariant?: 'strong' | 'cardTitle';
+  /** Truncates the title after this many lines. */
+  titleLineCount?: number;
   subtitle?: string;
   leading?: ReactNode;
   /** Static content inside the pressable area. */
@@ -28,6 +30,7 @@ export interface ListRowProps {
 export function ListRow({
   title,
   titleColor,
+  titleLineCount,
   titleVariant = 'strong',
   subtitle,
   leading,
@@ -41,7 +44,7 @@ export function ListRow({
     <>
       {leading}
       <Column flex gap={1}>
-        <AppText variant={titleVariant} color={titleColor}>
+        <AppText variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
           {title}
         </AppText>
         {subtitle ? <AppText variant="caption">{subtitle}</AppText> : null}

@@ -31,6 +31,9 @@ interface ScreenHeaderProps extends HeaderOptions {
 
 const TITLE_MAX_FONT_SCALE = 1.4;
 
+/** The character count above which a `display` title wraps beside one action at a width of 390. */
+const LONG_TITLE_LENGTH = 20;
+
 export function ScreenHeader({
   title,
   eyebrow,
@@ -56,6 +59,7 @@ export function ScreenHeader({
               color="onPrimary"
               numberOfLines={2}
               maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+              style={!hasBackButton && title.length > LONG_TITLE_LENGTH && styles.longTitle}
             >
               {title}
             </AppText>
@@ -85,5 +89,6 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
+  longTitle: { fontSize: 23, lineHeight: 30 },
   titleRow: { minHeight: SIZES.touchTarget },
 });

@@ -10,7 +10,7 @@ export interface CallableState<Name extends CallableName> {
   /** Resolves to null on failure, after setting the error fields and calling `onError`. */
   call: (
     input: CallableInput<Name>,
-    onError?: (message: string) => void,
+    onError?: (message: string, reason: FailureReason) => void,
   ) => Promise<{ output: CallableOutput<Name> } | null>;
   isPending: boolean;
   errorReason: FailureReason | null;
@@ -31,7 +31,7 @@ export function useCallable<Name extends CallableName>(name: Name): CallableStat
       } catch (error) {
         const { reason } = error as ServerError;
         setErrorReason(reason);
-        onError?.(translate(`refusals.${reason}`));
+        onError?.(translate(`refusals.${reason}`), reason);
         return null;
       } finally {
         setIsPending(false);

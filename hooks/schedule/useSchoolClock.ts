@@ -1,13 +1,14 @@
 import { useMemo, useSyncExternalStore } from 'react';
 
 import { useSchool } from '@/hooks/session/useSession';
+import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { getZonedDateTime, type ZonedDateTime } from '@/lib/time/zones';
 import { getCurrentMinute, subscribeToClock } from '@/services/device/clock';
 import type { IsoDate } from '@/types/primitives';
 
 /** The current date and time in `timeZone`. Re-renders every minute. */
 export function useZonedClock(timeZone: string): ZonedDateTime {
-  const currentMinute = useSyncExternalStore(subscribeToClock, getCurrentMinute);
+  const currentMinute = useCurrentMinute();
   return useMemo(() => getZonedDateTime(currentMinute, timeZone), [currentMinute, timeZone]);
 }
 

@@ -1,6 +1,7 @@
 import { getEnvironment } from '@/services/environment';
 import {
   createAccount,
+  reloadAccount,
   sendPasswordReset,
   signInWithGoogle,
   signInWithPassword,
@@ -10,6 +11,7 @@ import { endSession } from '@/services/session/sessionLifecycle';
 export interface AuthActions {
   signInWithPassword: typeof signInWithPassword;
   createAccount: typeof createAccount;
+  reloadAccount: typeof reloadAccount;
   sendPasswordReset: typeof sendPasswordReset;
   /** Null when the entry point configured no Google client. */
   signInWithGoogle: typeof signInWithGoogle | null;
@@ -21,6 +23,7 @@ export function useAuthActions(): AuthActions {
   return {
     signInWithPassword,
     createAccount,
+    reloadAccount,
     sendPasswordReset,
     signInWithGoogle: getEnvironment().services.requestGoogleIdToken ? signInWithGoogle : null,
     signOut: endSession,

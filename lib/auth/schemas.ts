@@ -27,3 +27,5 @@ export const joinSchoolSchema = z.object({
   displayName: createRequiredTextSchema(),
   code: createRequiredTextSchema(LIMITS.shortTextLength, translate('auth.join.codeRequired')),
 });
+
+export const displayNameSchema = z.object({ displayName: createRequiredTextSchema() });

@@ -51,14 +51,5 @@ export const auth = {
     },
     subscriptionExpired: 'This school’s subscription has ended. Ask its administrator to renew it.',
   },
-  signOut: {
-    action: 'Sign out',
-    unsyncedTitle: 'Sign out and lose changes?',
-    unsyncedMessage: {
-      one: '1 change hasn’t reached your school yet. Signing out erases it from this device.',
-      other:
-        '%{count} changes haven’t reached your school yet. Signing out erases them from this device.',
-    },
-    confirm: 'Sign out anyway',
-  },
+  signOut: { action: 'Sign out' },
 } as const;

@@ -9,6 +9,7 @@ import { conflicts } from './conflicts';
 import { exporting } from './exporting';
 import { fields } from './fields';
 import { goals } from './goals';
+import { invites } from './invites';
 import { lessons } from './lessons';
 import { members } from './members';
 import { messages } from './messages';
@@ -25,6 +26,7 @@ import { school } from './school';
 import { semesters } from './semesters';
 import { staff } from './staff';
 import { students } from './students';
+import { subscription } from './subscription';
 import { sync } from './sync';
 import { timetables } from './timetables';
 import { today } from './today';
@@ -43,6 +45,7 @@ export const en = {
   exporting,
   fields,
   goals,
+  invites,
   lessons,
   members,
   messages,
@@ -59,6 +62,7 @@ export const en = {
   semesters,
   staff,
   students,
+  subscription,
   sync,
   timetables,
   today,

@@ -5,7 +5,6 @@ export const today = {
     evening: 'Good evening, %{name}',
   },
   week: 'Week %{number}',
-  announcements: 'Announcements',
   regularBells: 'Regular bells',
   namedBells: '%{name} bells',
   weekendNote: 'It’s the weekend. Next up: %{date}',

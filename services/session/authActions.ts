@@ -2,6 +2,7 @@ import { FirebaseError } from 'firebase/app';
 import {
   createUserWithEmailAndPassword,
   GoogleAuthProvider,
+  reload,
   sendPasswordResetEmail,
   signInWithCredential,
   signInWithEmailAndPassword,
@@ -26,6 +27,14 @@ export async function createAccount(
   const { user } = await createUserWithEmailAndPassword(auth, email, password);
   // The account exists even if this fails, and Join School asks for the name again.
   await updateProfile(user, { displayName }).catch(reportError);
+  await applyAuthUser(auth.currentUser);
+}
+
+/** Fetches the profile again after the server changed it. A failure is reported, not thrown. */
+export async function reloadAccount(): Promise<void> {
+  const auth = getFirebaseAuth();
+  if (!auth.currentUser) return;
+  await reload(auth.currentUser).catch(reportError);
   await applyAuthUser(auth.currentUser);
 }
 

@@ -106,3 +106,20 @@ export function endSession(): Promise<void> {
     await engine?.eraseAllData();
   });
 }
+
+/** Erases the same data as `endSession`, but keeps the user signed in. */
+export function resetSession(): Promise<void> {
+  return runTransition(async () => {
+    const { account } = sessionStore.getState();
+    if (!account) return;
+    // Without `isStarting`, Sign-in would render while the session is closed.
+    sessionStore.setState({ isStarting: true });
+    try {
+      const engine = await closeSession();
+      await engine?.eraseAllData();
+    } finally {
+      await openSession(account);
+      void connectEngine();
+    }
+  });
+}

@@ -1,0 +1,3 @@
+export { AnnouncementDetailScreen } from './AnnouncementDetailScreen';
+export { AnnouncementEditorScreen } from './AnnouncementEditorScreen';
+export { AnnouncementsScreen } from './AnnouncementsScreen';
