@@ -5,6 +5,7 @@ import { randomBytes } from 'node:crypto';
 import { decodeSnapshot, encodeFields } from '@/backend/src/database/encoding';
 import { mintSubscriptionCode, type SubscriptionTerms } from '@/backend/src/subscriptionCodes';
 import { getAdminApp } from '@/dev/seed/adminApp';
+import type { SeededSchool } from '@/dev/seed/types';
 import type { CollectionName, Collections } from '@/types/collections';
 
 import { SCHOOL_TIME_ZONE, TODAY } from './clock';
@@ -19,6 +20,14 @@ export function createUniqueId(): string {
 /** Options for the builders of dev/seed that isolate a school from those of other tests. */
 export function createSeedOptions() {
   return { today: TODAY, timeZone: SCHOOL_TIME_ZONE, prefix: createUniqueId() };
+}
+
+export async function deleteSeededDocuments({ data }: SeededSchool) {
+  const batch = firestore.batch();
+  for (const [name, documents] of Object.entries(data)) {
+    for (const { id } of documents) batch.delete(firestore.collection(name).doc(id));
+  }
+  await batch.commit();
 }
 
 /** Returns null for a missing document and for a tombstone. */

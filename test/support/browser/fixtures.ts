@@ -13,12 +13,13 @@ import {
   type EmptySchool,
   type SampleSchool,
 } from '@/dev/seed';
+import type { SeededSchool } from '@/dev/seed/types';
 import { writeSchool } from '@/dev/seed/writeSchool';
 import { WEB_EXPORT_DIRECTORY } from '@/dev/services/paths';
 
 import { createAuthStorageEntry, type Credentials } from './authState';
 import { DEFAULT_NOW } from './clock';
-import { createSeedOptions } from './database';
+import { createSeedOptions, deleteSeededDocuments } from './database';
 import { closeProxiedContext, createProxiedContext } from './network';
 import { startServer } from './servers';
 
@@ -28,6 +29,8 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface TestFixtures {
+  /** Writes a school, and deletes it after the test. */
+  seedSchool: <School extends SeededSchool>(school: School) => Promise<School>;
   sampleSchool: SampleSchool;
   /** Members only: no semester, classes or students. */
   emptySchool: EmptySchool;
@@ -49,16 +52,29 @@ export const test = baseTest.extend<TestFixtures, { appOrigin: string }>({
     { scope: 'worker' },
   ],
 
-  sampleSchool: async ({}, provide) => {
-    const school = buildSampleSchool(createSeedOptions());
-    await writeSchool(school);
-    await provide(school);
+  // The emulator runs every listener over its whole collection on each commit, so leftover schools
+  // slow later tests. `auto` makes this the last fixture to be torn down, after the pages close.
+  seedSchool: [
+    async ({}, provide) => {
+      const schools: SeededSchool[] = [];
+      await provide(async (school) => {
+        schools.push(school);
+        await writeSchool(school);
+        return school;
+      });
+      await Promise.all(schools.map(deleteSeededDocuments));
+    },
+    { auto: true },
+  ],
+
+  sampleSchool: async ({ seedSchool }, provide) => {
+    await provide(await seedSchool(buildSampleSchool(createSeedOptions())));
   },
 
-  emptySchool: async ({}, provide) => {
-    const school = buildEmptySchool({ ...createSeedOptions(), withSemester: false });
-    await writeSchool(school);
-    await provide(school);
+  emptySchool: async ({ seedSchool }, provide) => {
+    await provide(
+      await seedSchool(buildEmptySchool({ ...createSeedOptions(), withSemester: false })),
+    );
   },
 
   configurePage: async ({}, provide) => {
