@@ -58,7 +58,7 @@ export function TodayScreen(): ReactElement {
       {date === defaultDate && date !== today && (
         <Banner
           icon={CalendarDays}
-          message={translate('today.weekendNote', { date: formatDate(date, 'long') })}
+          message={translate('today.weekendNote', { date: formatDate(date, 'withWeekday') })}
         />
       )}
       {weekStart !== getWeekStart(defaultDate) && (

@@ -1,5 +1,6 @@
 import ListFilter from 'lucide-react-native/icons/list-filter';
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { SectionLabel } from '@/components/ui/SectionLabel';
@@ -42,6 +43,7 @@ export function DaySection({ date, currentTime, onSelectDate }: DaySectionProps)
   const periods = filterStudent
     ? filterPeriodsByStudent(day.periods, filterStudent.id)
     : day.periods;
+  const canFilter = students.length > 1 && day.periods.length > 0;
   const filterAction = {
     label: translate('today.filter.action'),
     icon: ListFilter,
@@ -49,10 +51,9 @@ export function DaySection({ date, currentTime, onSelectDate }: DaySectionProps)
   };
   return (
     <>
-      <SectionLabel
-        label={formatDayHeading(day)}
-        action={students.length > 1 && day.periods.length > 0 ? filterAction : undefined}
-      />
+      <View style={canFilter && styles.headingWithAction}>
+        <SectionLabel label={formatDayHeading(day)} action={canFilter ? filterAction : undefined} />
+      </View>
       {filterStudent && (
         <Banner
           icon={ListFilter}
@@ -79,3 +80,8 @@ export function DaySection({ date, currentTime, onSelectDate }: DaySectionProps)
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The action's touch target extends into the gaps above and below the heading.
+  headingWithAction: { marginVertical: -10 },
+});

@@ -40,6 +40,7 @@ export function buildComparisonDocument(schedule: Schedule, comparison: Comparis
     title: student.name,
     subtitle: formatExportSubtitle(semester, student.grade),
     grids,
+    isSinglePage: true,
     notes: [
       listSettingTotals(schedule, comparison).map(formatSettingTotal).join(' · '),
       ...listBellNotes(bellContext),

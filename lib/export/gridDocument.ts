@@ -32,15 +32,12 @@ export interface GridDocument {
   grids: PrintableGrid[];
   /** Lines below the legend. */
   notes?: string[];
+  /** Prints on one page by truncating long text. It suits up to ten rows. */
+  isSinglePage?: boolean;
 }
 
 /** The markers that `grids` use, for the legend. */
 export function listMarkers(grids: readonly PrintableGrid[]): GridMarker[] {
   const entries = grids.flatMap(({ rows }) => rows).flatMap(({ cells }) => cells.flat());
   return GRID_MARKERS.filter((marker) => entries.some((entry) => entry.marker === marker));
-}
-
-/** The number of entries in the fullest cell of `row`. */
-export function getMaxEntryCount(row: GridRow): number {
-  return Math.max(...row.cells.map((entries) => entries.length));
 }

@@ -5,7 +5,6 @@ import type { PaperContent } from '@/lib/printing/paperLayout';
 import { translate } from '@/locales/translate';
 
 import {
-  getMaxEntryCount,
   type GridDocument,
   type GridEntry,
   type GridMarker,
@@ -15,8 +14,8 @@ import {
 } from './gridDocument';
 import { GRID_STYLES, SINGLE_PAGE_STYLES } from './gridStyles';
 
-/** Every timetable is within these limits. A larger grid flows over several pages. */
-const SINGLE_PAGE_LIMITS = { rowCount: 10, entriesPerCell: 2 };
+/** A longer title gets a smaller font on a single page. */
+const MAX_FULL_SIZE_TITLE_LENGTH = 20;
 
 /** From this many rows, a cell on a single page has room for only two lines. */
 const DENSE_ROW_COUNT = 7;
@@ -25,20 +24,16 @@ const CLASH_ICON = html`<svg viewBox="0 0 12 12">
   <path d="M6 1L11.5 11H0.5ZM6 4.5V7.5M6 8.5V9.5" />
 </svg>`;
 
-function fitsSinglePage({ rows }: PrintableGrid): boolean {
-  return (
-    rows.length <= SINGLE_PAGE_LIMITS.rowCount &&
-    rows.every((row) => getMaxEntryCount(row) <= SINGLE_PAGE_LIMITS.entriesPerCell)
-  );
-}
-
 function renderDetail(detail: string | undefined): Html | null {
   return detail ? html`<span class="detail">${detail}</span>` : null;
 }
 
 function renderEntry({ title, detail, tone, marker }: GridEntry): Html {
   return html`<div class="entry tone-${tone} ${marker}">
-    <b>${marker === 'clash' && CLASH_ICON}${title}</b> ${renderDetail(detail)}
+    <b class="${title.length > MAX_FULL_SIZE_TITLE_LENGTH && 'long'}"
+      >${marker === 'clash' && CLASH_ICON}${title}</b
+    >
+    ${renderDetail(detail)}
   </div>`;
 }
 
@@ -85,13 +80,14 @@ export function renderGridPaperContent({
   subtitle,
   grids,
   notes = [],
+  isSinglePage,
 }: GridDocument): PaperContent {
   const isSideBySide = grids.length > 1;
   return {
     title,
     subtitle,
     orientation: 'landscape',
-    styles: grids.every(fitsSinglePage) ? GRID_STYLES + SINGLE_PAGE_STYLES : GRID_STYLES,
+    styles: isSinglePage ? GRID_STYLES + SINGLE_PAGE_STYLES : GRID_STYLES,
     body: html`<main class="grids ${isSideBySide && 'side-by-side'}">
         ${grids.map((grid) => renderGrid(grid, isSideBySide))}
       </main>

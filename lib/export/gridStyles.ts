@@ -45,6 +45,7 @@ export const SINGLE_PAGE_STYLES = `
   tr > :first-child { flex: none; width: 56pt; justify-content: center; overflow: hidden; }
   .entry { display: flex; flex-direction: column; justify-content: center; padding: 0 2pt; overflow: hidden; text-align: center; }
   .entry > * { display: -webkit-box; flex: none; overflow: hidden; -webkit-box-orient: vertical; -webkit-line-clamp: 2; }
-  .dense .entry > :not(:only-child), .stacked .entry > * { -webkit-line-clamp: 1; }
+  .long { font-size: 7.5pt; }
+  .dense .entry > :not(:only-child):not(.long), .stacked .entry > * { -webkit-line-clamp: 1; }
   .dense .stacked .detail { display: none; }
 `;

@@ -1,6 +1,6 @@
 import { sumBy } from 'es-toolkit/math';
 
-import { getMaxEntryCount, type GridDocument } from './gridDocument';
+import type { GridDocument, GridRow } from './gridDocument';
 
 /** A landscape Letter page, in layout units. An image with more rows grows in height. */
 export const PAGE_SIZE = { width: 1100, height: 850 } as const;
@@ -9,6 +9,11 @@ const MAX_PIXELS_PER_UNIT = 2;
 /** Safari refuses a larger canvas, and a larger bitmap can exhaust Android's heap. */
 const MAX_PIXEL_COUNT = 16_000_000;
 const ESTIMATED_ENTRY_HEIGHT = 48;
+
+/** The number of entries in the fullest cell of `row`. */
+function getMaxEntryCount(row: GridRow): number {
+  return Math.max(...row.cells.map((entries) => entries.length));
+}
 
 /** The resolution of the PNG. It is reduced only for a document of several hundred entries. */
 export function getPixelsPerUnit({ grids }: GridDocument): number {

@@ -62,5 +62,6 @@ export function buildTimetableDocument(schedule: Schedule, key: TimetableKey): G
     subtitle: formatExportSubtitle(semester, owner.grade),
     grids: [{ rows }],
     notes: listBellNotes(bellContext),
+    isSinglePage: true,
   };
 }

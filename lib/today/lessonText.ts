@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact, partition } from 'es-toolkit/array';
 
 import { formatShortNames, type NamedPerson } from '@/lib/format/shortNames';
 import type { DayEntry } from '@/lib/schedule/dayEntries';
@@ -56,12 +56,14 @@ export function formatLine(entry: DayEntry, peers: readonly NamedPerson[]): stri
   return translate('today.line.withStaff', { text, names: formatShortNames(staff) });
 }
 
-/** Example: "Ava in 3-2 · José, Owen in 4-1". */
+/** Example: "Ava in 3-2 · José, Owen in 4-1". Entries that list one of `peers` come first. */
 export function formatLinesSummary(
   entries: readonly DayEntry[],
   peers: readonly NamedPerson[],
 ): string {
-  return entries
+  const peerIds = new Set(peers.map(({ id }) => id));
+  return partition(entries, ({ students }) => students.some(({ id }) => peerIds.has(id)))
+    .flat()
     .map(({ lesson, students }) =>
       translate('today.line.summary', {
         names: formatShortNames(students, peers) || lesson.subject,

@@ -1,6 +1,7 @@
 export const exporting = {
   title: 'Export',
   preview: 'Preview of the exported page',
+  partialPreview: 'The preview shows the first %{rowCount} rows. The export has them all.',
   saveImage: 'Save image',
   saved: 'Saved to your photos',
   downloaded: 'Image downloaded',

@@ -115,7 +115,7 @@ test('the same weekday after a day off has its lessons', () => {
 
 test('a weekend shows the next school day, skipping a day off', () => {
   renderToday('2025-09-06T09:10:00+09:00', { calendarDays: [buildDayOff('2025-09-08')] });
-  expect(screen.getByText(/Next up: Tuesday, September 9/)).toBeVisible();
+  expect(screen.getByText(/Next up: Tue, Sep 9/)).toBeVisible();
   expect(screen.getByText('Art')).toBeVisible();
 });
 
