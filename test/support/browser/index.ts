@@ -2,6 +2,7 @@ export { expect } from '@playwright/test';
 
 export { readInbox } from '@/dev/services/inbox';
 
+export * from './attachments';
 export * from './authSteps';
 export * from './clock';
 export * from './database';
