@@ -1,11 +1,6 @@
-import { isEqual } from 'es-toolkit/predicate';
-import { useEffect, useState } from 'react';
-import { type Control, useWatch } from 'react-hook-form';
+import type { Control } from 'react-hook-form';
 
-import { useDraft } from '@/hooks/data/useDraft';
-import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
-import { useGoBack } from '@/hooks/ui/useGoBack';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useDraftForm } from '@/hooks/data/useDraftForm';
 import {
   getRecordFormInput,
   type RecordFormInput,
@@ -25,10 +20,6 @@ export interface RecordFormOptions {
   defaultDate: IsoDate;
 }
 
-interface RecordDraft extends RecordFormInput {
-  base: StudentRecord | null;
-}
-
 interface RecordFormState {
   control: Control<RecordFormInput, unknown, RecordFormValues>;
   submitForm: () => Promise<void>;
@@ -36,44 +27,26 @@ interface RecordFormState {
   isDraftRestored: boolean;
 }
 
-/** The record form's state. Each change is stored as a draft until it is saved or discarded. */
 export function useRecordForm({
   student,
   record,
   defaultDate,
 }: RecordFormOptions): RecordFormState {
-  const { initialDraft, saveDraft, clearDraft } = useDraft<RecordDraft>(
-    `record:${student.id}:${record?.id ?? 'new'}`,
-  );
-  const [{ base, ...initialInput }] = useState(
-    initialDraft ?? { base: record, ...getRecordFormInput(record, defaultDate) },
-  );
-  const { control, handleSubmit, subscribe, formState } = useZodForm(recordSchema, initialInput);
-  const [savedInput] = useState(getRecordFormInput(base, defaultDate));
-  const isDirty = useWatch({ control, compute: (input) => !isEqual(input, savedInput) });
-  const { allowLeaving } = useDiscardGuard(isDirty, clearDraft);
   const { saveRecord } = useRecordActions(student);
-  const goBack = useGoBack();
+  const draftKey = `record:${student.id}:${record?.id ?? 'new'}`;
+  const { form, base, isDraftRestored, closeForm } = useDraftForm(recordSchema, draftKey, {
+    values: getRecordFormInput(record, defaultDate),
+    base: record,
+  });
 
-  useEffect(() => {
-    function updateDraft({ values }: { values: RecordFormInput }): void {
-      if (isEqual(values, savedInput)) clearDraft();
-      else saveDraft({ ...values, base });
-    }
-    return subscribe({ formState: { values: true }, callback: updateDraft });
-  }, [subscribe, saveDraft, clearDraft, savedInput, base]);
-
-  const submitForm = handleSubmit(async (values) => {
-    if (!(await saveRecord(base, values))) return;
-    clearDraft();
-    allowLeaving();
-    goBack();
+  const submitForm = form.handleSubmit(async (values) => {
+    if (await saveRecord(base, values)) closeForm();
   });
 
   return {
-    control,
+    control: form.control,
     submitForm,
-    isSubmitting: formState.isSubmitting,
-    isDraftRestored: initialDraft !== undefined,
+    isSubmitting: form.formState.isSubmitting,
+    isDraftRestored,
   };
 }

@@ -1,13 +1,11 @@
 import { createFileName } from '@/lib/text/fileName';
 
+import { downloadUrl } from './browserDownload';
 import type { ImageOutcome, PngImage } from './imageOutput';
 
 /** Downloads `image`, because a browser has no photo library. */
 export function saveImage({ title, base64 }: PngImage): Promise<ImageOutcome> {
-  const link = document.createElement('a');
-  link.href = `data:image/png;base64,${base64}`;
-  link.download = createFileName(title, 'png');
-  link.click();
+  downloadUrl(`data:image/png;base64,${base64}`, createFileName(title, 'png'));
   return Promise.resolve('downloaded');
 }
 

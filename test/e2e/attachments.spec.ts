@@ -1,9 +1,23 @@
 import { randomBytes } from 'node:crypto';
 
 import { LIMITS } from '@/constants/limits';
-import { attachFile, countStoredFiles, createGeotaggedPhoto, disconnectServer, downloadFile, expect, queryDocuments, reconnectServer, test } from '@/test/support/browser';
+import {
+  attachFile,
+  countStoredFiles,
+  createGeotaggedPhoto,
+  disconnectServer,
+  downloadFile,
+  expect,
+  queryDocuments,
+  reconnectServer,
+  test,
+} from '@/test/support/browser';
 
-const WEB_PAGE = { name: 'notes.html', mimeType: 'text/html', buffer: Buffer.from('<h1>Notes</h1>') };
+const WEB_PAGE = {
+  name: 'notes.html',
+  mimeType: 'text/html',
+  buffer: Buffer.from('<h1>Notes</h1>'),
+};
 
 const getRecordsPath = (school) => `/students/${school.studentIds.mina}?tab=records`;
 const listChunks = ({ schoolId }) => queryDocuments('attachmentChunks', { schoolId });
@@ -22,7 +36,10 @@ async function saveRecord(page) {
   await page.getByRole('button', { name: 'Save record' }).tap();
 }
 
-test('a 10 MB document reaches a second teacher byte for byte', async ({ sampleSchool, openApp }) => {
+test('a 10 MB document reaches a second teacher byte for byte', async ({
+  sampleSchool,
+  openApp,
+}) => {
   test.slow();
   const file = createPdf(LIMITS.attachmentBytes);
   const page = await openApp(sampleSchool.accounts.teacher, getRecordsPath(sampleSchool));
@@ -59,7 +76,10 @@ test('a photo is scaled down and loses its location data', async ({ sampleSchool
   expect(download.buffer.includes('Exif')).toBe(false);
 });
 
-test('a document added offline survives a restart and uploads', async ({ sampleSchool, openApp }) => {
+test('a document added offline survives a restart and uploads', async ({
+  sampleSchool,
+  openApp,
+}) => {
   const page = await openApp(sampleSchool.accounts.teacher, getRecordsPath(sampleSchool));
   await expect(page.getByText('Paid 65 cents')).toBeVisible();
   await disconnectServer(page);
@@ -76,7 +96,10 @@ test('a document added offline survives a restart and uploads', async ({ sampleS
   await expect.poll(() => listChunks(sampleSchool)).toHaveLength(1);
 });
 
-test('deleting a record erases it from the server and from other devices', async ({ sampleSchool, openApp }) => {
+test('deleting a record erases it from the server and from other devices', async ({
+  sampleSchool,
+  openApp,
+}) => {
   const { teacher, coTeacher } = sampleSchool.accounts;
   const page = await openApp(teacher, getRecordsPath(sampleSchool));
   await startRecord(page);
@@ -95,5 +118,7 @@ test('deleting a record erases it from the server and from other devices', async
   await expect.poll(readOtherStorage).not.toContain('Typed text');
   await expect.poll(() => countStoredFiles(otherPage, coTeacher.userId)).toBe(0);
   await expect.poll(() => listChunks(sampleSchool)).toEqual([]);
-  expect(await queryDocuments('records', { schoolId: sampleSchool.schoolId, text: 'Typed text' })).toEqual([]);
+  expect(
+    await queryDocuments('records', { schoolId: sampleSchool.schoolId, text: 'Typed text' }),
+  ).toEqual([]);
 });

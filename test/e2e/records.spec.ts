@@ -1,9 +1,23 @@
-import { capturePrinting, expect, queryDocuments, test, updateDocument } from '@/test/support/browser';
+import { addWeeks } from '@/lib/time/dates';
+import {
+  attachFile,
+  capturePrinting,
+  downloadFile,
+  expect,
+  queryDocuments,
+  startTapCounter,
+  test,
+  updateDocument,
+} from '@/test/support/browser';
+import { getLessonPath } from '@/test/support/browser/planSteps';
 
 const getRecordsPath = (school) => `/students/${school.studentIds.mina}?tab=records`;
 const getEditorPath = (school) => `/record-editor?studentId=${school.studentIds.mina}`;
 
-test('acceptance 7: filtering by academic shows exactly 2 records', async ({ sampleSchool, openApp }) => {
+test('acceptance 7: filtering by academic shows exactly 2 records', async ({
+  sampleSchool,
+  openApp,
+}) => {
   const page = await openApp(sampleSchool.accounts.teacher, '/students');
   await page.getByRole('button', { name: 'Mina Kang' }).tap();
   await page.getByRole('tab', { name: 'Records' }).tap();
@@ -41,17 +55,42 @@ test('only the author edits a record', async ({ sampleSchool, openApp }) => {
     .toMatchObject([{ authorId: sampleSchool.accounts.coTeacher.userId, version: 2 }]);
 });
 
+test('a text record from Lesson Detail takes at most 4 taps', async ({ sampleSchool, openApp }) => {
+  const lesson = { ...sampleSchool.mathLesson, date: addWeeks(sampleSchool.mathLesson.date, -1) };
+  const page = await openApp(sampleSchool.accounts.teacher, getLessonPath(lesson));
+  const getTapCount = await startTapCounter(page);
+  await page.getByRole('button', { name: 'record for Mina Kang' }).tap();
+  await expect(page.getByLabel('What happened?')).toBeFocused();
+  await page.keyboard.type('Counted dimes');
+  await page.getByRole('button', { name: 'Save record' }).tap();
+
+  expect(await getTapCount()).toBeLessThanOrEqual(4);
+  await expect
+    .poll(() =>
+      queryDocuments('records', { studentId: sampleSchool.studentIds.mina, text: 'Counted dimes' }),
+    )
+    .toMatchObject([{ date: lesson.date }]);
+});
+
 test('a draft survives a killed app', async ({ sampleSchool, openApp }) => {
   const page = await openApp(sampleSchool.accounts.teacher, getEditorPath(sampleSchool));
   await page.getByLabel('What happened?').fill('Half a sentence');
+  const file = { name: 'Notes.txt', mimeType: 'text/plain', buffer: Buffer.from('Notes') };
+  await attachFile(page, 'Document', file);
+  await expect(page.getByRole('button', { name: file.name })).toBeVisible();
   await page.close();
 
   const reopenedPage = await page.context().newPage();
   await reopenedPage.goto(getEditorPath(sampleSchool));
   await expect(reopenedPage.getByLabel('What happened?')).toHaveValue('Half a sentence');
+  const download = await downloadFile(reopenedPage.getByRole('button', { name: file.name }));
+  expect(download.buffer).toEqual(file.buffer);
 });
 
-test('typed text stays visible when the subscription expires', async ({ sampleSchool, openApp }) => {
+test('typed text stays visible when the subscription expires', async ({
+  sampleSchool,
+  openApp,
+}) => {
   const page = await openApp(sampleSchool.accounts.teacher, getEditorPath(sampleSchool));
   await page.getByLabel('What happened?').fill('Half a sentence');
   await updateDocument('schools', sampleSchool.schoolId, { subscriptionStatus: 'expired' });

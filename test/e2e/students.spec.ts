@@ -34,7 +34,11 @@ test('"Save and add another" keeps the grade and class', async ({ sampleSchool, 
 
   await expect(page.getByRole('button', { name: '<b>Al</b> & "Bo" Kindergarten' })).toBeVisible();
   const { schoolId, classIds } = sampleSchool;
-  await expect.poll(() => queryDocuments('students', { schoolId, grade: 0, specialClassId: classIds.sunflower })).toHaveLength(2);
+  await expect
+    .poll(() =>
+      queryDocuments('students', { schoolId, grade: 0, specialClassId: classIds.sunflower }),
+    )
+    .toHaveLength(2);
 });
 
 test('an archived student leaves Today until restored', async ({ sampleSchool, openApp }) => {
@@ -59,7 +63,9 @@ test('the owner names a co-teacher', async ({ sampleSchool, openApp }) => {
   await page.getByRole('checkbox', { name: 'Marcus Reed' }).tap();
   await page.getByRole('button', { name: 'Done' }).tap();
   await page.getByRole('button', { name: 'Save teachers' }).tap();
-  await expect.poll(() => readDocument('students', studentIds.owen)).toMatchObject({ coTeacherIds: [accounts.coTeacher.userId] });
+  await expect
+    .poll(() => readDocument('students', studentIds.owen))
+    .toMatchObject({ coTeacherIds: [accounts.coTeacher.userId] });
 });
 
 test("an administrator hands over another teacher's student", async ({ sampleSchool, openApp }) => {
@@ -70,11 +76,19 @@ test("an administrator hands over another teacher's student", async ({ sampleSch
   await page.getByRole('radio', { name: 'Marcus Reed' }).tap();
   await page.getByRole('button', { name: 'Save teachers' }).tap();
   await page.getByRole('button', { name: 'Hand over' }).tap();
-  await expect.poll(() => readDocument('students', studentIds.owen)).toMatchObject({ ownerTeacherId: accounts.coTeacher.userId });
+  await expect
+    .poll(() => readDocument('students', studentIds.owen))
+    .toMatchObject({ ownerTeacherId: accounts.coTeacher.userId });
 });
 
-test('support staff get the timetable from a link to the records', async ({ sampleSchool, openApp }) => {
-  const page = await openApp(sampleSchool.accounts.aide, `/students/${sampleSchool.studentIds.mina}?tab=records`);
+test('support staff get the timetable from a link to the records', async ({
+  sampleSchool,
+  openApp,
+}) => {
+  const page = await openApp(
+    sampleSchool.accounts.aide,
+    `/students/${sampleSchool.studentIds.mina}?tab=records`,
+  );
   await expect(page.getByRole('group', { name: 'The week of Mina Kang' })).toBeVisible();
   await expect(page.getByRole('tab', { name: /Goals|Records/ })).toHaveCount(0);
   await expect(page.getByRole('button', { name: /More actions|Edit|Add/ })).toHaveCount(0);

@@ -10,7 +10,7 @@ import type { SyncState } from '../syncStore';
 import { AttachmentDownloads } from './attachmentDownloads';
 import { AttachmentFiles } from './attachmentFiles';
 import { AttachmentUploads } from './attachmentUploads';
-import { listAttachmentIds } from './references';
+import { listAttachmentIds, listDraftAttachmentIds, listQueuedAttachmentIds } from './references';
 import type { AttachmentStorage, TransferListener } from './types';
 
 interface AttachmentDependencies {
@@ -53,9 +53,11 @@ export class AttachmentManager {
   async pruneFiles(records: readonly StudentRecord[]): Promise<void> {
     if (this.files.isEmpty()) return;
     const { queue, drafts } = this.dependencies;
-    const unsentValues = [...drafts.listValues(), ...queue.edits.map(({ root }) => root.after)];
     await this.files.pruneFiles({
-      pinnedIds: new Set(listAttachmentIds(unsentValues)),
+      pinnedIds: new Set([
+        ...listDraftAttachmentIds(drafts.listValues()),
+        ...listQueuedAttachmentIds(queue.edits),
+      ]),
       cacheableIds: new Set(listAttachmentIds(records)),
     });
   }

@@ -1,7 +1,7 @@
 import { reportError } from '../../errorReporting';
 import { isTransientError, ServerError } from '../../serverError';
 import type { AttachmentUploads } from '../attachments/attachmentUploads';
-import { findRecordToUpload, listAttachmentIds } from '../attachments/references';
+import { findRecordToUpload, listQueuedAttachmentIds } from '../attachments/references';
 import type { CopyWriter } from '../copy/copyWriter';
 import type { SyncedCopy } from '../copy/syncedCopy';
 import { RetryTimer } from '../retryTimer';
@@ -84,10 +84,7 @@ export class EditSender {
   /** Deletes the chunks of edits that were refused or discarded. */
   private rollBackAbandonedUploads(): Promise<void> {
     const { server, queue, uploads } = this.dependencies;
-    return uploads.rollBackUploads(
-      server,
-      listAttachmentIds(queue.edits.map(({ root }) => root.after)),
-    );
+    return uploads.rollBackUploads(server, listQueuedAttachmentIds(queue.edits));
   }
 
   private async recordConflict(firstEdit: Edit): Promise<void> {

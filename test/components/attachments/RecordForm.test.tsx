@@ -3,7 +3,11 @@ import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { ImageManipulator } from 'expo-image-manipulator';
-import { launchCameraAsync, launchImageLibraryAsync, requestCameraPermissionsAsync } from 'expo-image-picker';
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
 import { Linking } from 'react-native';
 
 import { RecordForm } from '@/components/records/RecordForm';
@@ -19,10 +23,17 @@ import { createDatabase, settleSync } from '@/test/support/sync/fakeSchool';
 import { FakeConnection } from '@/test/support/sync/fakeServer';
 import { FakeStorage } from '@/test/support/sync/fakeStorage';
 
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn(), requestCameraPermissionsAsync: jest.fn() }));
-jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: { JPEG: 'jpeg' } }));
+jest.mock('expo-image-picker', () => ({
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+  requestCameraPermissionsAsync: jest.fn(),
+}));
+jest.mock('expo-image-manipulator', () => ({
+  ImageManipulator: { manipulate: jest.fn() },
+  SaveFormat: { JPEG: 'jpeg' },
+}));
 
 const userId = 'teacher1';
 const SOURCE_BYTES = new Uint8Array([1, 2, 3]);
@@ -31,7 +42,12 @@ const CANCELED_RESULT = { canceled: true, assets: null };
 const Stack = createNativeStackNavigator();
 const attachmentStorage = createAttachmentStorage(userId);
 
-const decodedImage = { width: 3_000, height: 4_000, saveAsync: async () => ({ uri: createCacheFile('encoded.jpg', ENCODED_BYTES) }), release: jest.fn() };
+const decodedImage = {
+  width: 3_000,
+  height: 4_000,
+  saveAsync: async () => ({ uri: createCacheFile('encoded.jpg', ENCODED_BYTES) }),
+  release: jest.fn(),
+};
 const manipulatorContext = { resize: jest.fn(), renderAsync: jest.fn(), release: jest.fn() };
 
 let database;
@@ -44,7 +60,10 @@ function createCacheFile(name, bytes) {
 }
 
 function createPickerResult(assetFields = {}) {
-  return { canceled: false, assets: [{ uri: createCacheFile('picked', SOURCE_BYTES), ...assetFields }] };
+  return {
+    canceled: false,
+    assets: [{ uri: createCacheFile('picked', SOURCE_BYTES), ...assetFields }],
+  };
 }
 
 function RecordFormScreen() {
@@ -63,7 +82,13 @@ beforeEach(async () => {
   requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
 
   database = createDatabase();
-  engine = new SyncEngine({ userId, storage: new FakeStorage(), attachmentStorage, store: syncStore, createId });
+  engine = new SyncEngine({
+    userId,
+    storage: new FakeStorage(),
+    attachmentStorage,
+    store: syncStore,
+    createId,
+  });
   await engine.start();
   engine.connectServer(new FakeConnection(database));
   sessionStore.setState({ isStarting: false, account: { userId }, engine });
@@ -142,7 +167,9 @@ describe('the typed text is kept', () => {
   });
 
   test('when the document is over the limit', async () => {
-    getDocumentAsync.mockResolvedValue(createPickerResult({ name: 'Plan.pdf', size: LIMITS.attachmentBytes + 1 }));
+    getDocumentAsync.mockResolvedValue(
+      createPickerResult({ name: 'Plan.pdf', size: LIMITS.attachmentBytes + 1 }),
+    );
     await pressButton(/^Document/);
     expect(screen.getByText(/larger than 10 MB/)).toBeOnTheScreen();
     expect(screen.getByDisplayValue('Typed text')).toBeOnTheScreen();

@@ -27,7 +27,9 @@ test('a stored file is read back unchanged', async () => {
 });
 
 test('a stored file is listed after a restart', async () => {
-  expect(await createAttachmentStorage('teacher1').listFiles()).toMatchObject([{ attachmentId: ATTACHMENT.id, byteCount: BYTES.length }]);
+  expect(await createAttachmentStorage('teacher1').listFiles()).toMatchObject([
+    { attachmentId: ATTACHMENT.id, byteCount: BYTES.length },
+  ]);
 });
 
 test("another user's storage does not hold the file", async () => {

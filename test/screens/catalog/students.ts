@@ -11,13 +11,24 @@ export const screens: CatalogScreen[] = [
   { name: 'students-staff', role: 'aide', path: '/students', readyText: 'Owen Baker' },
   { name: 'student-editor', role: 'teacher', path: '/student-editor', readyText: 'Save student' },
   { name: 'student-profile', role: 'teacher', path: getProfilePath, readyText: 'Edit timetable' },
-  { name: 'student-not-found', role: 'teacher', path: '/students/unknown', readyText: 'Student not found' },
   {
-    name: 'student-lesson-sheet', role: 'teacher', path: getProfilePath, readyText: 'Two lessons clash',
+    name: 'student-not-found',
+    role: 'teacher',
+    path: '/students/unknown',
+    readyText: 'Student not found',
+  },
+  {
+    name: 'student-lesson-sheet',
+    role: 'teacher',
+    path: getProfilePath,
+    readyText: 'Two lessons clash',
     setUp: (page) => page.getByRole('button', { name: 'Monday, period 3' }).click(),
   },
   {
-    name: 'student-teachers-sheet', role: 'teacher', path: getProfilePath, readyText: 'Save teachers',
+    name: 'student-teachers-sheet',
+    role: 'teacher',
+    path: getProfilePath,
+    readyText: 'Save teachers',
     async setUp(page) {
       await page.getByRole('button', { name: 'More actions' }).click();
       await page.getByRole('button', { name: 'Teachers' }).click();
@@ -25,16 +36,30 @@ export const screens: CatalogScreen[] = [
   },
   { name: 'records', role: 'teacher', path: getRecordsPath, readyText: 'Paid 65 cents' },
   {
-    name: 'records-date-sheet', role: 'teacher', path: getRecordsPath, readyText: 'Last 30 days',
+    name: 'records-date-sheet',
+    role: 'teacher',
+    path: getRecordsPath,
+    readyText: 'Last 30 days',
     setUp: (page) => page.getByRole('button', { name: 'Filter by date' }).click(),
   },
   { name: 'record-editor', role: 'teacher', path: getRecordEditorPath, readyText: 'Save record' },
   {
-    name: 'record-editor-document', role: 'teacher', path: getRecordEditorPath, readyText: 'Remove attachment',
-    setUp: (page) => attachFile(page, 'Document', { name: 'Speech assessment.pdf', mimeType: 'application/pdf', buffer: Buffer.alloc(240_000) }),
+    name: 'record-editor-document',
+    role: 'teacher',
+    path: getRecordEditorPath,
+    readyText: 'Remove attachment',
+    setUp: (page) =>
+      attachFile(page, 'Document', {
+        name: 'Speech assessment.pdf',
+        mimeType: 'application/pdf',
+        buffer: Buffer.alloc(240_000),
+      }),
   },
   {
-    name: 'record-photo-viewer', role: 'teacher', path: getRecordEditorPath, readyText: 'Remove attachment',
+    name: 'record-photo-viewer',
+    role: 'teacher',
+    path: getRecordEditorPath,
+    readyText: 'Remove attachment',
     async setUp(page) {
       await attachFile(page, 'Photo', await createGeotaggedPhoto(page));
       await page.getByRole('button', { name: 'View photo' }).click();

@@ -4,12 +4,19 @@ import type { Locator, Page } from '@playwright/test';
 
 /** An APP1 segment whose only EXIF entry is a GPS directory with `GPSLatitudeRef` "N". */
 const EXIF_GPS_SEGMENT = Buffer.from(
-  'ffe10034457869660000' + '4d4d002a00000008' + '000188250004000000010000001a00000000' + '000100010002000000024e00000000000000',
+  'ffe10034457869660000' +
+    '4d4d002a00000008' +
+    '000188250004000000010000001a00000000' +
+    '000100010002000000024e00000000000000',
   'hex',
 );
 const JPEG_START_MARKER_LENGTH = 2;
 
-export async function attachFile(page: Page, source: 'Photo' | 'Document', file: { name: string; mimeType: string; buffer: Buffer }) {
+export async function attachFile(
+  page: Page,
+  source: 'Photo' | 'Document',
+  file: { name: string; mimeType: string; buffer: Buffer },
+) {
   const fileChooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: `${source}:` }).click();
   await (await fileChooser).setFiles(file);
@@ -38,7 +45,11 @@ export async function createGeotaggedPhoto(page: Page) {
     return canvas.toDataURL('image/jpeg');
   });
   const jpeg = Buffer.from(dataUrl.split(',')[1], 'base64');
-  const buffer = Buffer.concat([jpeg.subarray(0, JPEG_START_MARKER_LENGTH), EXIF_GPS_SEGMENT, jpeg.subarray(JPEG_START_MARKER_LENGTH)]);
+  const buffer = Buffer.concat([
+    jpeg.subarray(0, JPEG_START_MARKER_LENGTH),
+    EXIF_GPS_SEGMENT,
+    jpeg.subarray(JPEG_START_MARKER_LENGTH),
+  ]);
   return { name: 'coins.jpg', mimeType: 'image/jpeg', buffer };
 }
 

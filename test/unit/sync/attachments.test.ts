@@ -192,7 +192,11 @@ describe('a conflicting edit', () => {
 describe("a draft's file", () => {
   beforeEach(async () => {
     await client.engine.stageAttachment(ATTACHMENT.id, FILE_BYTES);
-    await client.engine.drafts.saveDraft('draft1', { attachment: ATTACHMENT }, buildMembership());
+    await client.engine.drafts.saveDraft(
+      'draft1',
+      { values: { attachment: ATTACHMENT } },
+      buildMembership(),
+    );
   });
 
   test('survives a restart', async () => {
