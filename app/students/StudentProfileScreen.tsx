@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 import { MissingStudentScreen } from '@/components/students/MissingStudentScreen';
 import { PROFILE_TABS, ProfileTabContent } from '@/components/students/ProfileTabContent';
 import { StudentMenu } from '@/components/students/StudentMenu';
+import { StudentTimetableLinks } from '@/components/students/StudentTimetableLinks';
 import { TeachersSheet } from '@/components/students/TeachersSheet';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
 import type { HeaderAction } from '@/components/ui/ScreenHeader';
@@ -55,6 +56,12 @@ export function StudentProfileScreen(): ReactElement {
             value={selectedTab}
             onChange={(tab) => navigation.dispatch(CommonActions.setParams({ tab }))}
           />
+        )
+      }
+      footer={
+        selectedTab === 'timetable' &&
+        schedule.activeSemester && (
+          <StudentTimetableLinks student={student} semesterId={schedule.activeSemester.id} />
         )
       }
     >

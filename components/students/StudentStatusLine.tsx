@@ -31,7 +31,7 @@ export function StudentStatusLine({ student }: { student: Student }): ReactEleme
     () => getStudentLessons(schedule, student, date),
     [schedule, student, date],
   );
-  const { kind, text } = getStudentStatus(lessons, time);
+  const { kind, text } = getStudentStatus(student.id, lessons, time);
   const { icon, color } = APPEARANCE[kind];
   return (
     <Row gap={SPACING.small}>

@@ -22,8 +22,17 @@ export function formatEnrollment(schedule: Schedule, student: Student): string {
   ]).join(' · ');
 }
 
-function formatLesson({ subject, room, schoolClass, location, staff }: Lesson): string {
-  const names = staff.map(({ name }) => name).join(', ');
+/** Excludes the staff whom only a classmate's own slot names. */
+function listStaffNames({ slots, staff }: Lesson, studentId: string): string[] {
+  const staffIds = slots
+    .filter((slot) => slot.ownerType === 'class' || slot.ownerId === studentId)
+    .flatMap((slot) => slot.staffIds);
+  return staff.filter(({ id }) => staffIds.includes(id)).map(({ name }) => name);
+}
+
+function formatLesson(lesson: Lesson, studentId: string): string {
+  const { subject, room, schoolClass, location } = lesson;
+  const names = listStaffNames(lesson, studentId).join(', ');
   return compact([
     subject,
     room || schoolClass?.name || translate(`students.fields.${location}`),
@@ -31,21 +40,28 @@ function formatLesson({ subject, room, schoolClass, location, staff }: Lesson): 
   ]).join(' · ');
 }
 
-/** `lessons` are one student's lessons of the day, ordered by start time. */
-export function getStudentStatus(lessons: readonly Lesson[], time: ClockTime): StudentStatus {
+/** `lessons` are the student's lessons of the day, ordered by start time. */
+export function getStudentStatus(
+  studentId: string,
+  lessons: readonly Lesson[],
+  time: ClockTime,
+): StudentStatus {
   const [currentLesson, clashingLesson] = lessons.filter((lesson) => isTimeInSpan(time, lesson));
   if (currentLesson && clashingLesson) {
     const subjects = { first: currentLesson.subject, second: clashingLesson.subject };
     return { kind: 'clash', text: translate('students.now.clash', subjects) };
   }
   if (currentLesson) {
-    const lesson = formatLesson(currentLesson);
+    const lesson = formatLesson(currentLesson, studentId);
     return { kind: 'current', text: translate('students.now.current', { lesson }) };
   }
 
   const nextLesson = lessons.find((lesson) => lesson.start > time);
   if (nextLesson) {
-    const values = { time: formatTime(nextLesson.start), lesson: formatLesson(nextLesson) };
+    const values = {
+      time: formatTime(nextLesson.start),
+      lesson: formatLesson(nextLesson, studentId),
+    };
     return { kind: 'next', text: translate('students.now.next', values) };
   }
   const kind = lessons.length > 0 ? 'finished' : 'noLessons';

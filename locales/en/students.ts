@@ -89,7 +89,6 @@ export const students = {
     compare: 'Compare',
     editTimetable: 'Edit timetable',
     openTimetable: 'Open timetable',
-    createTimetable: 'Create timetable',
     noTimetable: 'No timetable yet',
     noTimetableMessage: 'The week fills in from this student’s classes and their own timetable.',
     noSemester: 'No active semester',
