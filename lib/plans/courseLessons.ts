@@ -35,7 +35,10 @@ export function listCourseLessons(
     .map((entry) => createDatedLesson(date, entry.lesson));
 }
 
-/** The course lesson on `date` in the plan's slot, or else in its period, or else the earliest. */
+/**
+ * The course lesson on `date` in the plan's slot, or else in its period, or else the earliest.
+ * A plan without a slot never changes its period.
+ */
 export function findCorrespondingLesson(
   data: PlanningData,
   plan: PlanLink,
@@ -44,5 +47,6 @@ export function findCorrespondingLesson(
   const lessons = listCourseLessons(data, plan, date);
   const sameSlotLesson = lessons.find(({ scheduled }) => scheduled?.slotId === plan.slotId);
   const samePeriodLesson = lessons.find(({ period }) => period === plan.period);
+  if (plan.slotId === null) return samePeriodLesson ?? null;
   return sameSlotLesson ?? samePeriodLesson ?? lessons[0] ?? null;
 }

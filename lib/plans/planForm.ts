@@ -8,6 +8,7 @@ import {
   isPlanOfLesson,
   type PlanLink,
 } from '@/lib/lessons/datedLesson';
+import { getWeekday, isIsoDate } from '@/lib/time/dates';
 import {
   createDateSchema,
   createOptionalTextSchema,
@@ -26,7 +27,13 @@ const dateSchema = createDateSchema();
 const sectionSchema = createOptionalTextSchema(LIMITS.longTextLength);
 
 export const planSchema = z.object({
-  date: dateSchema,
+  // The planner shows only Monday to Friday.
+  date: dateSchema.check(
+    z.refine(
+      (date) => !isIsoDate(date) || getWeekday(date) !== null,
+      translate('plans.editor.weekdayRequired'),
+    ),
+  ),
   period: z.nullable(z.number()),
   slotId: z.nullable(z.string()),
   /** Empty until a scheduled lesson is selected. */

@@ -63,6 +63,7 @@ export const plans = {
     save: 'Save plan',
     saved: 'Plan saved',
     draftRestored: 'Your unsaved draft is back.',
+    weekdayRequired: 'Choose a day from Monday to Friday.',
     subjectRequired: 'Enter a subject.',
     studentLimit: 'A plan can have up to %{limit} students.',
     goalLimit: 'A plan can have up to %{limit} goals.',
