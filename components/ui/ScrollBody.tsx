@@ -3,6 +3,7 @@ import { ScrollView, type StyleProp, StyleSheet, View, type ViewStyle } from 're
 
 import { SPACING } from '@/constants/theme';
 import { ScrollToViewContext } from '@/contexts/ScrollToViewContext';
+import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 
 export interface ScrollOptions {
   scrollRef?: RefObject<ScrollView | null>;
@@ -24,15 +25,19 @@ export function ScrollBody({
   const internalScrollRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollRef ?? internalScrollRef;
   const contentRef = useRef<View>(null);
+  const isMotionReduced = useReducedMotion();
 
   const scrollToView = useCallback(
     (view: View | null) => {
       if (!view || !contentRef.current) return;
       view.measureLayout(contentRef.current, (_left, top) => {
-        scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SPACING.card) });
+        scrollViewRef.current?.scrollTo({
+          y: Math.max(0, top - SPACING.card),
+          animated: !isMotionReduced,
+        });
       });
     },
-    [scrollViewRef],
+    [scrollViewRef, isMotionReduced],
   );
 
   return (

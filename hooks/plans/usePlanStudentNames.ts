@@ -6,7 +6,7 @@ import { formatShortNames } from '@/lib/format/shortNames';
 import type { LessonPlan } from '@/types/teaching';
 
 /** Example: "Mina, Owen". */
-export function usePlanStudentNames(plan: LessonPlan): string {
+export function usePlanStudentNames(plan: Pick<LessonPlan, 'studentIds'>): string {
   const studentsById = useDocumentsById('students');
   return formatShortNames(
     compact(plan.studentIds.map((id) => studentsById.get(id))),

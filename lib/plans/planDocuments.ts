@@ -17,11 +17,11 @@ import { formatTimeAndRoom, PLAN_STYLES, type PrintedLesson, renderPlanBody } fr
 import type { PlannerDay } from './planner';
 
 const DAY_STYLES = `
-  .overview th { width: 112pt; }
+  .overview th { width: 120pt; }
   .overview th p { font-weight: 400; }
   .lesson { margin-top: 16pt; border-top: 1pt solid; }
   .lesson h2 { margin: 8pt 0 0; }
-  .notes { height: 90pt; border: 0.5pt solid ${PAPER_COLORS.rule}; }
+  .notes { height: 150pt; border: 0.5pt solid ${PAPER_COLORS.rule}; }
 `;
 
 function formatFullDate(date: IsoDate): string {
@@ -89,10 +89,10 @@ export function buildDayDocument(
     body: html`<table class="overview">
         ${day.periods.map((period) => renderOverviewRow(period, day))}
       </table>
-      ${day.entries.map(({ lesson, plan }) => plan && renderLessonSection({ lesson, plan }, references))}
       <section class="block">
         <h2>${translate('plans.print.notes', { name: teacherName })}</h2>
         <div class="notes"></div>
-      </section>`,
+      </section>
+      ${day.entries.map(({ lesson, plan }) => plan && renderLessonSection({ lesson, plan }, references))}`,
   };
 }

@@ -47,7 +47,8 @@ export const plans = {
     emptyMessage: 'Every plan you write can be found and reused from here.',
   },
   editor: {
-    lesson: 'Lesson',
+    change: 'Change',
+    changeLesson: 'Change date, period, subject or students',
     date: 'Date',
     period: 'Period',
     periodPlaceholder: 'Choose a lesson or period',
@@ -84,7 +85,7 @@ export const plans = {
   },
   copy: {
     week: 'Copy last week',
-    weekHint: 'Into %{range}. Lessons that have a plan keep it.',
+    weekHint: 'Into %{range}. No plan is replaced.',
     confirm: { one: 'Add 1 plan', other: 'Add %{count} plans' },
     nothing: 'Nothing to copy',
     copied: { one: '1 plan added', other: '%{count} plans added' },
@@ -95,7 +96,7 @@ export const plans = {
   duplicate: {
     action: 'Duplicate to another lesson',
     title: 'Duplicate plan',
-    hint: 'Choose the lessons that get a copy of this %{subject} plan.',
+    hint: 'Where should this %{subject} plan go?',
     choose: 'Choose a lesson',
   },
   repeat: {
@@ -129,7 +130,7 @@ export const plans = {
     action: 'Print plan',
     planTitle: '%{subject}: lesson plan',
     dayTitle: 'Plans for %{date}',
-    daySubtitle: 'For the substitute of %{name}',
+    daySubtitle: 'Substituting for %{name}',
     noPlan: 'No plan written',
     notes: 'Notes for %{name}',
   },

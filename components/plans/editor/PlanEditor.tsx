@@ -14,7 +14,7 @@ import { PLAN_SECTION_NAMES } from '@/lib/plans/planContent';
 import { translate } from '@/locales/translate';
 
 import { PlanReadOnlyLine } from '../PlanReadOnlyLine';
-import { LessonFields } from './LessonFields';
+import { LessonSection } from './LessonSection';
 import { ObjectivesField } from './ObjectivesField';
 import { PreviousPlanCard } from './PreviousPlanCard';
 
@@ -39,9 +39,8 @@ export function PlanEditor({ draftKey, initialState }: PlanEditorSource): ReactE
       }
     >
       {isDraftRestored && <Banner message={translate('plans.editor.draftRestored')} />}
+      <LessonSection form={form} />
       {isNew && canWrite && <PreviousPlanCard form={form} />}
-      <SectionLabel label={translate('plans.editor.lesson')} />
-      <LessonFields form={form} />
       <ObjectivesField form={form} />
       <SectionLabel label={translate('lessons.plan.title')} />
       <Card>

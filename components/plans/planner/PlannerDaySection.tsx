@@ -1,5 +1,5 @@
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -16,7 +16,11 @@ import { translate } from '@/locales/translate';
 import { PlannerEntryCard } from './PlannerEntryCard';
 import { PrintDayButton } from './PrintDayButton';
 
-export function PlannerDaySection({ day }: { day: PlannerDay }): ReactElement {
+export const PlannerDaySection = memo(function PlannerDaySection({
+  day,
+}: {
+  day: PlannerDay;
+}): ReactElement {
   const { date, status, entries, bellScheduleNames } = day;
   const isToday = useSchoolDate() === date;
   const dayName = isToday ? translate('common.today') : formatDate(date, 'weekdayLong');
@@ -44,4 +48,4 @@ export function PlannerDaySection({ day }: { day: PlannerDay }): ReactElement {
       ))}
     </Column>
   );
-}
+});

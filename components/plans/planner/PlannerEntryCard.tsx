@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { compact } from 'es-toolkit/array';
 import Check from 'lucide-react-native/icons/check';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import Plus from 'lucide-react-native/icons/plus';
@@ -45,6 +46,8 @@ export function PlannerEntryCard({ entry }: { entry: PlannerEntry }): ReactEleme
     );
 
   const lessonParams = { date: lesson.date, slotId: lesson.scheduled.slotId };
+  const customSubject = plan?.subject === lesson.subject ? null : plan?.subject;
+  const planSummary = compact([customSubject, plan?.activities]).join(' · ');
 
   function openEntry(): void {
     if (plan) navigation.navigate('PlanDetail', { planId: plan.id });
@@ -58,9 +61,9 @@ export function PlannerEntryCard({ entry }: { entry: PlannerEntry }): ReactEleme
       badge={<Badge variant="surface" {...badgeProps} />}
       onPress={openEntry}
     >
-      {plan?.activities ? (
+      {planSummary ? (
         <AppText variant="caption" color="body" numberOfLines={1}>
-          {plan.activities}
+          {planSummary}
         </AppText>
       ) : null}
     </LessonCard>

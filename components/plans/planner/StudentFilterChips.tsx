@@ -29,7 +29,8 @@ export function StudentFilterChips({
   const students = sortByName(
     uniqBy(compact([...ownStudents, ...lessonStudents, student]), ({ id }) => id),
   );
-  if (students.length === 0) return null;
+  const isWeekEmpty = days.every((day) => day.entries.length === 0);
+  if (isWeekEmpty || students.length === 0) return null;
   return (
     <ChipGroup
       isScrollable

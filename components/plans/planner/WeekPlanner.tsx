@@ -1,4 +1,4 @@
-import { type ReactElement, useContext, useMemo, useRef, useState } from 'react';
+import { type ReactElement, useContext, useDeferredValue, useMemo, useRef, useState } from 'react';
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/Card';
@@ -31,7 +31,12 @@ export function WeekPlanner({ date, onDateChange }: WeekSelectionProps): ReactEl
   const scrollToView = useContext(ScrollToViewContext);
   const sectionsByDate = useRef(new Map<IsoDate, View | null>());
 
-  const filteredDays = student ? days.map((day) => filterDayByStudent(day, student.id)) : days;
+  const filteredDays = useMemo(
+    () => (student ? days.map((day) => filterDayByStudent(day, student.id)) : days),
+    [days, student],
+  );
+  // A week has up to 50 cards, so the controls update first and the list follows.
+  const listedDays = useDeferredValue(filteredDays, []);
   const entries = filteredDays.flatMap((day) => day.entries);
 
   if (isLoading) return <LoadingState />;
@@ -56,7 +61,7 @@ export function WeekPlanner({ date, onDateChange }: WeekSelectionProps): ReactEl
       {entries.length === 0 ? (
         <EmptyWeekState days={days} student={student} onClearFilter={() => setStudent(null)} />
       ) : (
-        filteredDays.map((day) => (
+        listedDays.map((day) => (
           <View
             key={day.date}
             collapsable={false}
