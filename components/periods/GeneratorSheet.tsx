@@ -1,3 +1,4 @@
+import moment from 'moment';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -49,8 +50,10 @@ export function GeneratorSheet({
   });
 
   function formatLunchPosition(periodsBeforeLunch: number): string {
-    if (periodsBeforeLunch === 0) return translate('common.none');
-    return String(availableNumbers?.[periodsBeforeLunch - 1] ?? periodsBeforeLunch);
+    const hasLunch = periodsBeforeLunch > 0 && periodsBeforeLunch < values.periodCount;
+    if (!hasLunch) return translate('common.none');
+    const number = availableNumbers?.[periodsBeforeLunch - 1] ?? periodsBeforeLunch;
+    return moment.localeData().ordinal(number);
   }
 
   function renderMinutesField(

@@ -88,7 +88,7 @@ export function PeriodRow({
 }
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: 9 },
+  container: { paddingVertical: 7 },
   // The margins align the icons, not their larger touch targets, with the card's padding.
   controls: { marginLeft: -7, marginRight: -11 },
   numberButton: { alignItems: 'center', justifyContent: 'center' },

@@ -64,7 +64,7 @@ export function ScheduleSelector({
             key={id}
             role="radio"
             label={name}
-            icon={invalidScheduleIds.includes(id) ? TriangleAlert : undefined}
+            icon={id !== scheduleId && invalidScheduleIds.includes(id) ? TriangleAlert : undefined}
             isSelected={id === scheduleId}
             onPress={() => onSelect(id)}
           />

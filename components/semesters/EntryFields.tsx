@@ -13,7 +13,6 @@ import { translate } from '@/locales/translate';
 import type { BellSchedule, Semester } from '@/types/calendar';
 import type { IsoDate } from '@/types/primitives';
 
-import { DAY_OFF_APPEARANCE, OTHER_BELLS_APPEARANCE } from './entryAppearance';
 import { PlanCountBanner } from './PlanCountBanner';
 
 interface EntryFieldsProps {
@@ -45,16 +44,8 @@ export function EntryFields({ form, semester, bellSchedules }: EntryFieldsProps)
         label={translate('semesters.entry.kind')}
         hint={bellSchedules.length === 0 ? translate('semesters.entry.noSchedulesHint') : undefined}
         options={[
-          {
-            value: DAY_OFF_OPTION,
-            label: translate('semesters.entry.dayOff'),
-            icon: DAY_OFF_APPEARANCE.icon,
-          },
-          ...bellSchedules.map(({ id, name }) => ({
-            value: id,
-            label: name,
-            icon: OTHER_BELLS_APPEARANCE.icon,
-          })),
+          { value: DAY_OFF_OPTION, label: translate('semesters.entry.dayOff') },
+          ...bellSchedules.map(({ id, name }) => ({ value: id, label: name })),
         ]}
         value={bellScheduleId ?? DAY_OFF_OPTION}
         onChange={(value) => scheduleField.onChange(value === DAY_OFF_OPTION ? null : value)}

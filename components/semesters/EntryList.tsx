@@ -20,7 +20,7 @@ interface EntryListProps {
 function formatEntryDetails(entry: CalendarDay): string {
   if (entry.startDate === entry.endDate) return formatDate(entry.startDate, 'withWeekday');
   const count = listWeekdayDates(entry).length;
-  const countKey = entry.bellScheduleId ? 'periods.schedule.dateCount' : 'semesters.dayOffCount';
+  const countKey = entry.bellScheduleId ? 'semesters.schoolDayCount' : 'semesters.dayOffCount';
   return `${formatDateRange(entry)} · ${translate(countKey, { count })}`;
 }
 

@@ -33,7 +33,7 @@ export function useSemesterCallable(
 
   async function invokeCallable(): Promise<boolean> {
     if (hasQueuedEdit || hasConflict) {
-      showError(translate('semesters.activation.unsynced', { name: semester.name }));
+      showError(translate('semesters.unsynced', { name: semester.name }));
       return false;
     }
     return (await call({ semesterId: semester.id }, showError)) !== null;

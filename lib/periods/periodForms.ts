@@ -37,6 +37,7 @@ export const generatorSchema = z
   })
   .check(
     z.refine<DayLayout>(endsBeforeMidnight, {
+      when: ({ issues }) => issues.length === 0,
       path: ['firstBell'],
       error: translate('periods.errors.pastMidnight'),
     }),

@@ -19,7 +19,10 @@ function findLengthIssue({ startDate, endDate }: DateRange): DateIssue | null {
   return { field: 'endDate', message: translate('semesters.editor.tooLong') };
 }
 
-function findOverlapIssue(range: DateRange, otherSemesters: readonly Semester[]): DateIssue | null {
+export function findOverlapIssue(
+  range: DateRange,
+  otherSemesters: readonly Semester[],
+): DateIssue | null {
   const other = otherSemesters.find((semester) => doDateRangesOverlap(range, semester));
   if (!other) return null;
   return {

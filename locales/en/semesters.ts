@@ -10,6 +10,7 @@ export const semesters = {
   schoolDayCount: { one: '1 school day', other: '%{count} school days' },
   dayOffCount: { one: '1 day off', other: '%{count} days off' },
   noneYet: 'Add the first one',
+  unsynced: 'Your changes to %{name} haven’t synced yet. Try again once they have.',
   noneActive: 'None is active',
   readOnly: {
     expired: 'Your school’s subscription has ended, so settings can’t be changed.',
@@ -27,7 +28,7 @@ export const semesters = {
   },
   editor: {
     name: 'Name',
-    namePlaceholder: 'Fall semester',
+    namePlaceholder: 'For example, Fall semester',
     nameRequired: 'Give the semester a name.',
     copy: 'Copy period times from %{name}',
     save: 'Save semester',
@@ -57,7 +58,6 @@ export const semesters = {
     noPeriods: 'It has no period times yet.',
     noTimetables: 'It has no timetables yet.',
     done: '%{name} is now active',
-    unsynced: 'Your changes to %{name} haven’t synced yet. Try again once they have.',
   },
   deletion: {
     action: 'Delete semester',
@@ -92,7 +92,7 @@ export const semesters = {
     dayOff: 'Day off',
     noSchedulesHint: 'For a short day, first add a bell schedule in Period times.',
     name: 'Name',
-    namePlaceholder: 'Thanksgiving break',
+    namePlaceholder: 'For example, Labor Day',
     nameRequired: 'Name the day off. Everyone sees the name on Today.',
     occasion: 'Occasion (optional)',
     saved: 'Calendar updated',
@@ -104,13 +104,13 @@ export const semesters = {
     alreadyOff: 'This is already off for %{name} (%{dates}).',
     alreadyAssigned: '%{name} already rings on %{dates}.',
     planCount: {
-      one: '1 lesson plan falls on %{dates}. Its author will be asked to move it.',
-      other: '%{count} lesson plans fall on %{dates}. Their authors will be asked to move them.',
+      one: '1 lesson plan falls on %{dates}. Its author will see it flagged to move.',
+      other: '%{count} lesson plans fall on %{dates}. Their authors will see them flagged to move.',
     },
     noPlans: 'No lesson plans fall on %{dates}.',
     plansLoading: 'Counting lesson plans…',
     plansUnavailable:
-      'Lesson plans can’t be counted offline. Their authors will be asked to move any on these dates.',
+      'Lesson plans can’t be counted offline. Any on these dates will be flagged for their authors.',
   },
   checklist: {
     title: 'Set up your school',

@@ -1,4 +1,5 @@
 import { createSchedule, type ScheduleData } from '@/lib/schedule/schedule';
+import type { TimeSpan } from '@/lib/time/clockTimes';
 import type { Slot } from '@/types/timetable';
 
 import { buildCalendarDay, buildPeriodTime, buildSemester, buildSlot } from './builders';
@@ -9,6 +10,11 @@ export function parsePeriodSpans(text: string) {
     const [start = '', end = ''] = span.split('-');
     return { number: index + 1, start, end };
   });
+}
+
+/** The inverse of `parsePeriodSpans`. */
+export function formatPeriodSpans(periods: readonly TimeSpan[]) {
+  return periods.map(({ start, end }) => `${start}-${end}`).join(' ');
 }
 
 export function buildPeriodTimes(text: string, semesterId = 'semester1') {

@@ -39,7 +39,7 @@ export const screens: CatalogScreen[] = [
     role: 'admin',
     path: getCalendarPath,
     setUp: createButtonPress('Thursday, October 15'),
-    readyText: 'asked to move',
+    readyText: 'flagged to move',
   },
   {
     name: 'semester-date-menu',
