@@ -37,7 +37,7 @@ export function GoalCard({ standing, studentName, children }: GoalCardProps): Re
           navigation.navigate('GoalDetail', { studentId: goal.studentId, goalId: goal.id })
         }
       >
-        <Row align="flex-start">
+        <Row>
           <RateRing standing={standing} size={56} />
           <Column flex gap={2}>
             <AppText variant="small" numberOfLines={1}>
@@ -52,11 +52,11 @@ export function GoalCard({ standing, studentName, children }: GoalCardProps): Re
                 {translate('goals.lastScored', { count: unscoredDayCount })}
               </AppText>
             )}
-            <Row wrap justify="space-between" gap={SPACING.small} style={styles.footer}>
-              <PaceBadge standing={standing} />
-              <GoalSparkline standing={standing} />
-            </Row>
           </Column>
+        </Row>
+        <Row wrap justify="space-between" gap={SPACING.small} style={styles.footer}>
+          <PaceBadge standing={standing} />
+          <GoalSparkline standing={standing} />
         </Row>
       </Touchable>
       {children}
@@ -64,4 +64,4 @@ export function GoalCard({ standing, studentName, children }: GoalCardProps): Re
   );
 }
 
-const styles = StyleSheet.create({ footer: { marginTop: SPACING.tiny } });
+const styles = StyleSheet.create({ footer: { marginTop: SPACING.small } });

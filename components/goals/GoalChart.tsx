@@ -37,7 +37,11 @@ export function GoalChart({ goal, evaluations, range }: ChartData): ReactElement
 
   return (
     <>
-      <View style={styles.chart} onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View
+        testID="goal-chart"
+        style={styles.chart}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
         {geometry && (
           <>
             <ChartCanvas

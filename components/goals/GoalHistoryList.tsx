@@ -3,8 +3,10 @@ import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Divider } from '@/components/ui/Divider';
-import { EmptyState } from '@/components/ui/EmptyState';
+import { IconBox } from '@/components/ui/IconBox';
 import { Column } from '@/components/ui/Layout';
+import { ListCard } from '@/components/ui/ListCard';
+import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { getBodyStyle } from '@/components/ui/screenLayout';
 import { RADII, SPACING } from '@/constants/theme';
@@ -48,11 +50,13 @@ export function GoalHistoryList({
         isLoading ? (
           <LoadingState />
         ) : (
-          <EmptyState
-            icon={ChartLine}
-            title={translate('goals.evaluation.emptyTitle')}
-            message={translate('goals.evaluation.emptyMessage')}
-          />
+          <ListCard>
+            <ListRow
+              leading={<IconBox icon={ChartLine} />}
+              title={translate('goals.evaluation.emptyTitle')}
+              subtitle={translate('goals.evaluation.emptyMessage')}
+            />
+          </ListCard>
         )
       }
       renderItem={({ item, index }) => (

@@ -10,7 +10,7 @@ import type { GoalStanding } from '@/lib/goals/standing';
 
 import { STATUS_TONES } from './RateRing';
 
-const WIDTH = 88;
+const WIDTH = 100;
 const HEIGHT = 36;
 const BOUNDS = { left: 1, right: WIDTH - 2, top: 7, bottom: HEIGHT - 6 };
 const POINT_RADIUS = 3;
