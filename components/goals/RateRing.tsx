@@ -22,7 +22,7 @@ export function RateRing({
   return (
     <ProgressRing
       fraction={(rate ?? 0) / 100}
-      label={translate(rate === null ? 'goals.noRate' : 'goals.rate')}
+      label={rate === null ? translate('goals.noRate') : translate('goals.rateWithValue', { rate })}
       text={rate === null ? '–' : undefined}
       tone={STATUS_TONES[goal.status]}
       size={size}

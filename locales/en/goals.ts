@@ -24,6 +24,7 @@ export const goals = {
   paces: { onTrack: 'On track', behindAim: 'Behind aim', reviewTeaching: 'Review teaching' },
   trends: { improving: 'Improving', steady: 'Steady', declining: 'Declining' },
   rate: 'Achievement rate',
+  rateWithValue: 'Achievement rate %{rate}%',
   noRate: 'No achievement rate yet',
   notScored: 'Not scored yet',
   notScoredSinceChange: 'Not scored since the change',
