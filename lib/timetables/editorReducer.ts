@@ -8,6 +8,7 @@ import {
   replaceBase,
   undoEdit,
 } from './editorState';
+import { relocateSlot } from './inheritedSlots';
 import type { SlotContent, SlotDraft } from './slotDrafts';
 import { listCellSlots, replaceCell, swapCells } from './slotOperations';
 import type { TimetableSnapshot } from './timetableChanges';
@@ -33,25 +34,37 @@ function cancelMove(state: EditorState): EditorState {
   return state.mode.kind === 'move' ? resetMode(state) : state;
 }
 
-function pressCell(state: EditorState, position: CellPosition): EditorState {
+function pressCell(
+  state: EditorState,
+  position: CellPosition,
+  classSlots: readonly SlotDraft[],
+): EditorState {
   const { mode, slots } = state;
-  if (mode.kind === 'brush') return commitSlots(state, replaceCell(slots, position, mode.contents));
+  if (mode.kind === 'brush') {
+    const contents = mode.copiedSlots.map((slot) => relocateSlot(slot, position, classSlots));
+    return commitSlots(state, replaceCell(slots, position, contents));
+  }
   if (mode.kind !== 'move') return { ...state, mode: { kind: 'sheet', position } };
 
   const isTargetFilled = listCellSlots(slots, position).length > 0;
   if (isTargetFilled && !mode.canSwap) return state;
-  return commitSlots(resetMode(state), swapCells(slots, mode.source, position));
+  return commitSlots(resetMode(state), swapCells(slots, mode.source, position, classSlots));
 }
 
 function copyCell(state: EditorState, position: CellPosition): EditorState {
-  const contents = listCellSlots(state.slots, position);
-  return contents.length > 0 ? { ...state, mode: { kind: 'brush', contents } } : state;
+  const copiedSlots = listCellSlots(state.slots, position);
+  return copiedSlots.length > 0 ? { ...state, mode: { kind: 'brush', copiedSlots } } : state;
 }
 
-export function reduceEditorState(state: EditorState, action: EditorAction): EditorState {
+/** `classSlots` are the slots from which a student's timetable inherits. */
+export function reduceEditorState(
+  state: EditorState,
+  action: EditorAction,
+  classSlots: readonly SlotDraft[],
+): EditorState {
   switch (action.type) {
     case 'pressCell':
-      return pressCell(state, action.position);
+      return pressCell(state, action.position, classSlots);
     case 'copyCell':
       return copyCell(state, action.position);
     case 'replaceCell':
@@ -60,7 +73,10 @@ export function reduceEditorState(state: EditorState, action: EditorAction): Edi
         replaceCell(state.slots, action.position, action.contents),
       );
     case 'swapCells':
-      return commitSlots(cancelMove(state), swapCells(state.slots, action.source, action.target));
+      return commitSlots(
+        cancelMove(state),
+        swapCells(state.slots, action.source, action.target, classSlots),
+      );
     case 'replaceSlots':
       return commitSlots(resetMode(state), action.slots);
     case 'setMode':

@@ -2,7 +2,7 @@ import { findOrphanedSlots } from '@/lib/schedule/orphans';
 import type { PeriodSpan } from '@/types/calendar';
 
 import type { CellPosition } from './cellPosition';
-import { buildPreviewSlots, type SlotContent, type SlotDraft, toSlotDraft } from './slotDrafts';
+import { buildPreviewSlots, type SlotDraft, toSlotDraft } from './slotDrafts';
 import { areSlotsEqual } from './slotOperations';
 import type { TimetableSnapshot } from './timetableChanges';
 
@@ -10,7 +10,7 @@ import type { TimetableSnapshot } from './timetableChanges';
 export type EditorMode =
   | { kind: 'idle' }
   | { kind: 'sheet'; position: CellPosition }
-  | { kind: 'brush'; contents: readonly SlotContent[] }
+  | { kind: 'brush'; copiedSlots: readonly SlotDraft[] }
   /** `canSwap` is false for an orphaned `source`, whose period cannot receive slots. */
   | { kind: 'move'; source: CellPosition; canSwap: boolean };
 

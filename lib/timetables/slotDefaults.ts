@@ -1,10 +1,4 @@
-import { compact } from 'es-toolkit/array';
-
-import { LOCATION_TYPES } from '@/constants/enums';
-import { findClassSlotByLocation } from '@/lib/schedule/slots';
-import type { Cell, DocumentIndex } from '@/lib/schedule/types';
 import type { LocationType } from '@/types/primitives';
-import type { Slot } from '@/types/timetable';
 
 import type { SlotContent } from './slotDrafts';
 import { isSchoolClass, type TimetableOwner } from './timetableOwners';
@@ -25,16 +19,4 @@ export function buildBlankContent(
     staffIds: [],
     note: '',
   };
-}
-
-/** The class slots in `cell` that a slot of `owner` can inherit. A class inherits none. */
-export function listInheritableSlots(
-  index: DocumentIndex,
-  owner: TimetableOwner,
-  cell: Cell,
-): Slot[] {
-  if (isSchoolClass(owner)) return [];
-  return compact(
-    LOCATION_TYPES.map((location) => findClassSlotByLocation(index, owner, cell, location)),
-  );
 }

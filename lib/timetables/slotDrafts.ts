@@ -1,7 +1,6 @@
 import { pick } from 'es-toolkit/object';
 
 import { getSlotId, getTimetableId } from '@/lib/documents/ids';
-import { translate } from '@/locales/translate';
 import type { Fields } from '@/types/collections';
 import type { LocationType } from '@/types/primitives';
 import type { Slot, TimetableKey } from '@/types/timetable';
@@ -54,11 +53,4 @@ export function buildPreviewSlots(key: TimetableKey, drafts: readonly SlotDraft[
     const fields = buildSlotFields(key, draft);
     return { ...fields, id: getSlotId(fields), schoolId: '', updatedAt: 0, deleted: false };
   });
-}
-
-/** An inherited slot has no subject of its own, so it gets a generic name. */
-export function formatSubjects(contents: readonly SlotContent[]): string {
-  return contents
-    .map(({ subject }) => subject || translate('timetables.slot.inheritedName'))
-    .join(', ');
 }

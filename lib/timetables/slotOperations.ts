@@ -2,6 +2,7 @@ import { sortBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 
 import { type CellPosition, isSamePosition } from './cellPosition';
+import { relocateSlot } from './inheritedSlots';
 import { buildSlotDraft, type SlotContent, type SlotDraft } from './slotDrafts';
 
 export function listCellSlots<Item extends CellPosition>(
@@ -28,10 +29,11 @@ export function swapCells(
   slots: readonly SlotDraft[],
   source: CellPosition,
   target: CellPosition,
+  classSlots: readonly SlotDraft[],
 ): SlotDraft[] {
   return slots.map((slot) => {
-    if (isSamePosition(slot, source)) return buildSlotDraft(slot, target);
-    return isSamePosition(slot, target) ? buildSlotDraft(slot, source) : slot;
+    if (isSamePosition(slot, source)) return relocateSlot(slot, target, classSlots);
+    return isSamePosition(slot, target) ? relocateSlot(slot, source, classSlots) : slot;
   });
 }
 

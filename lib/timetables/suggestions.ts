@@ -4,10 +4,9 @@ import { createSearchMatcher, normalizeText } from '@/lib/text/search';
 
 const MAX_SUGGESTION_COUNT = 10;
 
-/** Returns the distinct `recentValues` that complete `typedText`, in their given order. */
+/** The distinct `recentValues` that match `typedText`, or all of them once it equals one. */
 export function listSuggestions(recentValues: readonly string[], typedText: string): string[] {
-  const matchesTypedText = createSearchMatcher(typedText);
-  return uniqBy(uniq(compact(recentValues)), normalizeText)
-    .filter((value) => value !== typedText && matchesTypedText(value))
-    .slice(0, MAX_SUGGESTION_COUNT);
+  const values = uniqBy(uniq(compact(recentValues)), normalizeText);
+  const matchesTypedText = createSearchMatcher(values.includes(typedText) ? '' : typedText);
+  return values.filter((value) => matchesTypedText(value)).slice(0, MAX_SUGGESTION_COUNT);
 }

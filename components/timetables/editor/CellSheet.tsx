@@ -6,7 +6,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
 import { type CellPosition, formatCellPosition } from '@/lib/timetables/cellPosition';
 import { IDLE_MODE } from '@/lib/timetables/editorState';
-import { formatSubjects } from '@/lib/timetables/slotDrafts';
+import { formatSubjects } from '@/lib/timetables/inheritedSlots';
 import { listCellSlots } from '@/lib/timetables/slotOperations';
 import type { TimetableOwner } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
@@ -47,7 +47,7 @@ export function CellSheet(props: CellSheetProps): ReactElement {
         {slots.map((slot, index) => (
           <ListRow
             key={slot.location}
-            title={formatSubjects([slot])}
+            title={formatSubjects([slot], editor.classSlots)}
             subtitle={translate(`timetables.locations.${slot.location}`)}
             onPress={() => setSlotIndex(index)}
           />

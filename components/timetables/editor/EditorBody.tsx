@@ -64,15 +64,19 @@ export function EditorBody({ editor, owner, onStartFrom }: EditorBodyProps): Rea
         <ReadOnlyGrid {...layoutProps} week={week} />
       )}
       <GridLegend cells={week.cells} />
-      {week.orphanedSlots.length > 0 && (
-        <OrphanTray slots={week.orphanedSlots} dispatch={canWrite ? dispatch : undefined} />
-      )}
-      <ClashBanner clashes={week.clashes} semesterId={key.semesterId} isDirty={isDirty} />
       {canWrite && (
         <AppText variant="caption" align="center">
           {translate(slots.length > 0 ? 'timetables.editor.hint' : 'timetables.editor.emptyHint')}
         </AppText>
       )}
+      {week.orphanedSlots.length > 0 && (
+        <OrphanTray
+          classSlots={editor.classSlots}
+          slots={week.orphanedSlots}
+          dispatch={canWrite ? dispatch : undefined}
+        />
+      )}
+      <ClashBanner clashes={week.clashes} semesterId={key.semesterId} isDirty={isDirty} />
       {canWrite && slots.length === 0 && (
         <Button
           variant="dashed"

@@ -12,12 +12,12 @@ import { Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
 import { IDLE_MODE } from '@/lib/timetables/editorState';
-import { formatSubjects } from '@/lib/timetables/slotDrafts';
+import { formatSubjects } from '@/lib/timetables/inheritedSlots';
 import { listCellSlots } from '@/lib/timetables/slotOperations';
 import { translate } from '@/locales/translate';
 
 export function EditorFooter({ editor }: { editor: TimetableEditor }): ReactElement {
-  const { state, dispatch, isDirty, isSaving, saveChanges } = editor;
+  const { state, dispatch, classSlots, isDirty, isSaving, saveChanges } = editor;
   const { mode, slots, undoStack, redoStack } = state;
   const resetMode = (): void => dispatch({ type: 'setMode', mode: IDLE_MODE });
   return (
@@ -25,7 +25,9 @@ export function EditorFooter({ editor }: { editor: TimetableEditor }): ReactElem
       {mode.kind === 'brush' && (
         <Banner
           icon={Paintbrush}
-          title={translate('timetables.editor.copying', { subject: formatSubjects(mode.contents) })}
+          title={translate('timetables.editor.copying', {
+            subject: formatSubjects(mode.copiedSlots, classSlots),
+          })}
           message={translate('timetables.editor.copyHint')}
           action={{ label: translate('common.done'), onPress: resetMode }}
         />
@@ -34,7 +36,7 @@ export function EditorFooter({ editor }: { editor: TimetableEditor }): ReactElem
         <Banner
           icon={Move}
           title={translate('timetables.editor.moving', {
-            subject: formatSubjects(listCellSlots(slots, mode.source)),
+            subject: formatSubjects(listCellSlots(slots, mode.source), classSlots),
           })}
           message={translate(
             mode.canSwap ? 'timetables.editor.moveHint' : 'timetables.orphans.moveHint',

@@ -33,7 +33,7 @@ interface EditorViewProps {
 
 export function EditorView({ owner, semester }: EditorViewProps): ReactElement {
   const key = getTimetableKey(owner, semester.id);
-  const editor = useTimetableEditor(key, owner.name);
+  const editor = useTimetableEditor(owner, semester.id);
   const { canWrite } = useWriteAccess(owner);
   const [sheetName, setSheetName] = useState<EditorSheetName | null>(null);
   const menuActions = useEditorMenuActions(editor, owner, setSheetName);

@@ -11,17 +11,19 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { type CellPosition, formatCellPosition, getCellKey } from '@/lib/timetables/cellPosition';
 import type { EditorAction } from '@/lib/timetables/editorReducer';
-import { formatSubjects, type SlotDraft } from '@/lib/timetables/slotDrafts';
+import { formatSubjects } from '@/lib/timetables/inheritedSlots';
+import type { SlotDraft } from '@/lib/timetables/slotDrafts';
 import { listCellSlots } from '@/lib/timetables/slotOperations';
 import { translate } from '@/locales/translate';
 
 interface OrphanTrayProps {
   slots: readonly SlotDraft[];
+  classSlots: readonly SlotDraft[];
   /** Undefined when the timetable is read-only. */
   dispatch: Dispatch<EditorAction> | undefined;
 }
 
-export function OrphanTray({ slots, dispatch }: OrphanTrayProps): ReactElement {
+export function OrphanTray({ slots, classSlots, dispatch }: OrphanTrayProps): ReactElement {
   const title = translate('timetables.orphans.title');
   const positions = uniqBy(sortBy(slots, ['period', 'weekday']), getCellKey);
   return (
@@ -36,7 +38,7 @@ export function OrphanTray({ slots, dispatch }: OrphanTrayProps): ReactElement {
         {positions.map((position) => (
           <ListRow
             key={getCellKey(position)}
-            title={formatSubjects(listCellSlots(slots, position))}
+            title={formatSubjects(listCellSlots(slots, position), classSlots)}
             subtitle={formatCellPosition(position)}
             actions={dispatch && <OrphanActions position={position} dispatch={dispatch} />}
           />

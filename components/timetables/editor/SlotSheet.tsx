@@ -1,15 +1,9 @@
 import { compact } from 'es-toolkit/array';
-import Copy from 'lucide-react-native/icons/copy';
-import Move from 'lucide-react-native/icons/move';
 import Plus from 'lucide-react-native/icons/plus';
-import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
-import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
-import { SPACING } from '@/constants/theme';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useRecentSlots } from '@/hooks/timetables/useRecentSlots';
 import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
@@ -19,12 +13,14 @@ import { formatTimeRange } from '@/lib/format/times';
 import { type CellPosition, formatCellPosition } from '@/lib/timetables/cellPosition';
 import { type EditorMode, IDLE_MODE } from '@/lib/timetables/editorState';
 import { createSlotSchema } from '@/lib/timetables/schemas';
-import { buildBlankContent, listInheritableSlots } from '@/lib/timetables/slotDefaults';
-import type { SlotContent } from '@/lib/timetables/slotDrafts';
+import { buildBlankContent } from '@/lib/timetables/slotDefaults';
+import { buildSlotDraft, type SlotContent } from '@/lib/timetables/slotDrafts';
+import { listCellSlots } from '@/lib/timetables/slotOperations';
 import { isSchoolClass, type TimetableOwner } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 
 import { LessonSourceField } from './LessonSourceField';
+import { ExistingSlotActions, NewSlotActions } from './SlotActions';
 import { SlotFields } from './SlotFields';
 
 interface SlotSheetProps {
@@ -54,7 +50,7 @@ export function SlotSheet({
     createSlotSchema(otherSlot?.location),
     slot ?? buildBlankContent(owner, otherSlot?.location),
   );
-  const classSlots = listInheritableSlots(schedule, owner, { semesterId, ...position }).filter(
+  const classSlots = listCellSlots(editor.classSlots, position).filter(
     ({ location }) => location !== otherSlot?.location,
   );
   const { periods } = getWeekdayBells(schedule, semesterId, position.weekday, owner.grade);
@@ -79,52 +75,21 @@ export function SlotSheet({
 
   const applyAndClose = createSubmitHandler(() => setMode(IDLE_MODE));
   const applyAndCopy = createSubmitHandler((content) =>
-    setMode({ kind: 'brush', contents: [content] }),
+    setMode({ kind: 'brush', copiedSlots: [buildSlotDraft(content, position)] }),
   );
   const applyAndMove = createSubmitHandler(() =>
     setMode({ kind: 'move', source: position, canSwap: true }),
   );
 
   const footer = slot ? (
-    <>
-      <Row gap={SPACING.small}>
-        <Button
-          compact
-          variant="secondary"
-          icon={Copy}
-          label={translate('timetables.slot.copy')}
-          onPress={applyAndCopy}
-          style={styles.action}
-        />
-        <Button
-          compact
-          variant="secondary"
-          icon={Move}
-          label={translate('timetables.slot.move')}
-          onPress={applyAndMove}
-          style={styles.action}
-        />
-        <Button
-          compact
-          variant="secondary"
-          icon={Trash}
-          label={translate('common.delete')}
-          onPress={deleteSlot}
-          style={styles.action}
-        />
-      </Row>
-      <Button label={translate('common.done')} onPress={applyAndClose} />
-    </>
+    <ExistingSlotActions
+      onApply={applyAndClose}
+      onCopy={applyAndCopy}
+      onMove={applyAndMove}
+      onDelete={deleteSlot}
+    />
   ) : (
-    <Row gap={SPACING.small}>
-      <Button
-        variant="secondary"
-        icon={Copy}
-        label={translate('timetables.slot.addAndCopy')}
-        onPress={applyAndCopy}
-      />
-      <Button label={translate('common.add')} onPress={applyAndClose} style={styles.action} />
-    </Row>
+    <NewSlotActions onApply={applyAndClose} onCopy={applyAndCopy} />
   );
 
   return (
@@ -150,7 +115,3 @@ export function SlotSheet({
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, paddingHorizontal: SPACING.small },
-});

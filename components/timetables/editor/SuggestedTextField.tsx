@@ -52,7 +52,9 @@ export function SuggestedTextField({
             {suggestions.map((suggestion) => (
               <Chip
                 key={suggestion}
+                role="button"
                 label={suggestion}
+                isSelected={suggestion === field.value}
                 onPress={() => field.onChange(suggestion)}
               />
             ))}

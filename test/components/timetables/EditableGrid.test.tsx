@@ -4,8 +4,8 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 
 import { EditableGrid } from '@/components/timetables/editor/EditableGrid';
 import { EditorFooter } from '@/components/timetables/editor/EditorFooter';
-import { reduceEditorState } from '@/lib/timetables/editorReducer';
-import { createEditorState, type EditorMode } from '@/lib/timetables/editorState';
+import { type EditorAction, reduceEditorState } from '@/lib/timetables/editorReducer';
+import { createEditorState, type EditorMode, type EditorState } from '@/lib/timetables/editorState';
 import { buildSlotCell } from '@/lib/timetables/gridCells';
 import { renderWithUi } from '@/test/support/renderWithUi';
 import { buildClassSlot, buildPeriodTimes } from '@/test/support/schedules';
@@ -13,11 +13,21 @@ import { buildClassSlot, buildPeriodTimes } from '@/test/support/schedules';
 const mathSlot = buildClassSlot('class1', { weekday: 1, period: 1, subject: 'Math', room: '' });
 
 function EditorHarness({ mode }: { mode: EditorMode }) {
-  const [state, dispatch] = useReducer(reduceEditorState, {
-    ...createEditorState({ key: mathSlot, timetable: null, slots: [mathSlot] }),
-    mode,
-  });
-  const editor = { state, dispatch, isDirty: false, isSaving: false, saveChanges: jest.fn() };
+  const [state, dispatch] = useReducer(
+    (current: EditorState, action: EditorAction) => reduceEditorState(current, action, []),
+    {
+      ...createEditorState({ key: mathSlot, timetable: null, slots: [mathSlot] }),
+      mode,
+    },
+  );
+  const editor = {
+    state,
+    dispatch,
+    classSlots: [],
+    isDirty: false,
+    isSaving: false,
+    saveChanges: jest.fn(),
+  };
   return (
     <GestureHandlerRootView>
       <EditableGrid
@@ -41,7 +51,7 @@ test('a press completes a move without a gesture', () => {
 });
 
 test('Undo reverts a filled cell and keeps the brush', () => {
-  renderWithUi(<EditorHarness mode={{ kind: 'brush', contents: [mathSlot] }} />);
+  renderWithUi(<EditorHarness mode={{ kind: 'brush', copiedSlots: [mathSlot] }} />);
   fireEvent.press(screen.getByRole('button', { name: 'Thursday, period 1: empty' }));
   fireEvent.press(screen.getByRole('button', { name: 'Friday, period 1: empty' }));
 

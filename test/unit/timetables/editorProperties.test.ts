@@ -58,7 +58,7 @@ test('redo reverses undo', () => {
 test('swapping two cells twice changes nothing', () => {
   assertProperty(
     fc.property(draftsArbitrary, positionArbitrary, positionArbitrary, (drafts, source, target) => {
-      expect(swapCells(swapCells(drafts, source, target), source, target)).toEqual(drafts);
+      expect(swapCells(swapCells(drafts, source, target, []), source, target, [])).toEqual(drafts);
     }),
   );
 });

@@ -36,7 +36,7 @@ export function buildState(drafts: readonly SlotDraft[]) {
 }
 
 export function applyActions(state: EditorState, ...actions: EditorAction[]) {
-  return actions.reduce(reduceEditorState, state);
+  return actions.reduce((current, action) => reduceEditorState(current, action, []), state);
 }
 
 /** A small grid makes actions on the same cell likely. */

@@ -43,6 +43,10 @@ describe('listSuggestions', () => {
     expect(listSuggestions(['Math', '', 'Art', 'math'], '')).toEqual(['Math', 'Art']);
   });
 
+  test('keeps the alternatives to a chosen value', () => {
+    expect(listSuggestions(['Math', 'Art'], 'Math')).toEqual(['Math', 'Art']);
+  });
+
   test('filters by the typed text', () => {
     expect(listSuggestions(['Math', 'Música', 'Art'], 'mus')).toEqual(['Música']);
   });
