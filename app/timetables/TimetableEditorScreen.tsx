@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 
 import { EditorView } from '@/components/timetables/editor/EditorView';
 import { SemesterLoadState } from '@/components/timetables/SemesterLoadState';
@@ -22,11 +22,15 @@ export function TimetableEditorScreen(): ReactElement {
   const owner = key && findTimetableOwner(schedule, key);
   const semester = useReadableSemesters().find(({ id }) => id === key?.semesterId);
   const loadStatus = useTimetableLoadStatus(semester?.id);
+  // Activating another semester reloads the school; an open editor must stay mounted meanwhile.
+  const [loadedTimetableId, setLoadedTimetableId] = useState<string | null>(null);
+  const isLoaded = loadedTimetableId === timetableId;
+  if (!isLoaded && semester && loadStatus === 'loaded') setLoadedTimetableId(timetableId);
 
   // On iOS, the full-screen back swipe would compete with a drag to the right.
   useEffect(() => navigation.setOptions({ fullScreenGestureEnabled: false }), [navigation]);
 
-  if (owner && semester && loadStatus === 'loaded')
+  if (owner && semester && isLoaded)
     return <EditorView key={timetableId} owner={owner} semester={semester} />;
   return (
     <Screen title={translate('timetables.editor.title')}>

@@ -120,26 +120,48 @@ test('by mouse, a drag moves a slot and a long press copies it', async ({
   await expect(getCell(page, 'Friday, period 1')).toHaveText('Art');
 });
 
-test('unsaved edits survive a restart and are dropped only after "Discard changes?"', async ({
+test('unsaved edits are dropped only after "Discard changes?"', async ({
   sampleSchool,
   openApp,
 }) => {
-  const page = await openApp(
-    sampleSchool.accounts.teacher,
-    `/timetables/${sampleSchool.timetableIds.sunflower}`,
-  );
+  const page = await openApp(sampleSchool.accounts.teacher, '/timetables');
+  const classRow = page.getByRole('button', { name: /^Sunflower/ });
+  await classRow.tap();
   await setCellSubject(page, 'Monday, period 6', 'Music');
+
+  await page.goBack();
+  await getButton(page.getByRole('dialog', { name: 'Discard changes?' }), 'Keep editing').tap();
+  await expect(page).toHaveURL(new RegExp(sampleSchool.timetableIds.sunflower));
   page.on('dialog', (dialog) => dialog.accept());
   await page.reload();
-
-  await getButton(page, 'Back').press('Enter');
-  await getButton(page.getByRole('dialog', { name: 'Discard changes?' }), 'Keep editing').tap();
   await expect(getCell(page, 'Monday, period 6')).toHaveText('Music');
 
   await getButton(page, 'Back').press('Enter');
   await getButton(page, 'Discard').tap();
-  await page.getByRole('button', { name: /^Sunflower/ }).tap();
+  await page.getByRole('tab', { name: 'Timetables' }).tap();
+  await classRow.tap();
   await expect(getCell(page, 'Monday, period 6')).toHaveAccessibleName(/empty/);
+});
+
+test('a student’s cell holds one slot per location', async ({ sampleSchool, openApp }) => {
+  const timetableId = sampleSchool.timetableIds.mina;
+  const page = await openApp(sampleSchool.accounts.teacher, `/timetables/${timetableId}`);
+
+  await getCell(page, 'Friday, period 6').tap();
+  await page.getByRole('radio', { name: 'PE with 3-1' }).tap();
+  await getButton(page, 'Add a lesson in the other location').tap();
+  await page.getByLabel('Subject', { exact: true }).fill('spe');
+  await getButton(page.getByRole('group', { name: 'Recent subjects' }), 'Speech').tap();
+  await getButton(page, 'Add').tap();
+  await expect(getCell(page, 'Friday, period 6')).toHaveAccessibleName(/PE, Speech, clash/);
+  await saveTimetable(page);
+
+  await expect
+    .poll(() => queryDocuments('slots', { timetableId, weekday: 5, period: 6 }))
+    .toMatchObject([
+      { location: 'inclusive', inherited: true },
+      { location: 'special', subject: 'Speech' },
+    ]);
 });
 
 test('orphaned slots stay in the tray until they are moved or deleted', async ({

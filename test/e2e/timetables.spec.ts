@@ -1,5 +1,5 @@
 import { buildEmptySchool } from '@/dev/seed';
-import { writeDocuments, writeSchool } from '@/dev/seed/writeSchool';
+import { writeDocuments } from '@/dev/seed/writeSchool';
 import {
   createSeedOptions,
   createUniqueId,
@@ -22,9 +22,12 @@ import {
 import { buildSemester } from '@/test/support/builders';
 import { buildPeriodTimes } from '@/test/support/schedules';
 
-test('acceptance 3: a new Monday slot appears in the grid and on Today', async ({ openApp }) => {
+test('acceptance 3: a new Monday slot appears in the grid and on Today', async ({
+  seedSchool,
+  openApp,
+}) => {
   const school = buildEmptySchool({ ...createSeedOptions(), withSemester: true });
-  await writeSchool(school);
+  await seedSchool(school);
   const page = await openApp(school.accounts.teacher, '/timetables', {
     now: getSchoolInstant('08:30', '2026-10-12'),
   });
@@ -109,7 +112,6 @@ test('two co-teachers, one offline, lose nothing and choose only in the shared c
     coTeacherIds: [accounts.coTeacher.userId],
   });
   const offlinePage = await openApp(accounts.teacher, `/timetables/${timetableId}`);
-  const onlinePage = await openApp(accounts.coTeacher, `/timetables/${timetableId}`);
   const readSubjects = async () =>
     (await queryDocuments('slots', { timetableId, period: 6 })).map(({ subject }) => subject);
 
@@ -117,6 +119,7 @@ test('two co-teachers, one offline, lose nothing and choose only in the shared c
   await disconnectServer(offlinePage);
   await setCellSubject(offlinePage, 'Tuesday, period 6', 'Cooking');
   await saveTimetable(offlinePage);
+  const onlinePage = await openApp(accounts.coTeacher, `/timetables/${timetableId}`);
   await setCellSubject(onlinePage, 'Tuesday, period 6', 'Garden');
   await setCellSubject(onlinePage, 'Wednesday, period 6', 'Library');
   await saveTimetable(onlinePage);

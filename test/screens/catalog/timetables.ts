@@ -1,7 +1,12 @@
 import type { SampleSchool } from '@/dev/seed';
 import { getPeriodTimeId } from '@/lib/documents/ids';
 import { updateDocument } from '@/test/support/browser';
-import { assignStaffToCell, getButton, getCell } from '@/test/support/browser/timetableSteps';
+import {
+  assignStaffToCell,
+  getButton,
+  getCell,
+  setCellSubject,
+} from '@/test/support/browser/timetableSteps';
 
 import type { CatalogScreen } from '../screenCatalog';
 
@@ -79,6 +84,21 @@ export const screens: CatalogScreen[] = [
     setUp: async (page) => {
       await assignStaffToCell(page, 'Monday, period 1', 'Keisha Brown');
       await getButton(page, 'Save timetable').click();
+    },
+  },
+  {
+    name: 'timetable-conflict',
+    role: 'teacher',
+    path: getClassPath,
+    readyText: 'Keep theirs',
+    setUp: async (page, { timetableIds }) => {
+      await setCellSubject(page, 'Monday, period 1', 'Phonics');
+      await updateDocument('slots', `${timetableIds.sunflower}_1_1`, {
+        note: 'Bring the big book',
+      });
+      await updateDocument('timetables', timetableIds.sunflower, { version: 2 });
+      await getButton(page, 'Save timetable').click();
+      await getButton(page, 'Reload').click();
     },
   },
   {
