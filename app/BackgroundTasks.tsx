@@ -1,5 +1,6 @@
 import type { ComponentType, ReactElement } from 'react';
 
+import { NotificationTapListener } from '@/components/notifications/NotificationTapListener';
 import { PushListener } from '@/components/notifications/PushListener';
 import { RefusalToast } from '@/components/sync/RefusalToast';
 
@@ -9,6 +10,7 @@ import { AreaPrefetcher } from './navigation/AreaPrefetcher';
 const BACKGROUND_COMPONENTS: readonly ComponentType[] = [
   // One entry a line.
   AreaPrefetcher,
+  NotificationTapListener,
   PushListener,
   RefusalToast,
 ];

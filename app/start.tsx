@@ -1,13 +1,28 @@
+import { once } from 'es-toolkit/function';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { type ComponentType, Fragment, type PropsWithChildren } from 'react';
+import {
+  type ComponentType,
+  Fragment,
+  type PropsWithChildren,
+  type ReactElement,
+  useLayoutEffect,
+} from 'react';
 
+import { startCrashReports } from '@/services/crashReports/startCrashReports';
+import { homeScreenWidgets } from '@/services/device/widgets/widgets';
+import { startDeviceScheduleAtLaunch } from '@/services/deviceSchedule/launch';
 import { type AppEnvironment, setEnvironment } from '@/services/environment';
 import { startSession } from '@/services/session/startSession';
 
 import { AppRoot } from './AppRoot';
 import { MissingSettingsScreen } from './MissingSettingsScreen';
 import { AppNavigation } from './navigation/AppNavigation';
+
+const startServices = once((): void => {
+  startSession();
+  startDeviceScheduleAtLaunch();
+});
 
 /** `RootWrapper` lets an entry point mount the UI that its services need around the app. */
 export function start(
@@ -16,14 +31,20 @@ export function start(
 ): void {
   void preventAutoHideAsync();
   setEnvironment(environment);
-  startSession();
-  registerRootComponent(() => (
-    <RootWrapper>
-      <AppRoot>
-        <AppNavigation />
-      </AppRoot>
-    </RootWrapper>
-  ));
+  if (environment.settings.sentryDsn) startCrashReports(environment.settings.sentryDsn);
+  homeScreenWidgets?.registerHeadlessTask?.();
+
+  registerRootComponent(function Root(): ReactElement {
+    // Android also runs the entry point to redraw a widget, which must not open a session.
+    useLayoutEffect(() => startServices(), []);
+    return (
+      <RootWrapper>
+        <AppRoot>
+          <AppNavigation />
+        </AppRoot>
+      </RootWrapper>
+    );
+  });
 }
 
 export function startWithMissingSettings(settingNames: readonly string[]): void {

@@ -1,3 +1,29 @@
+import { createLazyArea } from '@/app/navigation/lazyArea';
 import type { MemberRoute } from '@/app/navigation/routeDefinition';
+import { ROLES } from '@/constants/enums';
 
-export const notificationRoutes: MemberRoute[] = [];
+const { createScreen } = createLazyArea(async () => {
+  const { startDeviceSchedule, NotificationSettingsScreen, WidgetsScreen } =
+    await import('./screens');
+  // In a browser, reminders start when this chunk is prefetched after sign-in. On a phone they
+  // started at launch, and the call has no effect.
+  startDeviceSchedule();
+  return { NotificationSettingsScreen, WidgetsScreen };
+});
+
+export const notificationRoutes: MemberRoute[] = [
+  {
+    name: 'NotificationSettings',
+    path: 'notifications',
+    roles: ROLES,
+    titleKey: 'notifications.title',
+    component: createScreen('NotificationSettingsScreen'),
+  },
+  {
+    name: 'Widgets',
+    path: 'widgets',
+    roles: ROLES,
+    titleKey: 'widgets.title',
+    component: createScreen('WidgetsScreen'),
+  },
+];

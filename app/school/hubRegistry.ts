@@ -3,12 +3,14 @@ import type { ComponentType } from 'react';
 import { AnnouncementsTile } from '@/components/announcements/AnnouncementsTile';
 import { InviteCodesTile } from '@/components/invites/InviteCodesTile';
 import { MembersTile } from '@/components/members/MembersTile';
+import { NotificationsTile } from '@/components/notifications/NotificationsTile';
 import { PeriodTimesTile } from '@/components/periods/PeriodTimesTile';
 import { AccountTile } from '@/components/school/AccountTile';
 import { SchoolDetailsTile } from '@/components/school/SchoolDetailsTile';
 import { ActiveSemesterCard } from '@/components/semesters/ActiveSemesterCard';
 import { SemestersTile } from '@/components/semesters/SemestersTile';
 import { SubscriptionTile } from '@/components/subscription/SubscriptionTile';
+import { WidgetsTile } from '@/components/widgets/WidgetsTile';
 import { ADMIN_ROLES, ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
@@ -31,5 +33,7 @@ export const HUB_ENTRIES: readonly HubEntry[] = [
   { section: 'settings', roles: ADMIN_ROLES, Component: InviteCodesTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: SchoolDetailsTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: SubscriptionTile },
+  { section: 'personal', roles: ROLES, Component: NotificationsTile },
+  { section: 'personal', roles: ROLES, Component: WidgetsTile },
   { section: 'personal', roles: ROLES, Component: AccountTile },
 ];

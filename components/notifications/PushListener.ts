@@ -1,34 +1,25 @@
-import { StackActions, type StackActionType, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 
+import { useOpenTarget } from '@/hooks/notifications/useOpenTarget';
 import { usePushChannel } from '@/hooks/notifications/usePushChannel';
 import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
 import { useToast } from '@/hooks/ui/useToast';
-import type { PushTarget } from '@/types/push';
+import { showPushNotification } from '@/services/device/notifications/pushNotification';
 
-/** Pushes a screen: `navigate` would replace the parameters of an open editor with unsaved edits. */
-function createOpenAction(target: PushTarget): StackActionType {
-  return target.kind === 'announcement'
-    ? StackActions.push('AnnouncementDetail', { announcementId: target.announcementId })
-    : StackActions.push('TimetableEditor', { timetableId: target.timetableId });
-}
-
-/** Registers the push channel, and shows each received message as a toast that opens its target. */
+/** Registers the push channel, and shows each message as a system notification or else a toast. */
 export function PushListener(): null {
-  const navigation = useNavigation();
+  const openTarget = useOpenTarget();
   const pushChannel = usePushChannel();
   const { showToast } = useToast();
   usePushRegistration();
 
   useEffect(() => {
-    return pushChannel?.onReceive(({ title, body, target }) =>
-      showToast(body, {
-        title,
-        tone: 'info',
-        onPress: () => navigation.dispatch(createOpenAction(target)),
-      }),
-    );
-  }, [pushChannel, navigation, showToast]);
+    return pushChannel?.onReceive(async (payload) => {
+      if (await showPushNotification(payload)) return;
+      const { title, body, target } = payload;
+      showToast(body, { title, tone: 'info', onPress: () => openTarget(target) });
+    });
+  }, [pushChannel, openTarget, showToast]);
 
   return null;
 }

@@ -1,12 +1,11 @@
 import { useStore } from 'zustand';
 
+import { selectSessionStatus, type SessionStatus } from '@/services/session/sessionStatus';
 import { sessionStore, type Account } from '@/services/session/sessionStore';
 import { syncStore } from '@/services/sync/syncStore';
 import type { Membership, School } from '@/types/school';
 
 import { useDocument } from '../data/useDocuments';
-
-export type SessionStatus = 'starting' | 'signedOut' | 'loadingMembership' | 'noSchool' | 'member';
 
 export function useAccount(): Account | null {
   return useStore(sessionStore, (state) => state.account);
@@ -19,15 +18,8 @@ export function useOwnMembership(): Membership | undefined {
 }
 
 export function useSessionStatus(): SessionStatus {
-  const isStarting = useStore(sessionStore, (state) => state.isStarting);
-  const isSignedIn = useStore(sessionStore, (state) => state.account !== null);
-  const isMembershipLoaded = useStore(syncStore, (state) => state.isMembershipLoaded);
-  const membership = useOwnMembership();
-  const school = useDocument('schools', membership?.schoolId);
-  if (isStarting) return 'starting';
-  if (!isSignedIn) return 'signedOut';
-  if (membership?.status === 'active') return school ? 'member' : 'loadingMembership';
-  return isMembershipLoaded ? 'noSchool' : 'loadingMembership';
+  const session = useStore(sessionStore);
+  return useStore(syncStore, (syncState) => selectSessionStatus(session, syncState));
 }
 
 export function useMember(): Membership {

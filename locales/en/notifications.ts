@@ -1,1 +1,38 @@
-export const notifications = {} as const;
+export const notifications = {
+  title: 'Notifications',
+  subtitle: 'Reminders and school updates',
+  tileSubtitle: 'Reminders and alerts',
+  startsAt: 'Starts at %{time}',
+  privacy: 'Notifications show subjects, rooms and times. Students’ names stay inside the app.',
+  reminders: {
+    section: 'Before class',
+    label: 'Class-start reminders',
+    hint: 'A heads-up before each of your own lessons',
+    leadLabel: 'How early',
+    next: 'Next reminder: %{date} at %{time}',
+    none: 'No reminders coming up',
+    noneHint: 'You have no lessons in the next 7 days.',
+    browser: 'In a browser, reminders arrive only while this tab is open.',
+  },
+  exactAlarms: {
+    title: 'Get reminders on time',
+    message: 'Android can deliver them late unless “Alarms & reminders” is allowed for Stepbell.',
+  },
+  updates: {
+    section: 'School updates',
+    changes: 'Schedule changes',
+    changesHint: 'When someone edits one of your timetables',
+    announcements: 'Announcements',
+    announcementsHint: 'When an administrator notifies everyone',
+    inAppOnly: 'Schedule changes and announcements appear only inside the app.',
+  },
+  permission: {
+    deniedTitle: 'Notifications are turned off',
+    denied: 'Allow them for Stepbell in your system settings.',
+    deniedInBrowser: 'Allow them for this site in your browser’s settings, then come back.',
+    openSettings: 'Open settings',
+    undetermined: 'This device needs your permission to show notifications.',
+    allow: 'Allow',
+    unsupported: 'This browser can’t show reminders. Use the Stepbell app on your phone.',
+  },
+} as const;

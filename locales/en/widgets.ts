@@ -1,1 +1,38 @@
-export const widgets = {} as const;
+export const widgets = {
+  title: 'Widgets',
+  subtitle: 'Your timetable at a glance',
+  tileSubtitle: 'On your home screen',
+  thisWeek: 'This week',
+  more: '+%{count} more',
+  noTimetable: 'No timetable',
+  expired: 'Open Stepbell to update',
+  noLessonsToday: 'No lessons today',
+  noLessonsThisWeek: 'No lessons this week',
+  noSchool: 'No school',
+  noSchoolToday: 'No school today',
+  dayOff: 'No school today: %{name}',
+  privacy: 'Widgets show subjects, rooms and times. Students’ names stay inside the app.',
+  preview: {
+    label: 'Widget to preview',
+    today: 'Today',
+    weekly: 'Weekly',
+    small: 'Small Today widget',
+    medium: 'Medium Today widget',
+    large: 'Weekly widget',
+  },
+  steps: {
+    browser: 'Widgets come with the Stepbell app for iPhone and Android.',
+    ios: {
+      title: 'Add it on iPhone',
+      1: 'Touch and hold an empty spot on your Home Screen.',
+      2: 'Tap Edit, then Add Widget, and search for Stepbell.',
+      3: 'Swipe to the size you like and tap Add Widget.',
+    },
+    android: {
+      title: 'Add it on Android',
+      1: 'Touch and hold an empty spot on your home screen.',
+      2: 'Tap Widgets and find Stepbell.',
+      3: 'Drag Today or Weekly into place, then pull its edges to resize it.',
+    },
+  },
+} as const;
