@@ -32,6 +32,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/test/components/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: platform === 'android' ? [] : ['\\.android\\.test\\.'],
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,

@@ -9,6 +9,8 @@ const UNUSED_PERMISSIONS = [
   // From the Maven dependencies of expo-notifications: Cloud Messaging and Install Referrer.
   'com.google.android.c2dm.permission.RECEIVE',
   'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+  // From WorkManager, which redraws the widgets without a foreground service.
+  'android.permission.FOREGROUND_SERVICE',
   // From ShortcutBadger, also a dependency of expo-notifications. The app sets no icon badge.
   'android.permission.READ_APP_BADGE',
   'com.anddoes.launcher.permission.UPDATE_COUNT',

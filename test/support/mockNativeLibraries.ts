@@ -23,3 +23,13 @@ jest.mock('expo-media-library', () => ({
   Asset: { create: jest.fn() },
   requestPermissionsAsync: jest.fn(),
 }));
+
+jest.mock('expo-notifications', () => require('./fakeNotifications').fakeNotificationsModule);
+
+const { fakeAndroidWidgetModule, fakeExtensionStorageModule } = require('./fakeWidgetModules');
+
+require('react-native').NativeModules.AndroidWidget = fakeAndroidWidgetModule;
+globalThis.expo.modules = {
+  ...globalThis.expo.modules,
+  ExtensionStorage: fakeExtensionStorageModule,
+};
