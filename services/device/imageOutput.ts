@@ -1,8 +1,10 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
 import { createFileName } from '@/lib/text/fileName';
+
+import { getExportDirectory } from './attachments/directories';
 
 export interface PngImage {
   title: string;
@@ -13,9 +15,10 @@ export type ImageOutcome = 'saved' | 'downloaded' | 'shared' | 'denied';
 
 export type ImageOutput = (image: PngImage) => Promise<ImageOutcome>;
 
+/** Writes to the export directory, which sign-out deletes. */
 function writeCacheFile({ title, base64 }: PngImage): File {
-  const file = new File(Paths.cache, createFileName(title, 'png'));
-  file.create({ overwrite: true });
+  const file = new File(getExportDirectory(), createFileName(title, 'png'));
+  file.create({ intermediates: true, overwrite: true });
   file.write(base64, { encoding: 'base64' });
   return file;
 }

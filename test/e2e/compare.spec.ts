@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { LOCATION_TYPES } from '@/constants/enums';
-import { expect, queryDocuments, test, writeStudentSchool } from '@/test/support/browser';
+import { expect, queryDocuments, test, buildStudentSchool } from '@/test/support/browser';
 import type { Slot } from '@/types/timetable';
 
 const CLASH_BORDER = '2px solid rgb(220, 38, 38)';
@@ -24,9 +24,12 @@ function getClashCell(page: Page, gridName: string) {
 
 for (const ownerType of ['class', 'student'] as const) {
   test(`acceptance 4: two ${ownerType} slots in one period get a red border in both grids`, async ({
+    seedSchool,
     openApp,
   }) => {
-    const { teacher } = await writeStudentSchool({ slots: buildMondayClash(ownerType, 3) });
+    const { teacher } = await seedSchool(
+      buildStudentSchool({ slots: buildMondayClash(ownerType, 3) }),
+    );
     const page = await openApp(teacher, '/compare');
     await page.getByRole('radio', { name: 'Mina Kang' }).tap();
 
@@ -38,10 +41,12 @@ for (const ownerType of ['class', 'student'] as const) {
   });
 }
 
-test('tapping a clash resolves only that period', async ({ openApp }) => {
-  const { teacher, studentId } = await writeStudentSchool({
-    slots: [...buildMondayClash('class', 3), ...buildMondayClash('class', 4)],
-  });
+test('tapping a clash resolves only that period', async ({ seedSchool, openApp }) => {
+  const { teacher, studentId } = await seedSchool(
+    buildStudentSchool({
+      slots: [...buildMondayClash('class', 3), ...buildMondayClash('class', 4)],
+    }),
+  );
   const page = await openApp(teacher, `/compare?studentId=${studentId}`);
   await getClashCell(page, 'Inclusive class 3-1').tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Special class Sunflower' }).tap();
@@ -54,10 +59,12 @@ test('tapping a clash resolves only that period', async ({ openApp }) => {
     .toMatchObject([{ period: 3, location: 'special', inherited: true }]);
 });
 
-test('Undo reverts Resolve all for both kinds of clash', async ({ openApp }) => {
-  const { teacher, studentId } = await writeStudentSchool({
-    slots: [...buildMondayClash('class', 3), ...buildMondayClash('student', 4)],
-  });
+test('Undo reverts Resolve all for both kinds of clash', async ({ seedSchool, openApp }) => {
+  const { teacher, studentId } = await seedSchool(
+    buildStudentSchool({
+      slots: [...buildMondayClash('class', 3), ...buildMondayClash('student', 4)],
+    }),
+  );
   const page = await openApp(teacher, `/compare?studentId=${studentId}`);
   await page.getByRole('button', { name: 'Resolve all' }).tap();
   await page.getByRole('dialog').getByRole('button', { name: 'Inclusive class 3-1' }).tap();

@@ -13,14 +13,14 @@ import {
   renderPdf,
   test,
   updateDocument,
-  writeStudentSchool,
+  buildStudentSchool,
 } from '@/test/support/browser';
 
 const NARROW_DARK_PHONE = { viewport: { width: 320, height: 568 }, colorScheme: 'dark' } as const;
 const STUDENT_NAME = '김하늘 Núñez, José <b>Al</b> & "Bo"';
 
 /** Five weekdays of ten periods. Every lesson is Math, except Art in Friday's period 10. */
-function writeFullWeekSchool() {
+function buildFullWeekSchool() {
   const slots = WEEKDAYS.flatMap((weekday) =>
     range(1, 11).map((period) => {
       const subject = weekday === 5 && period === 10 ? 'Art' : 'Math';
@@ -34,7 +34,7 @@ function writeFullWeekSchool() {
       } as const;
     }),
   );
-  return writeStudentSchool({ studentName: STUDENT_NAME, periodCount: 10, slots });
+  return buildStudentSchool({ studentName: STUDENT_NAME, periodCount: 10, slots });
 }
 
 async function downloadImage(page: Page) {
@@ -60,9 +60,10 @@ function getSubjectCentroid({ data, width, height }: PNG, subject: string) {
 }
 
 test('acceptance 5: Save image on a narrow dark phone gives a light PNG of the whole grid', async ({
+  seedSchool,
   openApp,
 }) => {
-  const { teacher, timetableId } = await writeFullWeekSchool();
+  const { teacher, timetableId } = await seedSchool(buildFullWeekSchool());
   const page = await openApp(teacher, `/timetables/${timetableId}`, NARROW_DARK_PHONE);
   const image = await downloadImage(page);
 
@@ -74,8 +75,8 @@ test('acceptance 5: Save image on a narrow dark phone gives a light PNG of the w
   expect(Math.abs(mathCellCount - 49)).toBeLessThan(2);
 });
 
-test('Print puts ten periods and the exact name on one page', async ({ openApp }) => {
-  const { teacher, timetableId } = await writeFullWeekSchool();
+test('Print puts ten periods and the exact name on one page', async ({ seedSchool, openApp }) => {
+  const { teacher, timetableId } = await seedSchool(buildFullWeekSchool());
   const page = await openApp(teacher, `/timetables/${timetableId}`, NARROW_DARK_PHONE);
   await page.getByRole('button', { name: 'Export' }).tap();
   const getPrintedHtml = await capturePrinting(page);

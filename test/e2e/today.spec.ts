@@ -5,7 +5,7 @@ import {
   test,
   updateDocument,
   waitForStoredCopy,
-  writeStudentSchool,
+  buildStudentSchool,
 } from '@/test/support/browser';
 
 test('the current period and its minutes left follow the clock', async ({
@@ -75,8 +75,8 @@ test('a start with the server unreachable shows Today from the stored copy', asy
   await expect(page.getByText('You’re offline')).toBeVisible();
 });
 
-test('Create on an empty Today opens Timetables', async ({ openApp }) => {
-  const { teacher } = await writeStudentSchool({ slots: [] });
+test('Create on an empty Today opens Timetables', async ({ seedSchool, openApp }) => {
+  const { teacher } = await seedSchool(buildStudentSchool({ slots: [] }));
   const page = await openApp(teacher);
   await expect(page.getByText('No timetable yet')).toBeVisible();
   await page.getByRole('button', { name: 'Create', exact: true }).tap();

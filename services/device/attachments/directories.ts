@@ -5,7 +5,7 @@ export function getUserDirectory(userId: string): Directory {
   return new Directory(Paths.document, 'attachments', userId);
 }
 
-/** Holds one subdirectory per shared attachment, with a copy under its original file name. */
+/** Holds exported images, and one subdirectory per shared attachment with a named copy. */
 export function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'attachment-exports');
 }

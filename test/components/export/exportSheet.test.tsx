@@ -10,7 +10,7 @@ import { renderWithUi } from '@/test/support/renderWithUi';
 import { buildScheduleData } from '@/test/support/schedules';
 
 const PNG_BASE64 = 'iVBORw0KGgo=';
-const FILE_URI = 'file:///cache/Mina-Kang.png';
+const FILE_URI = 'file:///cache/attachment-exports/Mina-Kang.png';
 
 const mockFile = { create: jest.fn(), write: jest.fn(), delete: jest.fn() };
 
@@ -18,7 +18,8 @@ jest.mock('react-native-view-shot', () => ({ captureRef: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-file-system', () => ({
   Paths: { cache: 'file:///cache' },
-  File: jest.fn((directory, name) => ({ ...mockFile, uri: `${directory}/${name}` })),
+  Directory: jest.fn((parentUri, name) => ({ uri: `${parentUri}/${name}` })),
+  File: jest.fn((directory, name) => ({ ...mockFile, uri: `${directory.uri}/${name}` })),
 }));
 jest.mock('@/services/errorReporting');
 

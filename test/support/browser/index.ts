@@ -10,5 +10,5 @@ export { test } from './fixtures';
 export { closeProxiedContext, disconnectServer, reconnectServer } from './network';
 export { capturePrinting, renderPdf } from './printing';
 export { waitForStoredCopy } from './storedCopy';
-export { writeStudentSchool } from './studentSchool';
+export { buildStudentSchool } from './studentSchool';
 export { startTapCounter } from './taps';

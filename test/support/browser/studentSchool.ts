@@ -1,7 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
 import { buildEmptySchool } from '@/dev/seed';
-import { writeSchool } from '@/dev/seed/writeSchool';
 import { getTimetableId } from '@/lib/documents/ids';
 import { addMinutes } from '@/lib/time/clockTimes';
 import { toTimetableKey } from '@/lib/timetables/slotDrafts';
@@ -24,8 +23,8 @@ interface StudentSchoolOptions {
   slots: (Partial<Slot> & Pick<Slot, 'ownerType' | 'location'>)[];
 }
 
-/** Writes a school in which `teacher` owns one student, inclusive class 3-1 and special class Sunflower. */
-export async function writeStudentSchool({
+/** A school in which `teacher` owns one student, inclusive class 3-1 and special class Sunflower. */
+export function buildStudentSchool({
   studentName = 'Mina Kang',
   periodCount = 6,
   slots: slotOverrides,
@@ -72,7 +71,6 @@ export async function writeStudentSchool({
     ),
     slots,
   };
-  await writeSchool({ ...school, data });
   const timetableId = getTimetableId({ semesterId, ownerType: 'student', ownerId: studentId });
-  return { schoolId, teacher: accounts.teacher, studentId, timetableId };
+  return { ...school, data, teacher: accounts.teacher, studentId, timetableId };
 }
