@@ -47,9 +47,9 @@ export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): Re
     ownerType: 'student',
     ownerId: student.id,
   });
-  const editAction = {
-    icon: Pencil,
-    label: translate('compare.editTimetable', { name }),
+  const timetableAction = {
+    icon: canWrite ? Pencil : CalendarDays,
+    label: translate(canWrite ? 'compare.editTimetable' : 'compare.openTimetable', { name }),
     onPress: () => navigation.navigate('TimetableEditor', { timetableId }),
   };
 
@@ -64,7 +64,7 @@ export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): Re
         icon={CalendarDays}
         title={translate('compare.empty.noLessons')}
         message={translate('compare.empty.noLessonsHint', { name })}
-        action={canWrite ? editAction : undefined}
+        action={canWrite ? timetableAction : undefined}
       />
     );
   }
@@ -87,16 +87,14 @@ export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): Re
         studentName={name}
         missedSubjects={listMissedSubjects(calendar, comparison)}
       />
+      <Button {...timetableAction} variant="dashed" />
       {canWrite && (
-        <>
-          <Button {...editAction} variant="dashed" />
-          <ResolveSheet
-            comparison={comparison}
-            clashes={selectedClashes}
-            onResolve={resolveSelectedClashes}
-            onClose={() => setSelectedPositions([])}
-          />
-        </>
+        <ResolveSheet
+          comparison={comparison}
+          clashes={selectedClashes}
+          onResolve={resolveSelectedClashes}
+          onClose={() => setSelectedPositions([])}
+        />
       )}
     </>
   );

@@ -56,5 +56,6 @@ export const compare = {
     noLessons: 'No timetable yet',
     noLessonsHint: 'Neither %{name} nor their classes have lessons in this semester.',
   },
+  openTimetable: 'Open %{name}’s timetable',
   editTimetable: 'Edit %{name}’s timetable',
 } as const;
