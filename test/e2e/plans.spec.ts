@@ -115,6 +115,7 @@ test('the editor refuses a second plan for one lesson', async ({ sampleSchool, o
     `/plan-editor?planId=${sampleSchool.mathLesson.planId}`,
   );
 
+  await page.getByRole('button', { name: 'Change date' }).tap();
   await page.getByLabel('Date', { exact: true }).fill('2026-10-13');
   await page.getByRole('button', { name: 'Save plan' }).tap();
 

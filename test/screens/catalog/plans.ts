@@ -47,6 +47,19 @@ export const screens: CatalogScreen[] = [
     readyText: COINS_GOAL,
   },
   {
+    name: 'plan-editor-blank',
+    role: 'teacher',
+    path: '/plan-editor',
+    readyText: 'Choose students',
+  },
+  {
+    name: 'plan-menu',
+    role: 'teacher',
+    path: getMathLessonPath,
+    readyText: 'Delete plan',
+    setUp: (page) => page.getByRole('button', { name: 'More actions' }).click(),
+  },
+  {
     name: 'plan-duplicate',
     role: 'teacher',
     path: getMathLessonPath,
