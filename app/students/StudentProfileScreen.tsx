@@ -33,7 +33,7 @@ export function StudentProfileScreen(): ReactElement {
   const { canWrite } = useWriteAccess(student);
   const canManageTeachers = useCanManageTeachers(student);
   const [openSheet, setOpenSheet] = useState<'menu' | 'teachers' | null>(null);
-  if (!student) return <MissingStudentScreen />;
+  if (!student || (isStaff && student.archived)) return <MissingStudentScreen />;
 
   const isTabAllowed = !isStaff && requestedTab && PROFILE_TABS.includes(requestedTab);
   const selectedTab = isTabAllowed ? requestedTab : 'timetable';

@@ -3,8 +3,9 @@ import { useMember } from '@/hooks/session/useSession';
 import { useDialog } from '@/hooks/ui/useDialog';
 import { useToast } from '@/hooks/ui/useToast';
 import { buildCreate, buildDelete, buildUpdate } from '@/lib/documents/changes';
-import type { RecordFormValues } from '@/lib/records/recordForm';
+import { getRecordDraftKey, type RecordFormValues } from '@/lib/records/recordForm';
 import { translate } from '@/locales/translate';
+import { getSyncEngine } from '@/services/session/sessionStore';
 import type { Student } from '@/types/roster';
 import type { StudentRecord } from '@/types/teaching';
 
@@ -47,8 +48,9 @@ export function useRecordActions({ id: studentId, name }: Student): RecordAction
       });
       if (!isConfirmed) return;
       const summary = translate('records.deleteSummary', { name });
-      if (await saveEdit({ summary, change: buildDelete('records', record) }))
-        showToast(translate('records.delete.done'));
+      if (!(await saveEdit({ summary, change: buildDelete('records', record) }))) return;
+      await getSyncEngine().drafts.removeDraft(getRecordDraftKey(studentId, record.id));
+      showToast(translate('records.delete.done'));
     },
   };
 }

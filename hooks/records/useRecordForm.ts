@@ -2,6 +2,7 @@ import type { Control } from 'react-hook-form';
 
 import { useDraftForm } from '@/hooks/data/useDraftForm';
 import {
+  getRecordDraftKey,
   getRecordFormInput,
   type RecordFormInput,
   type RecordFormValues,
@@ -33,7 +34,7 @@ export function useRecordForm({
   defaultDate,
 }: RecordFormOptions): RecordFormState {
   const { saveRecord } = useRecordActions(student);
-  const draftKey = `record:${student.id}:${record?.id ?? 'new'}`;
+  const draftKey = getRecordDraftKey(student.id, record?.id);
   const { form, base, isDraftRestored, closeForm } = useDraftForm(recordSchema, draftKey, {
     values: getRecordFormInput(record, defaultDate),
     base: record,

@@ -34,6 +34,10 @@ export const dateBoundsSchema = z
 export type RecordFormInput = z.input<typeof recordSchema>;
 export type RecordFormValues = z.output<typeof recordSchema>;
 
+export function getRecordDraftKey(studentId: string, recordId: string = 'new'): string {
+  return `record:${studentId}:${recordId}`;
+}
+
 export function getRecordFormInput(
   record: StudentRecord | null,
   defaultDate: IsoDate,

@@ -13,6 +13,7 @@ import {
   test,
 } from '@/test/support/browser';
 
+const UPLOAD_TIMEOUT_MS = 90_000;
 const WEB_PAGE = {
   name: 'notes.html',
   mimeType: 'text/html',
@@ -47,6 +48,7 @@ test('a 10 MB document reaches a second teacher byte for byte', async ({
   await attachFile(page, 'Document', file);
   await saveRecord(page);
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
+  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: UPLOAD_TIMEOUT_MS });
 
   const otherPage = await openApp(sampleSchool.accounts.admin, getRecordsPath(sampleSchool));
   const download = await downloadFile(otherPage.getByRole('button', { name: file.name }));
