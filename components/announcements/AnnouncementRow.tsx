@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Badge } from '@/components/ui/Badge';
 import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
 import { SPACING } from '@/constants/theme';
@@ -36,17 +35,22 @@ export function AnnouncementRow({
       title={title}
       titleLineCount={pinned ? 1 : 2}
       leading={<AnnouncementIcon isPinned={pinned} />}
-      trailing={
-        isUnread && <Badge variant="solid" label={translate('announcements.status.unread')} />
-      }
-      hasChevron={!isUnread}
       onPress={onPress}
     >
       <Row gap={SPACING.tiny}>
         <AppText variant="caption" numberOfLines={1} style={styles.excerpt}>
           {getExcerpt(body)}
         </AppText>
-        <AppText variant="caption" style={styles.status}>{`· ${statusText}`}</AppText>
+        {isUnread ? (
+          <AppText
+            variant="caption"
+            weight="heavy"
+            color="primary"
+            style={styles.status}
+          >{`· ${translate('announcements.status.unread')}`}</AppText>
+        ) : (
+          <AppText variant="caption" style={styles.status}>{`· ${statusText}`}</AppText>
+        )}
       </Row>
     </ListRow>
   );

@@ -54,7 +54,7 @@ export const announcements = {
     titleRequired: 'Give the announcement a title.',
     body: 'Message',
     bodyPlaceholder: 'What should everyone know?',
-    bodyHint: 'Links that start with http:// or https:// can be tapped.',
+    bodyHint: 'Readers can tap links that start with https://',
     bodyRequired: 'Write a message.',
     notify: 'Notify all',
     notifyHint: 'Except those who turned these alerts off',

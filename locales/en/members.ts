@@ -29,9 +29,9 @@ export const members = {
       staff: '%{name} is now support staff',
     },
     descriptions: {
-      admin: 'Teaches, and manages settings, members and announcements',
-      teacher: 'Builds timetables, plans lessons and keeps records',
-      staff: 'Sees their own schedule and assigned students',
+      admin: 'Teaches, and manages the school',
+      teacher: 'Keeps timetables, plans and records',
+      staff: 'Sees their schedule and students',
     },
     ownDemotion: 'You’ll lose access to school settings. Only an administrator can give it back.',
     onlyMember: 'You’re the only member, so you stay the administrator until someone else joins.',

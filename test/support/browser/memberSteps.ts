@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import type { EmptySchool, SampleSchool } from '@/dev/seed';
+import { normalizeCode } from '@/lib/codes';
 
 import { getSchoolInstant } from './clock';
 import { updateDocument } from './database';
@@ -27,4 +28,18 @@ export async function removeNonAdminMembers({ accounts }: EmptySchool | SampleSc
   for (const { userId, role } of Object.values(accounts)) {
     if (role !== 'admin') await updateDocument('memberships', userId, { status: 'removed' });
   }
+}
+
+/** Starts from Invitation codes with no open code. Returns the displayed code in its stored form. */
+export async function generateInviteCode(page: Page) {
+  await page.getByRole('button', { name: 'New code' }).click();
+  await page.getByRole('button', { name: 'Generate code' }).click();
+  return normalizeCode(await page.getByText(/^\w{4}-\w{4}$/).innerText());
+}
+
+/** Starts from Account, for a member who needs no successor. */
+export async function leaveSchool(page: Page) {
+  await page.getByRole('button', { name: 'Leave the school' }).click();
+  await page.getByRole('button', { name: 'Leave school' }).click();
+  await page.getByText('You left').waitFor();
 }
