@@ -14,7 +14,7 @@ export const periods = {
   addNumber: 'Add period %{number}',
   deletedPeriods: 'Add back',
   omittedPeriods: 'Not held on this schedule',
-  rowHint: 'Tap a period’s number to label it, or to shift it and all later periods.',
+  rowHint: 'Tap a number to add a label or shift later periods.',
   empty: {
     title: 'No period times yet',
     message:
@@ -47,7 +47,7 @@ export const periods = {
   options: {
     label: 'Label (optional)',
     labelPlaceholder: 'For example, Advisory',
-    labelHint: 'Shown in place of the number, on every bell schedule.',
+    labelHint: 'Timetables show it in place of the number.',
     shift: 'Shift this and all later periods',
     earlier: 'Earlier',
     later: 'Later',
@@ -110,7 +110,7 @@ export const periods = {
     unsavedHint: 'Includes your unsaved changes',
     date: 'Date',
     grade: 'Grade',
-    noGrade: 'Choose a grade',
+    noGrade: 'Choose',
     noPeriods: 'No periods are set for this day.',
     noSemester: 'This date isn’t in a semester.',
     weekend: 'No bells: it’s a weekend.',

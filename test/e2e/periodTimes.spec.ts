@@ -1,5 +1,4 @@
 import { buildEmptySchool } from '@/dev/seed';
-import { writeSchool } from '@/dev/seed/writeSchool';
 import {
   createSeedOptions,
   expect,
@@ -23,9 +22,12 @@ async function readPeriodTimes({
   return formatPeriodSpans(periods.filter((period) => period.semesterId === semesterId));
 }
 
-test('six periods from the generator’s defaults take 4 taps from School', async ({ openApp }) => {
+test('six periods from the generator’s defaults take 4 taps from School', async ({
+  seedSchool,
+  openApp,
+}) => {
   const school = buildEmptySchool({ ...createSeedOptions(), withSemester: true });
-  await writeSchool({ ...school, data: { ...school.data, periodTimes: [] } });
+  await seedSchool({ ...school, data: { ...school.data, periodTimes: [] } });
   const page = await openApp(school.accounts.admin, '/school');
   const getTapCount = await startTapCounter(page);
 

@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import { WEEKDAYS } from '@/constants/enums';
 import { buildEmptySchool, type EmptySchool } from '@/dev/seed';
-import { writeDocuments, writeSchool } from '@/dev/seed/writeSchool';
+import { writeDocuments } from '@/dev/seed/writeSchool';
 import {
   createSeedOptions,
   expect,
@@ -136,9 +136,12 @@ test('Griffiths’ bells on Bayless’s calendar give the published times on Tod
   });
 });
 
-test('the Korean school’s bells give each grade its times on Today', async ({ openApp }) => {
+test('the Korean school’s bells give each grade its times on Today', async ({
+  seedSchool,
+  openApp,
+}) => {
   const school = buildEmptySchool({ ...createSeedOptions(), withSemester: true });
-  await writeSchool(school);
+  await seedSchool(school);
   await writeGradeClasses(school, [1, 2, 3, 4, 5, 6]);
 
   const page = await openApp(school.accounts.admin, '/period-times');
