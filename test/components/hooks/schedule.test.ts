@@ -13,7 +13,8 @@ import {
   buildSlot,
   buildStudent,
 } from '@/test/support/builders';
-import { setSchoolData, startMemberSession } from '@/test/support/memberSession';
+import { startMemberSession } from '@/test/support/memberSession';
+import { setDocuments } from '@/test/support/syncStore';
 
 beforeEach(() => {
   jest.useFakeTimers({ now: Date.parse('2026-09-14T23:58:30+09:00') });
@@ -63,19 +64,19 @@ test('useSchedule returns one index to all components', () => {
 test('useSchedule keeps its index when an unrelated collection changes', () => {
   const { result } = renderHook(useSchedule);
   const initialSchedule = result.current;
-  act(() => setSchoolData({ goals: [buildGoal()] }));
+  act(() => setDocuments('goals', [buildGoal()]));
   expect(result.current).toBe(initialSchedule);
 });
 
 test('useCalendar keeps its index when slots change', () => {
   const { result } = renderHook(useCalendar);
   const initialCalendar = result.current;
-  act(() => setSchoolData({ slots: [buildSlot()] }));
+  act(() => setDocuments('slots', [buildSlot()]));
   expect(result.current).toBe(initialCalendar);
 });
 
 test('useUserDay includes a newly saved slot', () => {
   const { result } = renderHook(() => useUserDay('2026-09-14'));
-  act(() => setSchoolData({ slots: [buildSlot({ subject: 'Speech' })] }));
+  act(() => setDocuments('slots', [buildSlot({ subject: 'Speech' })]));
   expect(result.current.ownLessons).toMatchObject([{ subject: 'Speech' }]);
 });
