@@ -33,7 +33,7 @@ export const plans = {
   flags: {
     dayOff: 'Falls on a day off',
     noSchool: 'There is no school on this day',
-    notOnTimetable: 'No longer on the timetable at this time',
+    notOnTimetable: 'Its lesson was moved or removed',
     notice: { one: '1 plan falls on a day off', other: '%{count} plans fall on a day off' },
     review: 'Review',
   },

@@ -32,7 +32,8 @@ function PreviewSection({
 }: CopyPreviewListProps & { name: 'included' | 'skipped' }): ReactElement | null {
   if (previews.length === 0) return null;
   return (
-    <View>
+    // The rows have no controls, so the section takes focus to allow keyboard scrolling.
+    <View tabIndex={0}>
       <SectionLabel label={translate(`plans.copy.${name}`, { planCount: previews.length })} />
       {previews.map(({ source, target, skipReason }) => (
         <ListRow
