@@ -78,7 +78,7 @@ const useStyles = createStyles(({ colors, tones }) => ({
   },
   today: { backgroundColor: colors.primaryTint },
   markers: { minHeight: SPACING.card, alignContent: 'center' },
-  marker: { width: 8, height: 8, borderRadius: RADII.pill },
+  marker: { width: 7, height: 7, borderRadius: RADII.pill },
   unplanned: { borderWidth: 1, borderColor: colors.caption },
   planned: { backgroundColor: colors.primary },
   taught: { borderRadius: 2, backgroundColor: tones.green.accent },

@@ -25,8 +25,12 @@ import { WeekOverview } from './WeekOverview';
 export function WeekPlanner({ date, onDateChange }: WeekSelectionProps): ReactElement {
   const data = usePlanningData();
   const dates = useMemo(() => getWeekDates(date), [date]);
-  const days = useMemo(() => dates.map((dayDate) => getPlannerDay(data, dayDate)), [data, dates]);
   const isLoading = useIsPlanningDataLoading(dates);
+  // Empty while loading, so that the deferred list never shows plans without their slots.
+  const days = useMemo(
+    () => (isLoading ? [] : dates.map((dayDate) => getPlannerDay(data, dayDate))),
+    [data, dates, isLoading],
+  );
   const [student, setStudent] = useState<Student | null>(null);
   const scrollToView = useContext(ScrollToViewContext);
   const sectionsByDate = useRef(new Map<IsoDate, View | null>());

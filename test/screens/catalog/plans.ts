@@ -15,7 +15,7 @@ function getMathLessonPath(school: SampleSchool) {
 }
 
 export const screens: CatalogScreen[] = [
-  { name: 'plans', role: 'teacher', path: '/plans', readyText: /of 24 planned/ },
+  { name: 'plans', role: 'teacher', path: '/plans', readyText: 'Add plan' },
   {
     name: 'plans-outside-semester',
     role: 'teacher',
