@@ -67,6 +67,8 @@ export function StudentsScreen(): ReactElement {
       fab={canWrite ? addAction : undefined}
       data={matchingStudents}
       renderItem={renderStudent}
+      initialNumToRender={5}
+      windowSize={3}
       emptyState={<StudentsEmptyState filter={filter} onChange={setFilter} />}
     >
       {students.length > 0 && <StudentFilterBar filter={filter} onChange={setFilter} />}

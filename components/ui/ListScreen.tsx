@@ -13,6 +13,9 @@ interface ListScreenProps<Item> extends ScreenFrameProps {
   /** Defaults to the item's `key` or `id`. */
   keyExtractor?: (item: Item, index: number) => string;
   emptyState?: ReactElement;
+  /** Lower both for tall or expensive items. */
+  initialNumToRender?: number;
+  windowSize?: number;
 }
 
 /** A screen whose body is a virtualized list. `children` scroll with it, above the first item. */
@@ -21,6 +24,8 @@ export function ListScreen<Item>({
   renderItem,
   keyExtractor,
   emptyState,
+  initialNumToRender,
+  windowSize = 5,
   children,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
@@ -33,7 +38,8 @@ export function ListScreen<Item>({
         ListHeaderComponent={children ? <Column style={styles.header}>{children}</Column> : null}
         ListEmptyComponent={emptyState}
         ItemSeparatorComponent={ItemSeparator}
-        windowSize={5}
+        initialNumToRender={initialNumToRender}
+        windowSize={windowSize}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={getBodyStyle(frameProps)}
       />
