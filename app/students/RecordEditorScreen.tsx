@@ -1,5 +1,5 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
 import { RecordForm } from '@/components/records/RecordForm';
 import { MissingStudentScreen } from '@/components/students/MissingStudentScreen';
@@ -7,6 +7,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useDocument } from '@/hooks/data/useDocuments';
+import { useRetainedDocument } from '@/hooks/data/useRetainedDocument';
 import { useScopes } from '@/hooks/data/useScopes';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
@@ -18,18 +19,14 @@ export function RecordEditorScreen(): ReactElement {
   const today = useSchoolDate();
   const student = useDocument('students', studentId);
   const loadStatus = useScopes(student ? [{ collection: 'records', studentId }] : []);
-
-  // The last version is retained, so a deletion on another device does not discard typed text.
-  const currentRecord = useDocument('records', recordId);
-  const [record, setRecord] = useState(currentRecord);
-  if (currentRecord && currentRecord !== record) setRecord(currentRecord);
+  const record = useRetainedDocument('records', recordId);
 
   if (!student) return <MissingStudentScreen />;
   if (!recordId) {
     const defaultDate = date && isIsoDate(date) ? date : today;
     return <RecordForm key={studentId} student={student} record={null} defaultDate={defaultDate} />;
   }
-  if (record?.id === recordId && record.studentId === studentId) {
+  if (record?.studentId === studentId) {
     return <RecordForm key={recordId} student={student} record={record} defaultDate={today} />;
   }
   return (

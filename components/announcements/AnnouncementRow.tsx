@@ -1,10 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
-import { Row } from '@/components/ui/Layout';
 import { ListRow } from '@/components/ui/ListRow';
-import { SPACING } from '@/constants/theme';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { formatRelativeTime } from '@/lib/format/times';
 import { getExcerpt } from '@/lib/text/excerpt';
@@ -37,26 +34,16 @@ export function AnnouncementRow({
       leading={<AnnouncementIcon isPinned={pinned} />}
       onPress={onPress}
     >
-      <Row gap={SPACING.tiny}>
-        <AppText variant="caption" numberOfLines={1} style={styles.excerpt}>
-          {getExcerpt(body)}
+      <AppText variant="caption" numberOfLines={1}>
+        <AppText
+          variant="caption"
+          weight={isUnread ? 'heavy' : 'semibold'}
+          color={isUnread ? 'primary' : 'caption'}
+        >
+          {isUnread ? translate('announcements.status.unread') : statusText}
         </AppText>
-        {isUnread ? (
-          <AppText
-            variant="caption"
-            weight="heavy"
-            color="primary"
-            style={styles.status}
-          >{`· ${translate('announcements.status.unread')}`}</AppText>
-        ) : (
-          <AppText variant="caption" style={styles.status}>{`· ${statusText}`}</AppText>
-        )}
-      </Row>
+        {` · ${getExcerpt(body)}`}
+      </AppText>
     </ListRow>
   );
 }
-
-const styles = StyleSheet.create({
-  excerpt: { flexShrink: 1 },
-  status: { flexShrink: 0, maxWidth: '100%' },
-});

@@ -8,7 +8,7 @@ export const subscription = {
   readOnly: 'Read-only',
   activeHint: 'After the end date, Stepbell is read-only for everyone until you renew.',
   expiredHint: 'Nothing is lost. Everyone can still read, print and export.',
-  codeSuffix: 'Ends in %{suffix}',
+  codeSuffix: '•••• %{suffix}',
   notice: {
     zero: 'Your school’s subscription ends today.',
     one: 'Your school’s subscription ends tomorrow.',

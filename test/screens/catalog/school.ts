@@ -2,5 +2,5 @@ import type { CatalogScreen } from '../screenCatalog';
 
 export const screens: CatalogScreen[] = [
   { name: 'school-hub', role: 'admin', path: '/school', readyText: 'Just for you' },
-  { name: 'account', role: 'teacher', path: '/account', readyText: 'Dana Whitfield' },
+  { name: 'account', role: 'teacher', path: '/account', readyText: 'Leave the school' },
 ];
