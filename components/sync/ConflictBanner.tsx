@@ -9,10 +9,12 @@ import { translate } from '@/locales/translate';
 export function ConflictBanner(): ReactElement {
   const navigation = useNavigation();
   const { conflicts, reapplyEdit } = usePendingChanges();
-  const { showToast } = useToast();
+  const { showToast, hideToast } = useToast();
 
   async function resolveConflicts(): Promise<void> {
     if (conflicts.some(({ overlaps }) => overlaps.length > 0)) {
+      // The save's success toast would contradict the conflict screen.
+      hideToast();
       navigation.navigate('PendingChanges');
       return;
     }

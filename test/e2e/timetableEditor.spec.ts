@@ -149,6 +149,8 @@ test('a student’s cell holds one slot per location', async ({ sampleSchool, op
 
   await getCell(page, 'Friday, period 6').tap();
   await page.getByRole('radio', { name: 'PE with 3-1' }).tap();
+  await getButton(page, 'Add').tap();
+  await getCell(page, 'Friday, period 6').tap();
   await getButton(page, 'Add a lesson in the other location').tap();
   await page.getByLabel('Subject', { exact: true }).fill('spe');
   await getButton(page.getByRole('group', { name: 'Recent subjects' }), 'Speech').tap();
