@@ -8,7 +8,7 @@ const BRAND_COLOR = '#4A25B5';
 /** Android's minimum. */
 const WIDGET_UPDATE_PERIOD_MS = 30 * 60_000;
 
-// The app never requests read access, but the App Store requires this text of any binary that links PhotoKit.
+// Read access is never requested, but the App Store requires this of any app that links PhotoKit.
 const PHOTO_LIBRARY_USAGE = 'Stepbell uses only the photos that you choose to attach to a record.';
 
 const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
@@ -21,6 +21,7 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
     {
       name: 'Today',
       label: 'Today',
+      previewImage: './assets/images/widget-today.png',
       description: 'Today’s lessons, with their times and rooms.',
       minWidth: '140dp',
       minHeight: '110dp',
@@ -32,6 +33,7 @@ const ANDROID_WIDGETS: WithAndroidWidgetsParams = {
     {
       name: 'Weekly',
       label: 'Weekly',
+      previewImage: './assets/images/widget-weekly.png',
       description: 'Your whole week, Monday to Friday.',
       minWidth: '250dp',
       minHeight: '250dp',
@@ -118,6 +120,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['react-native-android-widget', ANDROID_WIDGETS],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
+    './plugins/withoutDeviceTransfer',
     './plugins/withoutUnusedPermissions',
     // Uploads source maps during a native build, which fails without the token.
     ...(process.env.SENTRY_AUTH_TOKEN ? ['@sentry/react-native/expo'] : []),

@@ -18,22 +18,16 @@ export function WidgetsScreen(): ReactElement {
   const [widgetKind, setWidgetKind] = useState<WidgetKind>('today');
   const isSchoolLoaded = useIsSchoolLoaded();
   return (
-    <Screen
-      title={translate('widgets.title')}
-      subtitle={translate('widgets.subtitle')}
-      headerContent={
-        <SegmentedTabs
-          variant="header"
-          label={translate('widgets.preview.label')}
-          options={WIDGET_KINDS.map((value) => ({
-            value,
-            label: translate(`widgets.preview.${value}`),
-          }))}
-          value={widgetKind}
-          onChange={setWidgetKind}
-        />
-      }
-    >
+    <Screen title={translate('widgets.title')} subtitle={translate('widgets.subtitle')}>
+      <SegmentedTabs
+        label={translate('widgets.preview.label')}
+        options={WIDGET_KINDS.map((value) => ({
+          value,
+          label: translate(`widgets.preview.${value}`),
+        }))}
+        value={widgetKind}
+        onChange={setWidgetKind}
+      />
       {isSchoolLoaded ? <WidgetPreview widgetKind={widgetKind} /> : <LoadingState />}
       <ReadOnlyLine message={translate('widgets.privacy')} />
       {Platform.OS === 'web' && (

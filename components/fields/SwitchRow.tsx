@@ -25,9 +25,9 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
-  // react-native-web draws a smaller switch and has a separate color for the active thumb.
+  // react-native-web draws a smaller switch, never dims it, and colors the active thumb separately.
   const webProps = Platform.select({
-    web: { activeThumbColor: colors.onPrimary, style: { height: 26 } },
+    web: { activeThumbColor: colors.onPrimary, style: { height: 26, opacity: disabled ? 0.4 : 1 } },
   });
   return (
     <Field label={label} isLabelHidden error={error} focusRef={focusRef}>

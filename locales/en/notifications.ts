@@ -7,7 +7,7 @@ export const notifications = {
   reminders: {
     section: 'Before class',
     label: 'Class-start reminders',
-    hint: 'A heads-up before each of your own lessons',
+    hint: 'Before each of your lessons',
     leadLabel: 'How early',
     next: 'Next reminder: %{date} at %{time}',
     none: 'No reminders coming up',

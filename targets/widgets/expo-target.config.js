@@ -2,7 +2,7 @@ const tsx = require('tsx/cjs/api');
 
 const { DARK_THEME, LIGHT_THEME, SUBJECT_TONES } = tsx.require(
   '../../constants/theme.ts',
-  __filename,
+  module.filename,
 );
 
 const COLOR_NAMES = ['primary', 'primaryFill', 'onPrimary', 'card', 'heading', 'body', 'caption'];

@@ -86,6 +86,15 @@ describe('the Android project', () => {
     expect(readProjectFile(APP_MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
 
+  test('excludes the offline copy from device-to-device transfer', () => {
+    const [, resourceName] = readProjectFile(APP_MANIFEST_PATH).match(
+      /dataExtractionRules="@(.+?)"/,
+    );
+    expect(readProjectFile(`android/app/src/main/res/${resourceName}.xml`)).toContain(
+      '<exclude domain="database"',
+    );
+  });
+
   test('raises the size limit of AsyncStorage', () => {
     expect(readProjectFile('android/gradle.properties')).toContain(
       'AsyncStorage_db_size_in_MB=256',
