@@ -34,7 +34,13 @@ function getClassOptions(classes: readonly SchoolClass[]): Option[] {
 }
 
 export function StudentFilterBar({ filter, onChange }: StudentFilterBarProps): ReactElement {
-  const classes = useDocuments('schoolClasses');
+  const enrolledClassIds = new Set(
+    useDocuments('students').flatMap((student) => [
+      student.inclusiveClassId,
+      student.specialClassId,
+    ]),
+  );
+  const classes = useDocuments('schoolClasses').filter(({ id }) => enrolledClassIds.has(id));
   const selectedClass = useDocument('schoolClasses', filter.classId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
 

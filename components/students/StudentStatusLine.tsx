@@ -11,6 +11,7 @@ import { Row } from '@/components/ui/Layout';
 import { type ColorName, SPACING } from '@/constants/theme';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useSchoolClock } from '@/hooks/schedule/useSchoolClock';
+import { useMember } from '@/hooks/session/useSession';
 import { getStudentLessons } from '@/lib/schedule/lessons';
 import { getStudentStatus, type StudentStatus } from '@/lib/students/studentStatus';
 import type { Student } from '@/types/roster';
@@ -26,12 +27,13 @@ const APPEARANCE: Record<StudentStatus['kind'], { icon: LucideIcon; color: Color
 /** Shows the student's current or next lesson. */
 export function StudentStatusLine({ student }: { student: Student }): ReactElement {
   const schedule = useSchedule();
+  const { staffId } = useMember();
   const { date, time } = useSchoolClock();
   const lessons = useMemo(
     () => getStudentLessons(schedule, student, date),
     [schedule, student, date],
   );
-  const { kind, text } = getStudentStatus(student.id, lessons, time);
+  const { kind, text } = getStudentStatus(student.id, lessons, time, staffId);
   const { icon, color } = APPEARANCE[kind];
   return (
     <Row gap={SPACING.small}>

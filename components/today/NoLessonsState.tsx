@@ -13,10 +13,17 @@ import { formatWeekday } from '@/lib/format/dates';
 import { hasTimetable } from '@/lib/schedule/userDay';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
+import type { Membership } from '@/types/school';
 
 interface NoLessonsStateProps {
   status: SchoolDayStatus;
   filterStudent: Student | undefined;
+}
+
+function getNoTimetableHint({ role, staffId }: Membership): string {
+  if (role !== 'staff') return translate('today.empty.noTimetableHint');
+  if (staffId === null) return translate('today.empty.noTimetableUnlinkedHint');
+  return translate('today.empty.noTimetableStaffHint');
 }
 
 /** A school day without entries, for the user or for `filterStudent`. */
@@ -49,11 +56,7 @@ export function NoLessonsState({ status, filterStudent }: NoLessonsStateProps): 
     <EmptyState
       icon={CalendarDays}
       title={translate('today.empty.noTimetable')}
-      message={translate(
-        member.role === 'staff'
-          ? 'today.empty.noTimetableStaffHint'
-          : 'today.empty.noTimetableHint',
-      )}
+      message={getNoTimetableHint(member)}
       action={canWrite ? createAction : undefined}
     />
   );

@@ -23,16 +23,22 @@ export function formatEnrollment(schedule: Schedule, student: Student): string {
 }
 
 /** Excludes the staff whom only a classmate's own slot names. */
-function listStaffNames({ slots, staff }: Lesson, studentId: string): string[] {
+function listStaffNames(
+  { slots, staff }: Lesson,
+  studentId: string,
+  viewerStaffId: string | null,
+): string[] {
   const staffIds = slots
     .filter((slot) => slot.ownerType === 'class' || slot.ownerId === studentId)
     .flatMap((slot) => slot.staffIds);
-  return staff.filter(({ id }) => staffIds.includes(id)).map(({ name }) => name);
+  return staff
+    .filter(({ id }) => staffIds.includes(id))
+    .map(({ id, name }) => (id === viewerStaffId ? translate('students.now.you') : name));
 }
 
-function formatLesson(lesson: Lesson, studentId: string): string {
+function formatLesson(lesson: Lesson, studentId: string, viewerStaffId: string | null): string {
   const { subject, room, schoolClass, location } = lesson;
-  const names = listStaffNames(lesson, studentId).join(', ');
+  const names = listStaffNames(lesson, studentId, viewerStaffId).join(', ');
   return compact([
     subject,
     room || schoolClass?.name || translate(`students.fields.${location}`),
@@ -45,6 +51,7 @@ export function getStudentStatus(
   studentId: string,
   lessons: readonly Lesson[],
   time: ClockTime,
+  viewerStaffId: string | null = null,
 ): StudentStatus {
   const [currentLesson, clashingLesson] = lessons.filter((lesson) => isTimeInSpan(time, lesson));
   if (currentLesson && clashingLesson) {
@@ -52,7 +59,7 @@ export function getStudentStatus(
     return { kind: 'clash', text: translate('students.now.clash', subjects) };
   }
   if (currentLesson) {
-    const lesson = formatLesson(currentLesson, studentId);
+    const lesson = formatLesson(currentLesson, studentId, viewerStaffId);
     return { kind: 'current', text: translate('students.now.current', { lesson }) };
   }
 
@@ -60,7 +67,7 @@ export function getStudentStatus(
   if (nextLesson) {
     const values = {
       time: formatTime(nextLesson.start),
-      lesson: formatLesson(nextLesson, studentId),
+      lesson: formatLesson(nextLesson, studentId, viewerStaffId),
     };
     return { kind: 'next', text: translate('students.now.next', values) };
   }

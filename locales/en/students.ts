@@ -43,6 +43,7 @@ export const students = {
     finished: 'Lessons are over for today',
     noLessons: 'No lessons today',
     withStaff: 'with %{names}',
+    you: 'you',
   },
   goalCounts: {
     readyToAchieve: { one: '1 goal reached', other: '%{count} goals reached' },

@@ -40,9 +40,10 @@ export const today = {
     noTimetable: 'No timetable yet',
     noTimetableHint: 'Make a timetable for a class or a student, and your day appears here.',
     noTimetableStaffHint: 'Your day appears here once a teacher adds you to a lesson.',
+    noTimetableUnlinkedHint: 'Your day appears here once your account is linked.',
     create: 'Create',
     noSemesterHint:
-      'Timetables can be made once an administrator has set up the semester and its periods.',
+      'Timetables are available once an administrator has set up the semester and its periods.',
     noLessons: 'No lessons on %{weekday}',
     noLessonsHint: 'Nothing in your timetables falls on this day.',
     noStudentLessonsHint: '%{name} has nothing in your timetables on this day.',

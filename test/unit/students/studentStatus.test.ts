@@ -26,6 +26,17 @@ test.each([
   expect(getStudentStatus('student1', [lesson], '09:10').text).toBe(expectedText);
 });
 
+test('the viewing staff member is named "you"', () => {
+  const lesson = {
+    ...MATH,
+    slots: [{ ownerType: 'class', staffIds: ['staff1'] }],
+    staff: [{ id: 'staff1', name: 'Rosa' }],
+  };
+  expect(getStudentStatus('student1', [lesson], '09:10', 'staff1').text).toBe(
+    'Now: Math · Room 104 · with you',
+  );
+});
+
 test('a lesson without a room names its class', () => {
   const lesson = { ...MUSIC, schoolClass: { name: '3-1' } };
   expect(getStudentStatus('student1', [lesson], '10:00').text).toBe('Now: Music · 3-1');
