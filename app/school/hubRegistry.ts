@@ -9,9 +9,10 @@ import { AccountTile } from '@/components/school/AccountTile';
 import { SchoolDetailsTile } from '@/components/school/SchoolDetailsTile';
 import { ActiveSemesterCard } from '@/components/semesters/ActiveSemesterCard';
 import { SemestersTile } from '@/components/semesters/SemestersTile';
+import { StaffTile } from '@/components/staff/StaffTile';
 import { SubscriptionTile } from '@/components/subscription/SubscriptionTile';
 import { WidgetsTile } from '@/components/widgets/WidgetsTile';
-import { ADMIN_ROLES, ROLES } from '@/constants/enums';
+import { ADMIN_ROLES, ROLES, TEACHING_ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
 
 export const HUB_SECTIONS = ['life', 'settings', 'personal'] as const;
@@ -27,6 +28,7 @@ export interface HubEntry {
 export const HUB_ENTRIES: readonly HubEntry[] = [
   { section: 'summary', roles: ROLES, Component: ActiveSemesterCard },
   { section: 'life', roles: ROLES, Component: AnnouncementsTile },
+  { section: 'life', roles: TEACHING_ROLES, Component: StaffTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: SemestersTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: PeriodTimesTile },
   { section: 'settings', roles: ADMIN_ROLES, Component: MembersTile },

@@ -1,3 +1,22 @@
+import { createLazyArea } from '@/app/navigation/lazyArea';
 import type { MemberRoute } from '@/app/navigation/routeDefinition';
+import { TEACHING_ROLES } from '@/constants/enums';
 
-export const staffRoutes: MemberRoute[] = [];
+const { createScreen } = createLazyArea(() => import('./screens'));
+
+export const staffRoutes: MemberRoute[] = [
+  {
+    name: 'StaffOverview',
+    path: 'staff',
+    roles: TEACHING_ROLES,
+    titleKey: 'staff.title',
+    component: createScreen('StaffOverviewScreen'),
+  },
+  {
+    name: 'StaffDetail',
+    path: 'staff/:staffId',
+    roles: TEACHING_ROLES,
+    titleKey: 'staff.title',
+    component: createScreen('StaffDetailScreen'),
+  },
+];

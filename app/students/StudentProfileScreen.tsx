@@ -15,7 +15,7 @@ import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useMember } from '@/hooks/session/useSession';
-import { useCanManageTeachers } from '@/hooks/students/useCanManageTeachers';
+import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
 import { formatEnrollment } from '@/lib/students/studentStatus';
 import { translate } from '@/locales/translate';
 
@@ -31,7 +31,7 @@ export function StudentProfileScreen(): ReactElement {
   const student = useDocument('students', studentId);
   const isStaff = useMember().role === 'staff';
   const { canWrite } = useWriteAccess(student);
-  const canManageTeachers = useCanManageTeachers(student);
+  const canManageTeachers = useCanManageDocument(student);
   const [openSheet, setOpenSheet] = useState<'menu' | 'teachers' | null>(null);
   if (!student || (isStaff && student.archived)) return <MissingStudentScreen />;
 

@@ -1,14 +1,17 @@
 import { type ReactElement, useState } from 'react';
 
+import { StaffTimetableList } from '@/components/staff/StaffTimetableList';
 import { TimetableList } from '@/components/timetables/list/TimetableList';
 import { SetUpState } from '@/components/timetables/SetUpState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { Screen } from '@/components/ui/Screen';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
+import { useMember } from '@/hooks/session/useSession';
 import { useReadableSemesters } from '@/hooks/timetables/useReadableSemesters';
 import { translate } from '@/locales/translate';
 
 export function TimetablesScreen(): ReactElement {
+  const { role } = useMember();
   const semesters = useReadableSemesters();
   const isSchoolLoaded = useIsSchoolLoaded();
   const [selectedSemesterId, setSelectedSemesterId] = useState<string | null>(null);
@@ -17,6 +20,7 @@ export function TimetablesScreen(): ReactElement {
     semesters.find(({ active }) => active) ??
     semesters.at(-1);
 
+  if (semester && role === 'staff') return <StaffTimetableList semester={semester} />;
   if (semester)
     return <TimetableList semester={semester} onSemesterChange={setSelectedSemesterId} />;
   return (

@@ -4,6 +4,7 @@ import { TodayAnnouncements } from '@/components/announcements/TodayAnnouncement
 import { NextSemesterNotice } from '@/components/semesters/NextSemesterNotice';
 import { SetupChecklist } from '@/components/semesters/SetupChecklist';
 import { DayOffPlansNotice } from '@/components/plans/DayOffPlansNotice';
+import { UnlinkedAccountNotice } from '@/components/staff/UnlinkedAccountNotice';
 import { RenewalNotice } from '@/components/subscription/RenewalNotice';
 import { ADMIN_ROLES, ROLES, TEACHING_ROLES } from '@/constants/enums';
 import type { Role } from '@/types/primitives';
@@ -20,5 +21,6 @@ export const TODAY_NOTICES: readonly TodayNotice[] = [
   { roles: ADMIN_ROLES, Component: SetupChecklist },
   { roles: ADMIN_ROLES, Component: NextSemesterNotice },
   { roles: TEACHING_ROLES, Component: DayOffPlansNotice },
+  { roles: ['staff'], Component: UnlinkedAccountNotice },
   { roles: ROLES, Component: TodayAnnouncements },
 ];

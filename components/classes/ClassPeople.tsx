@@ -10,7 +10,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useMemberName } from '@/hooks/data/useMembers';
-import { useCanManageTeachers } from '@/hooks/students/useCanManageTeachers';
+import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
 import { translate } from '@/locales/translate';
 import type { SchoolClass, Student } from '@/types/roster';
 
@@ -24,7 +24,7 @@ const AVATAR_SIZE = 36;
 export function ClassPeople({ schoolClass, students }: ClassPeopleProps): ReactElement {
   const navigation = useNavigation();
   const getMemberName = useMemberName();
-  const canManageTeachers = useCanManageTeachers(schoolClass);
+  const canManageTeachers = useCanManageDocument(schoolClass);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { ownerTeacherId, coTeacherIds } = schoolClass;
   return (

@@ -13,7 +13,7 @@ import { SearchField } from './SearchField';
 
 interface OptionSheetProps<Value extends OptionValue> extends Pick<
   SheetProps,
-  'title' | 'subtitle' | 'footer' | 'onClose'
+  'title' | 'subtitle' | 'footer' | 'isDirty' | 'onClose'
 > {
   role: 'radio' | 'checkbox';
   options: readonly Option<Value>[];

@@ -7,7 +7,7 @@ import type { ReactElement } from 'react';
 
 import { ActionMenu } from '@/components/ui/ActionMenu';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
-import { useCanManageTeachers } from '@/hooks/students/useCanManageTeachers';
+import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
 import { useStudentActions } from '@/hooks/students/useStudentActions';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
@@ -21,7 +21,7 @@ interface StudentMenuProps {
 export function StudentMenu({ student, onOpenTeachers, onClose }: StudentMenuProps): ReactElement {
   const navigation = useNavigation();
   const { canWrite } = useWriteAccess(student);
-  const canManageTeachers = useCanManageTeachers(student);
+  const canManageTeachers = useCanManageDocument(student);
   const { archiveStudent } = useStudentActions();
   const actions = compact([
     canWrite && {

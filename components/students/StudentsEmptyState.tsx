@@ -3,6 +3,7 @@ import Search from 'lucide-react-native/icons/search';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
+import { UnlinkedAccountNotice } from '@/components/staff/UnlinkedAccountNotice';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
@@ -16,9 +17,10 @@ interface StudentsEmptyStateProps {
 }
 
 export function StudentsEmptyState({ filter, onChange }: StudentsEmptyStateProps): ReactElement {
-  const { role } = useMember();
+  const { role, staffId } = useMember();
   const isSchoolLoaded = useIsSchoolLoaded();
   if (!isSchoolLoaded) return <LoadingState />;
+  if (role === 'staff' && staffId === null) return <UnlinkedAccountNotice />;
 
   if (filter.query.trim() !== '' || filter.classId !== null) {
     return (

@@ -17,6 +17,7 @@ export interface StaffClash {
 }
 
 export interface StaffWeek {
+  staffId: string;
   /** Ordered by weekday and then by start time. */
   lessons: Lesson[];
   clashes: StaffClash[];
@@ -24,7 +25,7 @@ export interface StaffWeek {
   minuteCount: number;
 }
 
-function findDayClashes(staffId: string, sortedLessons: Lesson[]): StaffClash[] {
+export function findDayClashes(staffId: string, sortedLessons: Lesson[]): StaffClash[] {
   return sortedLessons.flatMap((lesson, lessonIndex) =>
     sortedLessons
       .slice(lessonIndex + 1)
@@ -50,6 +51,7 @@ export function getStaffWeek(schedule: Schedule, staffId: string, semesterId: st
     schedule.getDayLessons(getWeekdayPattern(semesterId, weekday)).getStaffLessons(staffId),
   );
   return {
+    staffId,
     lessons: lessonsByDay.flat(),
     clashes: lessonsByDay.flatMap((lessons) => findDayClashes(staffId, lessons)),
     minuteCount: sumBy(lessonsByDay, countDayMinutes),

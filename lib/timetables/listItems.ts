@@ -30,7 +30,7 @@ function listSearchFields(index: DocumentIndex, owner: TimetableOwner): string[]
   return [owner, ...classes].map(({ name }) => name);
 }
 
-function buildSection(owners: TimetableOwner[], sectionLabel: string): TimetableListItem[] {
+export function buildSection(owners: TimetableOwner[], sectionLabel: string): TimetableListItem[] {
   return owners.map((owner, index) => (index === 0 ? { owner, sectionLabel } : { owner }));
 }
 

@@ -82,8 +82,7 @@ test('acceptance 12: support staff open a timetable and find no edit controls', 
   openApp,
 }) => {
   const page = await openApp(sampleSchool.accounts.aide, '/timetables');
-  await page.getByLabel('Whose timetables').getByRole('tab', { name: 'Students' }).tap();
-  await expect(page.getByRole('button', { name: /Grade \d/ })).toHaveText([
+  await expect(page.getByRole('button', { name: /Grade \d ·/ })).toHaveText([
     /^Mina Kang/,
     /^Owen Baker/,
   ]);

@@ -10,7 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import type { MenuAction } from '@/components/ui/ActionMenu';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useMember } from '@/hooks/session/useSession';
-import { useCanManageTeachers } from '@/hooks/students/useCanManageTeachers';
+import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
 import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
 import { isSchoolClass, type TimetableOwner } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
@@ -26,7 +26,7 @@ export function useEditorMenuActions(
   const navigation = useNavigation();
   const { role } = useMember();
   const { canWrite } = useWriteAccess(owner);
-  const canManageTeachers = useCanManageTeachers(owner);
+  const canManageTeachers = useCanManageDocument(owner);
   if (role === 'staff') return [];
 
   const { semesterId } = state.base.key;

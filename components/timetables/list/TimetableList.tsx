@@ -35,7 +35,7 @@ export function TimetableList({ semester, onSemesterChange }: TimetableListProps
   const navigation = useNavigation();
   const schedule = useSchedule();
   const owners = useTimetableOwners();
-  const { userId, role } = useMember();
+  const { userId } = useMember();
   const { canWrite } = useWriteAccess();
   const loadStatus = useTimetableLoadStatus(semester.id);
   const [ownerType, setOwnerType] = useState<TimetableKey['ownerType']>('class');
@@ -61,7 +61,7 @@ export function TimetableList({ semester, onSemesterChange }: TimetableListProps
     onSemesterChange(semesterId);
   }
 
-  const teacherActions = [
+  const headerActions = [
     {
       icon: Columns2,
       label: translate('timetables.compare'),
@@ -83,7 +83,7 @@ export function TimetableList({ semester, onSemesterChange }: TimetableListProps
       <ListScreen
         title={translate('navigation.tabs.timetables')}
         eyebrow={semester.name}
-        headerActions={role === 'staff' ? [] : teacherActions}
+        headerActions={headerActions}
         headerContent={
           <SegmentedTabs
             variant="header"

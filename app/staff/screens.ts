@@ -1,0 +1,2 @@
+export { StaffDetailScreen } from './StaffDetailScreen';
+export { StaffOverviewScreen } from './StaffOverviewScreen';

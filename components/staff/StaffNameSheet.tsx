@@ -1,0 +1,67 @@
+import { type ReactElement, useState } from 'react';
+
+import { FormTextField } from '@/components/forms/FormTextField';
+import { Sheet } from '@/components/ui/Sheet';
+import { useDocuments } from '@/hooks/data/useDocuments';
+import { useStaffEdits } from '@/hooks/staff/useStaffEdits';
+import { useZodForm } from '@/hooks/ui/useZodForm';
+import { createStaffSchema } from '@/lib/staff/staffSchema';
+import { translate } from '@/locales/translate';
+import type { Staff } from '@/types/roster';
+
+import { EditFooter } from './EditFooter';
+
+interface StaffNameSheetProps {
+  /** The entry to rename. Without it, the sheet creates one. */
+  staff?: Staff;
+  onCreated?: (staffId: string) => void;
+  onClose: () => void;
+}
+
+export function StaffNameSheet({ staff, onCreated, onClose }: StaffNameSheetProps): ReactElement {
+  const [base] = useState(staff);
+  const { createStaff, renameStaff, renameRequest } = useStaffEdits();
+  const otherNames = useDocuments('staff')
+    .filter(({ id }) => id !== base?.id)
+    .map(({ name }) => name);
+  const { control, handleSubmit, formState } = useZodForm(createStaffSchema(otherNames), {
+    name: base?.name ?? '',
+  });
+
+  const submitForm = handleSubmit(async ({ name }) => {
+    if (base) {
+      if (await renameStaff(base, name)) onClose();
+      return;
+    }
+    const staffId = await createStaff(name);
+    if (staffId === null) return;
+    onClose();
+    onCreated?.(staffId);
+  });
+
+  return (
+    <Sheet
+      title={translate(base ? 'staff.name.rename' : 'staff.name.add')}
+      isDirty={formState.isDirty}
+      onClose={onClose}
+      footer={
+        <EditFooter
+          request={{ isPending: formState.isSubmitting, errorMessage: renameRequest.errorMessage }}
+          label={translate('common.save')}
+          onPress={submitForm}
+        />
+      }
+    >
+      <FormTextField
+        autoFocus
+        control={control}
+        name="name"
+        label={translate('staff.name.label')}
+        autoCapitalize="words"
+        autoCorrect={false}
+        enterKeyHint="done"
+        onSubmitEditing={() => submitForm()}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,24 @@
+import Link from 'lucide-react-native/icons/link';
+import type { ReactElement } from 'react';
+
+import { Banner } from '@/components/ui/Banner';
+import { useMembers } from '@/hooks/data/useMembers';
+import { useMember } from '@/hooks/session/useSession';
+import { translate } from '@/locales/translate';
+
+/** For the role `staff`: names the administrators while the membership has no `staffId`. */
+export function UnlinkedAccountNotice(): ReactElement | null {
+  const { staffId } = useMember();
+  const admins = useMembers().filter(({ role }) => role === 'admin');
+  if (staffId !== null) return null;
+  const names = admins
+    .map(({ displayName }) => displayName)
+    .join(translate('timetables.readOnly.nameSeparator'));
+  return (
+    <Banner
+      icon={Link}
+      title={translate('staff.own.unlinkedTitle')}
+      message={translate('staff.own.unlinkedMessage', { names })}
+    />
+  );
+}

@@ -1,0 +1,92 @@
+import { compact, uniq, union, without } from 'es-toolkit/array';
+
+import { LOCATION_TYPES } from '@/constants/enums';
+import { listAttendedSlots, listOwnSlots } from '@/lib/schedule/placement';
+import { findClassSlotByLocation } from '@/lib/schedule/slots';
+import type { StaffWeek } from '@/lib/schedule/staffWeek';
+import type { Cell, DocumentIndex } from '@/lib/schedule/types';
+import { buildInheritedDraft, type SlotDraft } from '@/lib/timetables/slotDrafts';
+import {
+  getOwnerSlots,
+  isSchoolClass,
+  type TimetableOwner,
+} from '@/lib/timetables/timetableOwners';
+import type { LocationType } from '@/types/primitives';
+import type { Staff, Student } from '@/types/roster';
+import type { Slot } from '@/types/timetable';
+
+export interface CellAssignment {
+  staffId: string;
+  cell: Cell;
+  /** The locations whose slot names `staffId` afterwards. The cell's other slots do not. */
+  locations: readonly LocationType[];
+}
+
+/** The slots of `owner` that can name staff. A class lesson of a student is a new inherited slot. */
+export function listAssignableDrafts(
+  index: DocumentIndex,
+  owner: TimetableOwner,
+  cell: Cell,
+): SlotDraft[] {
+  if (isSchoolClass(owner)) return index.getCellSlots('class', owner.id, cell);
+  return listAttendedSlots(index, owner, cell).map((slot) =>
+    slot.ownerType === 'student' ? slot : buildInheritedDraft(cell, slot.location),
+  );
+}
+
+/** True when `drafts` add nothing to what the classes of `student` already determine. */
+function areDraftsRedundant(
+  index: DocumentIndex,
+  student: Student,
+  cell: Cell,
+  drafts: readonly SlotDraft[],
+): boolean {
+  const classLocations = LOCATION_TYPES.filter((location) =>
+    findClassSlotByLocation(index, student, cell, location),
+  );
+  return (
+    drafts.length === classLocations.length &&
+    drafts.every(
+      ({ inherited, staffIds, note }) => inherited && staffIds.length === 0 && note === '',
+    )
+  );
+}
+
+/** All slots of the timetable of `owner` after the assignment. No student's placement changes. */
+export function applyCellAssignment(
+  index: DocumentIndex,
+  owner: TimetableOwner,
+  { staffId, cell, locations }: CellAssignment,
+): SlotDraft[] {
+  const replacedSlots = isSchoolClass(owner)
+    ? index.getCellSlots('class', owner.id, cell)
+    : listOwnSlots(index, owner, cell);
+  const otherSlots = without(getOwnerSlots(index, owner, cell.semesterId), ...replacedSlots);
+  const drafts = listAssignableDrafts(index, owner, cell).map((draft) => ({
+    ...draft,
+    staffIds: locations.includes(draft.location)
+      ? union(draft.staffIds, [staffId])
+      : without(draft.staffIds, staffId),
+  }));
+  if (!isSchoolClass(owner) && areDraftsRedundant(index, owner, cell, drafts)) return otherSlots;
+  return [...otherSlots, ...drafts];
+}
+
+/** The stored slots that name the staff member of `week`. */
+export function listAssignedSlots({ staffId, lessons }: StaffWeek): Slot[] {
+  return lessons.flatMap(({ slots }) => slots).filter(({ staffIds }) => staffIds.includes(staffId));
+}
+
+/** The students whose own slots name `staff` although `staff.studentIds` grants no access to them. */
+export function listUnassignedStudents(
+  index: DocumentIndex,
+  staff: Staff,
+  week: StaffWeek,
+): Student[] {
+  const studentIds = listAssignedSlots(week)
+    .filter(
+      ({ ownerType, ownerId }) => ownerType === 'student' && !staff.studentIds.includes(ownerId),
+    )
+    .map(({ ownerId }) => ownerId);
+  return compact(uniq(studentIds).map(index.getStudent));
+}

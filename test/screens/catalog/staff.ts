@@ -1,0 +1,99 @@
+import { updateDocument } from '@/test/support/browser';
+import { addStaffMember, toggleSlot } from '@/test/support/browser/staffSteps';
+import { getButton, getCell } from '@/test/support/browser/timetableSteps';
+
+import type { CatalogScreen } from '../screenCatalog';
+
+const getDetailPath = (school) => `/staff/${school.staffIds.rosa}`;
+const overview = { role: 'teacher', path: '/staff' } as const;
+const detail = { role: 'teacher', path: getDetailPath } as const;
+
+export const screens: CatalogScreen[] = [
+  { ...overview, name: 'staff-overview', readyText: 'Sam Okafor' },
+  {
+    ...overview,
+    name: 'staff-overview-clash',
+    readyText: '1 clash',
+    async setUp(page) {
+      await page.getByRole('button', { name: /^Rosa Alvarez/ }).tap();
+      await toggleSlot(page, 'Monday, period 2', 'Theo Lindgren');
+      await getButton(page, 'Save anyway').tap();
+      await getButton(page, 'Back').tap();
+    },
+  },
+  {
+    ...overview,
+    name: 'staff-day',
+    readyText: 'No one is free',
+    setUp: (page) => page.getByRole('tab', { name: /day$/i }).tap(),
+  },
+  {
+    ...overview,
+    name: 'staff-export-sheet',
+    readyText: 'Save image',
+    setUp: (page) => getButton(page, 'Export').tap(),
+  },
+  {
+    ...overview,
+    name: 'staff-name-sheet',
+    readyText: 'already has this name',
+    setUp: (page) => addStaffMember(page, ' sam okafor'),
+  },
+  {
+    ...overview,
+    name: 'staff-detail-empty',
+    readyText: 'No students yet',
+    setUp: (page) => addStaffMember(page, 'Lena Ortiz'),
+  },
+  { ...detail, name: 'staff-detail', readyText: 'Owen Baker' },
+  {
+    ...detail,
+    name: 'staff-slots-sheet',
+    readyText: 'Save lessons',
+    setUp: (page) => getCell(page, 'Monday, period 2').tap(),
+  },
+  {
+    ...detail,
+    name: 'staff-students-sheet',
+    readyText: 'Save students',
+    setUp: (page) => getButton(page, 'Assign students').tap(),
+  },
+  {
+    ...detail,
+    role: 'admin',
+    name: 'staff-link-sheet',
+    readyText: 'Save link',
+    setUp: (page) => getButton(page, 'Change').tap(),
+  },
+  {
+    ...detail,
+    name: 'staff-remove-sheet',
+    readyText: 'Remove Rosa Alvarez?',
+    async setUp(page) {
+      await getButton(page, 'More actions').tap();
+      await getButton(page, 'Remove staff member').tap();
+    },
+  },
+  {
+    name: 'staff-not-found',
+    role: 'teacher',
+    path: '/staff/unknown',
+    readyText: 'Staff member not found',
+  },
+  { name: 'staff-own-week', role: 'aide', path: '/timetables', readyText: 'Owen Baker' },
+  {
+    name: 'staff-own-lesson-sheet',
+    role: 'aide',
+    path: '/timetables',
+    readyText: 'Room 104',
+    setUp: (page) => getCell(page, 'Monday, period 2').tap(),
+  },
+  {
+    name: 'staff-unlinked',
+    role: 'aide',
+    path: '/today',
+    readyText: 'isn’t linked yet',
+    setUp: (_page, school) =>
+      updateDocument('memberships', school.accounts.aide.userId, { staffId: null }),
+  },
+];
