@@ -48,10 +48,14 @@ export const AnnouncementCard = memo(function AnnouncementCard({
       <Row align="flex-start">
         <AnnouncementIcon isPinned={pinned} />
         <Column flex gap={2}>
-          <AppText variant="cardTitle">{title}</AppText>
+          <Row align="flex-start">
+            <AppText flex variant="cardTitle">
+              {title}
+            </AppText>
+            {isUnread && <Badge variant="solid" label={translate('announcements.status.unread')} />}
+          </Row>
           <AppText variant="caption">{details.join(' · ')}</AppText>
         </Column>
-        {isUnread && <Badge variant="solid" label={translate('announcements.status.unread')} />}
       </Row>
       <AppText numberOfLines={2}>{getExcerpt(body)}</AppText>
       {authorId === userId && <DeliveryBadge announcement={announcement} />}
