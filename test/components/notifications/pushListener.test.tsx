@@ -4,8 +4,9 @@ import { PushListener } from '@/components/notifications/PushListener';
 import { setEnvironment } from '@/services/environment';
 import type { PushReceiver } from '@/services/pushChannel';
 import { buildNotificationPref } from '@/test/support/builders';
-import { setSchoolData, startMemberSession } from '@/test/support/memberSession';
+import { startMemberSession } from '@/test/support/memberSession';
 import { renderWithUi } from '@/test/support/renderWithUi';
+import { setDocuments } from '@/test/support/syncStore';
 
 const mockSaveEdit = jest.fn();
 
@@ -21,7 +22,7 @@ async function renderListener(pushToken: string | null) {
 }
 
 function setStoredToken(pushToken: string) {
-  setSchoolData({ notificationPrefs: [buildNotificationPref({ pushToken })] });
+  setDocuments('notificationPrefs', [buildNotificationPref({ pushToken })]);
 }
 
 beforeEach(() => {
@@ -52,7 +53,7 @@ test('a token that another device stores later is not overwritten', async () => 
 test('a timetable message is shown as a pressable notice', async () => {
   const { onReceive } = await renderListener(null);
   const target = { kind: 'timetable', timetableId: 'timetable1' } as const;
-  act(() =>
+  await act(async () =>
     onReceive.mock.lastCall?.[0]({
       title: 'Schedule changed',
       body: 'One lesson changed.',
