@@ -20,7 +20,6 @@ const OVERSIZED_IMPORTS = [
     message: 'Import each icon from lucide-react-native/icons/<name>.',
     allowTypeImports: true,
   },
-  { name: 'zod', message: 'Import from zod/mini.' },
 ];
 const DEV_IMPORTS = {
   regex: '^(@|[./]+)/(dev|test)/',

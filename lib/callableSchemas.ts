@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { ROLES } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -11,54 +11,58 @@ import {
 import type { CallableInput, CallableName } from '@/types/callables';
 
 /** Excludes `/`, so that an id cannot address another Firestore path. */
-const id = z.string().check(z.regex(/^[A-Za-z0-9-]{1,128}$/));
+const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,128}$/));
 const shortText = createRequiredTextSchema();
-const studentIds = z.array(id).check(z.maxLength(LIMITS.assignedStudentCount));
-const successorId = z.nullable(id);
+const studentIds = v.pipe(v.array(id), v.maxLength(LIMITS.assignedStudentCount));
+const successorId = v.nullable(id);
 
 /** The input schema of each callable, built from the field schemas that the forms use. */
-export const CALLABLE_SCHEMAS: { [Name in CallableName]: z.ZodMiniType<CallableInput<Name>> } = {
-  redeemCode: z.object({
+export const CALLABLE_SCHEMAS: {
+  [Name in CallableName]: v.GenericSchema<unknown, CallableInput<Name>>;
+} = {
+  redeemCode: v.object({
     code: shortText,
     displayName: shortText,
-    timeZone: shortText.check(z.refine(isTimeZone)),
+    timeZone: v.pipe(shortText, v.check(isTimeZone)),
   }),
-  renewSubscription: z.object({ code: shortText }),
-  getServerFeatures: z.null(),
-  createInviteCode: z.object({
-    role: z.enum(['teacher', 'staff']),
+  renewSubscription: v.object({ code: shortText }),
+  getServerFeatures: v.null(),
+  createInviteCode: v.object({
+    role: v.picklist(['teacher', 'staff']),
     validDays: createIntegerSchema(1, LIMITS.inviteValidDays),
     maxUses: createIntegerSchema(1, LIMITS.inviteUseCount),
   }),
-  revokeInviteCode: z.object({ code: id }),
-  emailInviteCode: z.object({
+  revokeInviteCode: v.object({ code: id }),
+  emailInviteCode: v.object({
     code: id,
-    recipients: z
-      .array(createEmailSchema())
-      .check(z.minLength(1), z.maxLength(LIMITS.inviteRecipientCount)),
+    recipients: v.pipe(
+      v.array(createEmailSchema()),
+      v.nonEmpty(),
+      v.maxLength(LIMITS.inviteRecipientCount),
+    ),
   }),
-  activateSemester: z.object({ semesterId: id }),
-  deleteSemester: z.object({ semesterId: id }),
-  deleteClass: z.object({ classId: id }),
-  changeMemberRole: z.object({ userId: id, role: z.enum(ROLES), successorId }),
-  removeMember: z.object({ userId: id, successorId }),
-  updateDisplayName: z.object({ displayName: shortText }),
-  leaveSchool: z.object({ successorId }),
-  deleteAccount: z.object({ schoolName: z.nullable(z.string()), successorId }),
-  withdrawAnnouncement: z.object({ announcementId: id }),
-  setTeachers: z.object({
-    collection: z.enum(['students', 'schoolClasses']),
+  activateSemester: v.object({ semesterId: id }),
+  deleteSemester: v.object({ semesterId: id }),
+  deleteClass: v.object({ classId: id }),
+  changeMemberRole: v.object({ userId: id, role: v.picklist(ROLES), successorId }),
+  removeMember: v.object({ userId: id, successorId }),
+  updateDisplayName: v.object({ displayName: shortText }),
+  leaveSchool: v.object({ successorId }),
+  deleteAccount: v.object({ schoolName: v.nullable(v.string()), successorId }),
+  withdrawAnnouncement: v.object({ announcementId: id }),
+  setTeachers: v.object({
+    collection: v.picklist(['students', 'schoolClasses']),
     id,
     ownerTeacherId: id,
-    coTeacherIds: z.array(id).check(z.maxLength(LIMITS.coTeacherCount)),
+    coTeacherIds: v.pipe(v.array(id), v.maxLength(LIMITS.coTeacherCount)),
   }),
-  assignStudents: z.object({
+  assignStudents: v.object({
     staffId: id,
     addedStudentIds: studentIds,
     removedStudentIds: studentIds,
     editId: id,
   }),
-  renameStaff: z.object({ staffId: id, name: shortText }),
-  removeStaff: z.object({ staffId: id }),
-  linkStaffAccount: z.object({ staffId: id, userId: z.nullable(id) }),
+  renameStaff: v.object({ staffId: id, name: shortText }),
+  removeStaff: v.object({ staffId: id }),
+  linkStaffAccount: v.object({ staffId: id, userId: v.nullable(id) }),
 };

@@ -9,14 +9,14 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { useAuthRequest } from '@/hooks/auth/useAuthRequest';
 import { useAuthActions } from '@/hooks/session/useAuthActions';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { createAccountSchema, PASSWORD_LENGTH_MESSAGE } from '@/lib/auth/schemas';
 import { translate } from '@/locales/translate';
 
 export function CreateAccountScreen(): ReactElement {
   const navigation = useNavigation();
   const { createAccount } = useAuthActions();
-  const { control, handleSubmit, setFocus } = useZodForm(createAccountSchema, {
+  const { control, handleSubmit, setFocus } = useSchemaForm(createAccountSchema, {
     displayName: '',
     email: '',
     password: '',

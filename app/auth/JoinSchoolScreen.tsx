@@ -12,7 +12,7 @@ import { Button } from '@/components/ui/Button';
 import { Column } from '@/components/ui/Layout';
 import { useRedeemCode } from '@/hooks/auth/useRedeemCode';
 import { useAccount, useOwnMembership } from '@/hooks/session/useSession';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { joinSchoolSchema } from '@/lib/auth/schemas';
 import { translate } from '@/locales/translate';
 
@@ -20,7 +20,7 @@ export function JoinSchoolScreen(): ReactElement {
   const accountName = useAccount()?.displayName ?? '';
   const wasRemoved = useOwnMembership()?.status === 'removed';
   const { redeemCode, isJoining, errorReason } = useRedeemCode();
-  const { control, handleSubmit, setFocus, getValues, setValue } = useZodForm(joinSchoolSchema, {
+  const { control, handleSubmit, setFocus, getValues, setValue } = useSchemaForm(joinSchoolSchema, {
     displayName: accountName,
     code: '',
   });

@@ -10,14 +10,14 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { useAuthRequest } from '@/hooks/auth/useAuthRequest';
 import { useAuthActions } from '@/hooks/session/useAuthActions';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { resetPasswordSchema } from '@/lib/auth/schemas';
 import { translate } from '@/locales/translate';
 
 export function ResetPasswordScreen(): ReactElement {
   const navigation = useNavigation();
   const { sendPasswordReset } = useAuthActions();
-  const { control, handleSubmit } = useZodForm(resetPasswordSchema, { email: '' });
+  const { control, handleSubmit } = useSchemaForm(resetPasswordSchema, { email: '' });
   const { runRequest, isPending, errorMessage } = useAuthRequest();
   const [recipient, setRecipient] = useState<string | null>(null);
 

@@ -10,14 +10,17 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
 import { useAuthRequest } from '@/hooks/auth/useAuthRequest';
 import { useAuthActions } from '@/hooks/session/useAuthActions';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { signInSchema } from '@/lib/auth/schemas';
 import { translate } from '@/locales/translate';
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
   const { signInWithPassword, signInWithGoogle } = useAuthActions();
-  const { control, handleSubmit, setFocus } = useZodForm(signInSchema, { email: '', password: '' });
+  const { control, handleSubmit, setFocus } = useSchemaForm(signInSchema, {
+    email: '',
+    password: '',
+  });
   const passwordRequest = useAuthRequest();
   const googleRequest = useAuthRequest();
 

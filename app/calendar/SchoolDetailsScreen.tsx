@@ -15,7 +15,7 @@ import { useSchool } from '@/hooks/session/useSession';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useToast } from '@/hooks/ui/useToast';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { buildUpdate } from '@/lib/documents/changes';
 import { formatTimeZone, schoolSchema } from '@/lib/semesters/schoolForm';
 import { translate } from '@/locales/translate';
@@ -26,7 +26,7 @@ export function SchoolDetailsScreen(): ReactElement {
   const { saveEdit } = useEdits();
   const { showToast } = useToast();
   const { canWrite } = useWriteAccess('admin');
-  const { control, handleSubmit, formState } = useZodForm(
+  const { control, handleSubmit, formState } = useSchemaForm(
     schoolSchema,
     pick(base, ['name', 'timeZone']),
   );

@@ -11,7 +11,7 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useCallable } from '@/hooks/data/useCallable';
 import { useSchool } from '@/hooks/session/useSession';
 import { useToast } from '@/hooks/ui/useToast';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { renewalFormSchema } from '@/lib/members/renewalForm';
 import { translate } from '@/locales/translate';
 import type { FailureReason } from '@/services/serverError';
@@ -20,7 +20,7 @@ export function SubscriptionScreen(): ReactElement {
   const school = useSchool();
   const { call, isPending } = useCallable('renewSubscription');
   const { showToast } = useToast();
-  const { control, handleSubmit, setError, reset } = useZodForm(renewalFormSchema, { code: '' });
+  const { control, handleSubmit, setError, reset } = useSchemaForm(renewalFormSchema, { code: '' });
 
   function showCodeError(defaultMessage: string, reason: FailureReason): void {
     const hasAdvice = reason === 'codeNotFound' || reason === 'codeExpired';

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDeleteAccount } from '@/hooks/session/useDeleteAccount';
 import { useSchool } from '@/hooks/session/useSession';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { createSchoolDeletionSchema } from '@/lib/members/schoolDeletionForm';
 import { translate } from '@/locales/translate';
 
@@ -14,7 +14,7 @@ import { translate } from '@/locales/translate';
 export function DeleteSchoolSheet({ onClose }: { onClose: () => void }): ReactElement {
   const school = useSchool();
   const { deleteAccount, isPending } = useDeleteAccount();
-  const { control, handleSubmit } = useZodForm(createSchoolDeletionSchema(school.name), {
+  const { control, handleSubmit } = useSchemaForm(createSchoolDeletionSchema(school.name), {
     schoolName: '',
   });
   const submitForm = handleSubmit(({ schoolName }) =>

@@ -8,7 +8,7 @@ import { useCallable } from '@/hooks/data/useCallable';
 import { useAuthActions } from '@/hooks/session/useAuthActions';
 import { useMember } from '@/hooks/session/useSession';
 import { useToast } from '@/hooks/ui/useToast';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { displayNameSchema } from '@/lib/auth/schemas';
 import { translate } from '@/locales/translate';
 
@@ -17,7 +17,7 @@ export function DisplayNameSheet({ onClose }: { onClose: () => void }): ReactEle
   const { reloadAccount } = useAuthActions();
   const request = useCallable('updateDisplayName');
   const { showToast } = useToast();
-  const { control, handleSubmit, formState } = useZodForm(displayNameSchema, { displayName });
+  const { control, handleSubmit, formState } = useSchemaForm(displayNameSchema, { displayName });
 
   const submitForm = handleSubmit(async (values) => {
     if (!(await request.call(values))) return;

@@ -16,7 +16,7 @@ import { useEnrolledStudents } from '@/hooks/timetables/useEnrolledStudents';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { useToast } from '@/hooks/ui/useToast';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { buildCreate, buildUpdate } from '@/lib/documents/changes';
 import { getTimetableId } from '@/lib/documents/ids';
 import { getGradeOptions } from '@/lib/students/grades';
@@ -45,7 +45,7 @@ export function ClassForm({ baseClass, timetableSemesterId }: ClassFormProps): R
   const otherClasses = useDocuments('schoolClasses').filter(({ id }) => id !== baseClass?.id);
   const students = useEnrolledStudents(baseClass?.id);
   const { canWrite, readOnlyReason } = useWriteAccess(schoolClass);
-  const { control, handleSubmit, formState } = useZodForm(createClassSchema(otherClasses), {
+  const { control, handleSubmit, formState } = useSchemaForm(createClassSchema(otherClasses), {
     name: baseClass?.name ?? '',
     kind: baseClass?.kind ?? 'special',
     grade: baseClass?.grade ?? null,

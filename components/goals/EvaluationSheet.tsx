@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Sheet } from '@/components/ui/Sheet';
 import type { EvaluationActions } from '@/hooks/goals/useEvaluationActions';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatDate } from '@/lib/format/dates';
 import { describeEvaluationLesson } from '@/lib/goals/descriptions';
 import { createEvaluationSchema } from '@/lib/goals/historyForms';
@@ -34,7 +34,7 @@ export function EvaluationSheet({
   onClose,
 }: EvaluationSheetProps): ReactElement {
   const today = useSchoolDate();
-  const { control, handleSubmit, formState } = useZodForm(createEvaluationSchema(today), {
+  const { control, handleSubmit, formState } = useSchemaForm(createEvaluationSchema(today), {
     level: evaluation?.level ?? null,
     comment: evaluation?.comment ?? '',
     date: evaluation?.date ?? today,

@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { LIMITS } from '@/constants/limits';
 import { useGoalActions } from '@/hooks/goals/useGoalActions';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import type { NumberedChange } from '@/lib/goals/history';
 import { createTeachingChangeSchema } from '@/lib/goals/historyForms';
 import { translate } from '@/locales/translate';
@@ -34,7 +34,7 @@ export function TeachingChangeSheet({
   const today = useSchoolDate();
   const { updateGoal } = useGoalActions();
   const [baseGoal] = useState(goal);
-  const { control, handleSubmit, formState } = useZodForm(createTeachingChangeSchema(today), {
+  const { control, handleSubmit, formState } = useSchemaForm(createTeachingChangeSchema(today), {
     note: change?.note ?? '',
     date: change?.date ?? today,
   });

@@ -9,7 +9,7 @@ import { Banner } from '@/components/ui/Banner';
 import { Sheet } from '@/components/ui/Sheet';
 import { useCallable } from '@/hooks/data/useCallable';
 import { useToast } from '@/hooks/ui/useToast';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { formatCode } from '@/lib/codes';
 import { parseRecipients, recipientsFormSchema } from '@/lib/members/recipients';
 import { translate } from '@/locales/translate';
@@ -23,7 +23,7 @@ interface EmailInviteSheetProps {
 export function EmailInviteSheet({ invite, onClose }: EmailInviteSheetProps): ReactElement {
   const request = useCallable('emailInviteCode');
   const { showToast } = useToast();
-  const { control, handleSubmit } = useZodForm(recipientsFormSchema, { recipients: '' });
+  const { control, handleSubmit } = useSchemaForm(recipientsFormSchema, { recipients: '' });
   const recipientCount = parseRecipients(useWatch({ control, name: 'recipients' })).length;
   const remainingUseCount = invite.maxUses - invite.uses;
 

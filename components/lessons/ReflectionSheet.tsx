@@ -9,7 +9,7 @@ import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useLessonLogEdits } from '@/hooks/lessons/useLessonLogEdits';
 import { useHaptics } from '@/hooks/ui/useHaptics';
 import { useToast } from '@/hooks/ui/useToast';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import type { RecordableLesson } from '@/lib/lessons/datedLesson';
 import { reflectionSchema } from '@/lib/lessons/reflectionForm';
 import { formatLessonPosition } from '@/lib/lessons/lessonLabels';
@@ -29,7 +29,7 @@ export function ReflectionSheet({ lesson, log, onClose }: ReflectionSheetProps):
   const { canWrite } = useWriteAccess();
   const { playHaptic } = useHaptics();
   const { showToast } = useToast();
-  const { control, handleSubmit, formState } = useZodForm(reflectionSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(reflectionSchema, {
     reflection: baseLog?.reflection ?? '',
   });
 

@@ -7,7 +7,7 @@ import { PlanReadOnlyLine } from '@/components/plans/PlanReadOnlyLine';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import type { LessonScoring } from '@/hooks/lessons/useLessonScoring';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { scoreSchema } from '@/lib/goals/historyForms';
 import type { GoalScore } from '@/lib/lessons/scoring';
 import { translate } from '@/locales/translate';
@@ -29,7 +29,7 @@ export function ScoreCommentSheet({
 }: ScoreCommentSheetProps): ReactElement {
   const [baseScore] = useState(score);
   const { goal, evaluation } = baseScore;
-  const { control, handleSubmit, formState } = useZodForm(scoreSchema, {
+  const { control, handleSubmit, formState } = useSchemaForm(scoreSchema, {
     level: evaluation?.level ?? null,
     comment: evaluation?.comment ?? '',
   });

@@ -14,6 +14,7 @@ import { LIMITS } from '@/constants/limits';
 import { useCrossFieldForm } from '@/hooks/ui/useCrossFieldForm';
 import { DEFAULT_DAY_LAYOUT, generatePeriods } from '@/lib/periods/generator';
 import { generatorSchema, getGeneratorInput } from '@/lib/periods/periodForms';
+import { parseOrNull } from '@/lib/validation/parseOrNull';
 import { translate } from '@/locales/translate';
 import type { PeriodSpan } from '@/types/calendar';
 
@@ -43,7 +44,7 @@ export function GeneratorSheet({
     generatorSchema,
     getGeneratorInput(periodCount || Math.min(DEFAULT_DAY_LAYOUT.periodCount, maxPeriodCount)),
   );
-  const validLayout = generatorSchema.safeParse(values).data;
+  const validLayout = parseOrNull(generatorSchema, values);
 
   const submitForm = handleSubmit(async (layout) => {
     if (await onApply(generatePeriods(layout, availableNumbers))) onClose();

@@ -15,6 +15,7 @@ import {
   SHIFT_DIRECTIONS,
 } from '@/lib/periods/periodForms';
 import { shiftPeriods } from '@/lib/periods/periodSpans';
+import { parseOrNull } from '@/lib/validation/parseOrNull';
 import { translate } from '@/locales/translate';
 
 import { DayTimeline } from './DayTimeline';
@@ -40,7 +41,7 @@ export function PeriodOptionsSheet({
     direction: 'later',
     minutes: '',
   });
-  const validOptions = schema.safeParse(values).data;
+  const validOptions = parseOrNull(schema, values);
   const shiftedPeriods = shiftPeriods(
     periods,
     period.number,

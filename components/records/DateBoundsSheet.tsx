@@ -8,7 +8,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { SPACING } from '@/constants/theme';
 import { useCalendar } from '@/hooks/schedule/useCalendar';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import type { DateBounds } from '@/lib/records/recordFilter';
 import { dateBoundsSchema } from '@/lib/records/recordForm';
 import { addDays } from '@/lib/time/dates';
@@ -25,7 +25,7 @@ const PRESET_DAY_COUNTS = [7, 30];
 export function DateBoundsSheet({ bounds, onChange, onClose }: DateBoundsSheetProps): ReactElement {
   const today = useSchoolDate();
   const { activeSemester } = useCalendar();
-  const { control, handleSubmit } = useZodForm(dateBoundsSchema, bounds);
+  const { control, handleSubmit } = useSchemaForm(dateBoundsSchema, bounds);
 
   function applyBounds({ startDate, endDate }: DateBounds): void {
     onChange({ startDate, endDate });

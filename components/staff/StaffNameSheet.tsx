@@ -4,7 +4,7 @@ import { FormTextField } from '@/components/forms/FormTextField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useStaffEdits } from '@/hooks/staff/useStaffEdits';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { createStaffSchema } from '@/lib/staff/staffSchema';
 import { translate } from '@/locales/translate';
 import type { Staff } from '@/types/roster';
@@ -24,7 +24,7 @@ export function StaffNameSheet({ staff, onCreated, onClose }: StaffNameSheetProp
   const otherNames = useDocuments('staff')
     .filter(({ id }) => id !== base?.id)
     .map(({ name }) => name);
-  const { control, handleSubmit, formState } = useZodForm(createStaffSchema(otherNames), {
+  const { control, handleSubmit, formState } = useSchemaForm(createStaffSchema(otherNames), {
     name: base?.name ?? '',
   });
 

@@ -8,7 +8,7 @@ import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useStudentActions } from '@/hooks/students/useStudentActions';
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useGoBack } from '@/hooks/ui/useGoBack';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { getTimetableId } from '@/lib/documents/ids';
 import { getStudentFormInput, studentSchema } from '@/lib/students/studentForm';
 import { translate } from '@/locales/translate';
@@ -30,7 +30,7 @@ export function StudentForm({ student, timetableSemesterId }: StudentFormProps):
   const goBack = useGoBack();
   const { readOnlyReason } = useWriteAccess(student);
   const { createStudent, updateStudent } = useStudentActions();
-  const { control, handleSubmit, reset, formState } = useZodForm(
+  const { control, handleSubmit, reset, formState } = useSchemaForm(
     studentSchema,
     getStudentFormInput(base),
   );

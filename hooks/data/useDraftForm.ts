@@ -6,11 +6,11 @@ import {
   type UseFormReturn,
   useWatch,
 } from 'react-hook-form';
-import type { ZodMiniType } from 'zod/mini';
+import type { GenericSchema } from 'valibot';
 
 import { useDiscardGuard } from '@/hooks/ui/useDiscardGuard';
 import { useGoBack } from '@/hooks/ui/useGoBack';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 
 import { useDraft } from './useDraft';
 
@@ -33,14 +33,14 @@ interface DraftFormState<Input extends FieldValues, Output, Base> {
  * `savedState` is read on the first render only, and a stored draft takes precedence over it.
  */
 export function useDraftForm<Input extends FieldValues, Output extends FieldValues, Base>(
-  schema: ZodMiniType<Output, Input>,
+  schema: GenericSchema<Input, Output>,
   draftKey: string,
   savedState: FormDraft<NoInfer<Input>, Base>,
 ): DraftFormState<Input, Output, Base> {
   const { initialDraft, saveDraft, clearDraft } = useDraft<FormDraft<Input, Base>>(draftKey);
   const [savedValues] = useState(savedState.values);
   const [{ values: initialValues, base }] = useState(initialDraft ?? savedState);
-  const form = useZodForm(schema, initialValues as DefaultValues<Input>);
+  const form = useSchemaForm(schema, initialValues as DefaultValues<Input>);
   const { control, subscribe } = form;
   const isDirty = useWatch({ control, compute: (values: Input) => !isEqual(values, savedValues) });
   const { allowLeaving } = useDiscardGuard(isDirty, clearDraft);

@@ -5,9 +5,9 @@ import {
   type UseFormReturn,
   useWatch,
 } from 'react-hook-form';
-import type { ZodMiniType } from 'zod/mini';
+import type { GenericSchema } from 'valibot';
 
-import { useZodForm } from './useZodForm';
+import { useSchemaForm } from './useSchemaForm';
 
 export type CrossFieldForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,
@@ -22,10 +22,10 @@ export type CrossFieldForm<Input extends FieldValues, Output> = UseFormReturn<
  * would leave a resolved error on another; this revalidates all of them.
  */
 export function useCrossFieldForm<Input extends FieldValues, Output extends FieldValues>(
-  schema: ZodMiniType<Output, Input>,
+  schema: GenericSchema<Input, Output>,
   defaultValues: NoInfer<DefaultValues<Input>>,
 ): CrossFieldForm<Input, Output> {
-  const form = useZodForm(schema, defaultValues);
+  const form = useSchemaForm(schema, defaultValues);
   const { control, trigger, formState } = form;
   const hasFailedSubmit = formState.isSubmitted && !formState.isSubmitSuccessful;
   // With `compute`, the result keeps its identity until a value changes.

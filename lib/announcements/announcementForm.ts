@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit/object';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { createDateSchema, createRequiredTextSchema } from '@/lib/validation/fields';
@@ -30,8 +30,8 @@ export function getAnnouncementFormValues(
 /** `minDate` is the earliest valid `visibleUntil`; null accepts any date. */
 export function createAnnouncementSchema(
   minDate: IsoDate | null,
-): z.ZodMiniType<AnnouncementFormValues, AnnouncementFormValues> {
-  return z.object({
+): v.GenericSchema<AnnouncementFormValues> {
+  return v.object({
     title: createRequiredTextSchema(
       LIMITS.shortTextLength,
       translate('announcements.form.titleRequired'),
@@ -40,12 +40,13 @@ export function createAnnouncementSchema(
       LIMITS.longTextLength,
       translate('announcements.form.bodyRequired'),
     ),
-    notify: z.boolean(),
-    sendEmail: z.boolean(),
-    pinned: z.boolean(),
-    visibleUntil: z.nullable(
-      createDateSchema().check(
-        z.refine(
+    notify: v.boolean(),
+    sendEmail: v.boolean(),
+    pinned: v.boolean(),
+    visibleUntil: v.nullable(
+      v.pipe(
+        createDateSchema(),
+        v.check(
           (date) => minDate === null || date >= minDate,
           translate('announcements.form.visibleUntilPast'),
         ),

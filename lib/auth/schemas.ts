@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { createEmailSchema, createRequiredTextSchema } from '@/lib/validation/fields';
@@ -10,22 +10,22 @@ export const PASSWORD_LENGTH_MESSAGE = translate('auth.passwordLength', {
   count: PASSWORD_MIN_LENGTH,
 });
 
-export const signInSchema = z.object({
+export const signInSchema = v.object({
   email: createEmailSchema(),
-  password: z.string().check(z.minLength(1, translate('auth.passwordRequired'))),
+  password: v.pipe(v.string(), v.nonEmpty(translate('auth.passwordRequired'))),
 });
 
-export const createAccountSchema = z.object({
+export const createAccountSchema = v.object({
   displayName: createRequiredTextSchema(),
   email: createEmailSchema(),
-  password: z.string().check(z.minLength(PASSWORD_MIN_LENGTH, PASSWORD_LENGTH_MESSAGE)),
+  password: v.pipe(v.string(), v.minLength(PASSWORD_MIN_LENGTH, PASSWORD_LENGTH_MESSAGE)),
 });
 
-export const resetPasswordSchema = z.object({ email: createEmailSchema() });
+export const resetPasswordSchema = v.object({ email: createEmailSchema() });
 
-export const joinSchoolSchema = z.object({
+export const joinSchoolSchema = v.object({
   displayName: createRequiredTextSchema(),
   code: createRequiredTextSchema(LIMITS.shortTextLength, translate('auth.join.codeRequired')),
 });
 
-export const displayNameSchema = z.object({ displayName: createRequiredTextSchema() });
+export const displayNameSchema = v.object({ displayName: createRequiredTextSchema() });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { GOAL_AREAS, LEVELS } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -40,31 +40,31 @@ export function getGoalFormValues(content: Partial<GoalContent>, today: IsoDate)
 export function createGoalSchema(
   today: IsoDate,
   storedTargetDate?: IsoDate,
-): z.ZodMiniType<GoalContent, GoalFormValues> {
-  const formSchema = z
-    .object({
+): v.GenericSchema<GoalFormValues, GoalContent> {
+  return v.pipe(
+    v.object({
       text: createRequiredTextSchema(LIMITS.mediumTextLength, translate('goals.form.textRequired')),
-      area: z.enum(GOAL_AREAS),
-      targetDate: createDateSchema().check(
-        z.refine(
+      area: v.picklist(GOAL_AREAS),
+      targetDate: v.pipe(
+        createDateSchema(),
+        v.check(
           (date) => date >= today || date === storedTargetDate,
           translate('goals.form.targetInPast'),
         ),
       ),
-      baselineLevel: z.nullable(z.literal(LEVELS)),
+      baselineLevel: v.nullable(v.picklist(LEVELS)),
       baselineDate: createPastDateSchema(today),
-      levelLabels: z.array(createOptionalTextSchema()),
-    })
-    .check(
-      z.refine(
+      levelLabels: v.array(createOptionalTextSchema()),
+    }),
+    v.forward(
+      v.check(
         ({ baselineLevel, baselineDate, targetDate }) =>
           baselineLevel === null || baselineDate < targetDate,
-        { path: ['targetDate'], error: translate('goals.form.targetBeforeBaseline') },
+        translate('goals.form.targetBeforeBaseline'),
       ),
-    );
-  return z.pipe(
-    formSchema,
-    z.transform(({ baselineLevel, baselineDate, levelLabels, ...fields }) => ({
+      ['targetDate'],
+    ),
+    v.transform(({ baselineLevel, baselineDate, levelLabels, ...fields }) => ({
       ...fields,
       baseline: baselineLevel === null ? null : { date: baselineDate, level: baselineLevel },
       levelLabels: levelLabels.some(Boolean) ? levelLabels : null,

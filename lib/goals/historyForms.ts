@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LEVELS } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -19,31 +19,32 @@ export interface EvaluationFormValues {
   date: IsoDate | null;
 }
 
-export const scoreSchema = z.object({
-  level: z.pipe(
-    z.nullable(z.literal(LEVELS)),
-    z.literal(LEVELS, translate('goals.evaluation.levelRequired')),
+export const scoreSchema = v.object({
+  level: v.pipe(
+    v.nullable(v.picklist(LEVELS)),
+    v.picklist(LEVELS, translate('goals.evaluation.levelRequired')),
   ),
   comment: createOptionalTextSchema(LIMITS.mediumTextLength),
 });
 
 /** A date on or before `today`. */
-export function createPastDateSchema(today: IsoDate): z.ZodMiniType<IsoDate, IsoDate | null> {
-  return createDateSchema().check(
-    z.refine((date) => date <= today, translate('goals.evaluation.dateInFuture')),
+export function createPastDateSchema(today: IsoDate): v.GenericSchema<IsoDate | null, IsoDate> {
+  return v.pipe(
+    createDateSchema(),
+    v.check((date) => date <= today, translate('goals.evaluation.dateInFuture')),
   );
 }
 
 export function createEvaluationSchema(
   today: IsoDate,
-): z.ZodMiniType<EvaluationContent, EvaluationFormValues> {
-  return z.extend(scoreSchema, { date: createPastDateSchema(today) });
+): v.GenericSchema<EvaluationFormValues, EvaluationContent> {
+  return v.object({ ...scoreSchema.entries, date: createPastDateSchema(today) });
 }
 
 export function createTeachingChangeSchema(
   today: IsoDate,
-): z.ZodMiniType<TeachingChange, { note: string; date: IsoDate | null }> {
-  return z.object({
+): v.GenericSchema<{ note: string; date: IsoDate | null }, TeachingChange> {
+  return v.object({
     note: createRequiredTextSchema(
       LIMITS.mediumTextLength,
       translate('goals.teachingChange.noteRequired'),

@@ -1,8 +1,8 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { createOptionalTextSchema } from '@/lib/validation/fields';
 
-export const reflectionSchema = z.object({
+export const reflectionSchema = v.object({
   reflection: createOptionalTextSchema(LIMITS.longTextLength),
 });

@@ -1,5 +1,5 @@
 import { uniq } from 'es-toolkit/array';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { createEmailSchema } from '@/lib/validation/fields';
@@ -21,17 +21,19 @@ export function parseRecipients(text: string): string[] {
 
 function findRecipientsError(addresses: string[]): string | null {
   if (addresses.length === 0) return translate('validation.emailRequired');
-  const invalidAddress = addresses.find((address) => !emailSchema.safeParse(address).success);
+  const invalidAddress = addresses.find((address) => !v.is(emailSchema, address));
   if (invalidAddress) return translate('invites.email.invalid', { address: invalidAddress });
   const limit = LIMITS.inviteRecipientCount;
   return addresses.length > limit ? translate('invites.email.tooMany', { limit }) : null;
 }
 
-export const recipientsFormSchema = z.object({
-  recipients: z.pipe(z.string(), z.transform(parseRecipients)).check(
-    z.superRefine((addresses, context) => {
-      const message = findRecipientsError(addresses);
-      if (message) context.addIssue({ code: 'custom', message });
+export const recipientsFormSchema = v.object({
+  recipients: v.pipe(
+    v.string(),
+    v.transform(parseRecipients),
+    v.rawCheck(({ dataset, addIssue }) => {
+      const message = dataset.typed && findRecipientsError(dataset.value);
+      if (message) addIssue({ message });
     }),
   ),
 });

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { normalizeText } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
@@ -8,12 +8,13 @@ type SchoolDeletionValues = { schoolName: string };
 /** Like the server, it ignores case, spaces and accents when it compares with `expectedName`. */
 export function createSchoolDeletionSchema(
   expectedName: string,
-): z.ZodMiniType<SchoolDeletionValues, SchoolDeletionValues> {
+): v.GenericSchema<SchoolDeletionValues> {
   const isExpectedName = (name: string): boolean =>
     normalizeText(name) === normalizeText(expectedName);
-  return z.object({
-    schoolName: z
-      .string()
-      .check(z.refine(isExpectedName, translate('refusals.schoolNameMismatch'))),
+  return v.object({
+    schoolName: v.pipe(
+      v.string(),
+      v.check(isExpectedName, translate('refusals.schoolNameMismatch')),
+    ),
   });
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { createIssueCheck } from '@/lib/validation/fieldIssue';
 import {
@@ -9,7 +9,7 @@ import {
 import { translate } from '@/locales/translate';
 import type { PeriodSpan } from '@/types/calendar';
 
-import { type DayLayout, DEFAULT_DAY_LAYOUT, endsBeforeMidnight } from './generator';
+import { DEFAULT_DAY_LAYOUT, endsBeforeMidnight } from './generator';
 import { canShiftPeriods } from './periodSpans';
 
 const MIN_LESSON_MINUTES = 5;
@@ -19,31 +19,34 @@ const MINUTES_UNIT_PATTERN = /m(in(ute)?s?)?\.?\s*$/i;
 export const SHIFT_DIRECTIONS = ['earlier', 'later'] as const;
 
 /** Parses typed minutes such as "45" or "45 min". Empty text is 0. */
-function createMinutesSchema(min: number): z.ZodMiniType<number, string> {
-  return z.pipe(
-    z.transform((text: string) => Number(text.normalize('NFKC').replace(MINUTES_UNIT_PATTERN, ''))),
+function createMinutesSchema(min: number): v.GenericSchema<string, number> {
+  return v.pipe(
+    v.string(),
+    v.transform((text) => Number(text.normalize('NFKC').replace(MINUTES_UNIT_PATTERN, ''))),
     createIntegerSchema(min, MAX_MINUTES),
   );
 }
 
-export const generatorSchema = z
-  .object({
-    firstBell: createTimeSchema(),
-    periodCount: z.number(),
-    lessonMinutes: createMinutesSchema(MIN_LESSON_MINUTES),
-    breakMinutes: createMinutesSchema(0),
-    periodsBeforeLunch: z.number(),
-    lunchMinutes: createMinutesSchema(0),
-  })
-  .check(
-    z.refine<DayLayout>(endsBeforeMidnight, {
-      when: ({ issues }) => issues.length === 0,
-      path: ['firstBell'],
-      error: translate('periods.errors.pastMidnight'),
+export const generatorSchema = v.config(
+  v.pipe(
+    v.object({
+      firstBell: createTimeSchema(),
+      periodCount: v.number(),
+      lessonMinutes: createMinutesSchema(MIN_LESSON_MINUTES),
+      breakMinutes: createMinutesSchema(0),
+      periodsBeforeLunch: v.number(),
+      lunchMinutes: createMinutesSchema(0),
     }),
-  );
+    v.forward(
+      v.check((layout) => endsBeforeMidnight(layout), translate('periods.errors.pastMidnight')),
+      ['firstBell'],
+    ),
+  ),
+  // A length that is out of range would also fail the midnight check.
+  { abortPipeEarly: true },
+);
 
-export type GeneratorInput = z.input<typeof generatorSchema>;
+export type GeneratorInput = v.InferInput<typeof generatorSchema>;
 
 export function getGeneratorInput(periodCount: number): GeneratorInput {
   const { firstBell, lessonMinutes, breakMinutes, periodsBeforeLunch, lunchMinutes } =
@@ -75,18 +78,17 @@ export function getShiftOffset({ direction, minutes }: PeriodOptions): number {
 export function createPeriodOptionsSchema(
   periods: readonly PeriodSpan[],
   periodNumber: number,
-): z.ZodMiniType<PeriodOptions, PeriodOptionsInput> {
-  return z
-    .object({
+): v.GenericSchema<PeriodOptionsInput, PeriodOptions> {
+  return v.pipe(
+    v.object({
       label: createOptionalTextSchema(),
-      direction: z.enum(SHIFT_DIRECTIONS),
+      direction: v.picklist(SHIFT_DIRECTIONS),
       minutes: createMinutesSchema(0),
-    })
-    .check(
-      createIssueCheck<PeriodOptions>((options) =>
-        canShiftPeriods(periods, periodNumber, getShiftOffset(options))
-          ? null
-          : { field: 'minutes', message: translate('periods.errors.pastMidnight') },
-      ),
-    );
+    }),
+    createIssueCheck<PeriodOptions>((options) =>
+      canShiftPeriods(periods, periodNumber, getShiftOffset(options))
+        ? null
+        : { field: 'minutes', message: translate('periods.errors.pastMidnight') },
+    ),
+  );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { WEEKDAYS } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -73,22 +73,21 @@ function findTieIssue(details: ScheduleDetails, settings: SemesterSettings): Sch
 export function createScheduleSchema(
   id: string,
   settings: SemesterSettings,
-): z.ZodMiniType<ScheduleValues, ScheduleValues> {
-  return z
-    .object({
+): v.GenericSchema<ScheduleValues> {
+  return v.pipe(
+    v.object({
       name: createRequiredTextSchema(
         LIMITS.shortTextLength,
         translate('periods.schedule.nameRequired'),
       ),
-      recurrence: z.enum(RECURRENCES),
-      weekdays: z.array(z.literal(WEEKDAYS)),
-      grades: z.array(z.number()),
-    })
-    .check(
-      createIssueCheck(findWeekdaysIssue),
-      createIssueCheck<ScheduleValues>((values) => {
-        const details = getScheduleDetails(id, values);
-        return findNameIssue(details, settings) ?? findTieIssue(details, settings);
-      }),
-    );
+      recurrence: v.picklist(RECURRENCES),
+      weekdays: v.array(v.picklist(WEEKDAYS)),
+      grades: v.array(v.number()),
+    }),
+    createIssueCheck(findWeekdaysIssue),
+    createIssueCheck((values) => {
+      const details = getScheduleDetails(id, values);
+      return findNameIssue(details, settings) ?? findTieIssue(details, settings);
+    }),
+  );
 }

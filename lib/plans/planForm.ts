@@ -1,5 +1,5 @@
 import { pick } from 'es-toolkit/object';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import {
@@ -14,6 +14,7 @@ import {
   createOptionalTextSchema,
   createRequiredTextSchema,
 } from '@/lib/validation/fields';
+import { parseOrNull } from '@/lib/validation/parseOrNull';
 import { translate } from '@/locales/translate';
 import type { IsoDate } from '@/types/primitives';
 import type { LessonPlan } from '@/types/teaching';
@@ -26,42 +27,41 @@ const { planStudentCount, planGoalCount } = LIMITS;
 const dateSchema = createDateSchema();
 const sectionSchema = createOptionalTextSchema(LIMITS.longTextLength);
 
-export const planSchema = z.object({
+export const planSchema = v.object({
   // The planner shows only Monday to Friday.
-  date: dateSchema.check(
-    z.refine(
+  date: v.pipe(
+    dateSchema,
+    v.check(
       (date) => !isIsoDate(date) || getWeekday(date) !== null,
       translate('plans.editor.weekdayRequired'),
     ),
   ),
-  period: z.nullable(z.number()),
-  slotId: z.nullable(z.string()),
+  period: v.nullable(v.number()),
+  slotId: v.nullable(v.string()),
   /** Empty until a scheduled lesson is selected. */
-  lessonSubject: z.string(),
+  lessonSubject: v.string(),
   subject: createRequiredTextSchema(
     LIMITS.shortTextLength,
     translate('plans.editor.subjectRequired'),
   ),
-  studentIds: z
-    .array(z.string())
-    .check(
-      z.maxLength(
-        planStudentCount,
-        translate('plans.editor.studentLimit', { limit: planStudentCount }),
-      ),
+  studentIds: v.pipe(
+    v.array(v.string()),
+    v.maxLength(
+      planStudentCount,
+      translate('plans.editor.studentLimit', { limit: planStudentCount }),
     ),
-  goalIds: z
-    .array(z.string())
-    .check(
-      z.maxLength(planGoalCount, translate('plans.editor.goalLimit', { limit: planGoalCount })),
-    ),
+  ),
+  goalIds: v.pipe(
+    v.array(v.string()),
+    v.maxLength(planGoalCount, translate('plans.editor.goalLimit', { limit: planGoalCount })),
+  ),
   activities: sectionSchema,
   materials: sectionSchema,
   evaluation: sectionSchema,
 });
 
-export type PlanFormInput = z.input<typeof planSchema>;
-export type PlanFormOutput = z.output<typeof planSchema>;
+export type PlanFormInput = v.InferInput<typeof planSchema>;
+export type PlanFormOutput = v.InferOutput<typeof planSchema>;
 
 export const LINK_FIELD_NAMES = [
   'date',
@@ -99,7 +99,7 @@ export function getPlanFormValues(plan: LessonPlan): PlanFormInput {
 
 /** Null while `values.date` is empty or invalid. */
 export function getFormLink(values: LinkInput): PlanLink | null {
-  const { data: date } = dateSchema.safeParse(values.date);
+  const date = parseOrNull(dateSchema, values.date);
   if (!date) return null;
   const { period, slotId, studentIds } = values;
   return {

@@ -1,5 +1,6 @@
 import { pick } from 'es-toolkit/object';
-import * as z from 'zod/mini';
+import { isPlainObject } from 'es-toolkit/predicate';
+import * as v from 'valibot';
 
 import { RECORD_CATEGORIES } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -8,31 +9,35 @@ import { translate } from '@/locales/translate';
 import type { IsoDate } from '@/types/primitives';
 import type { Attachment, StudentRecord } from '@/types/teaching';
 
-export const recordSchema = z
-  .object({
+export const recordSchema = v.pipe(
+  v.object({
     date: createDateSchema(),
-    category: z.enum(RECORD_CATEGORIES),
+    category: v.picklist(RECORD_CATEGORIES),
     text: createOptionalTextSchema(LIMITS.longTextLength),
-    attachment: z.nullable(z.custom<Attachment>()),
-  })
-  .check(
-    z.refine(({ text, attachment }) => text !== '' || attachment !== null, {
-      path: ['text'],
-      error: translate('records.fields.textRequired'),
-    }),
-  );
+    attachment: v.nullable(v.custom<Attachment>(isPlainObject)),
+  }),
+  v.forward(
+    v.check(
+      ({ text, attachment }) => text !== '' || attachment !== null,
+      translate('records.fields.textRequired'),
+    ),
+    ['text'],
+  ),
+);
 
-export const dateBoundsSchema = z
-  .object({ startDate: z.nullable(createDateSchema()), endDate: z.nullable(createDateSchema()) })
-  .check(
-    z.refine(({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate, {
-      path: ['endDate'],
-      error: translate('records.filter.reversedRange'),
-    }),
-  );
+export const dateBoundsSchema = v.pipe(
+  v.object({ startDate: v.nullable(createDateSchema()), endDate: v.nullable(createDateSchema()) }),
+  v.forward(
+    v.check(
+      ({ startDate, endDate }) => !startDate || !endDate || startDate <= endDate,
+      translate('records.filter.reversedRange'),
+    ),
+    ['endDate'],
+  ),
+);
 
-export type RecordFormInput = z.input<typeof recordSchema>;
-export type RecordFormValues = z.output<typeof recordSchema>;
+export type RecordFormInput = v.InferInput<typeof recordSchema>;
+export type RecordFormValues = v.InferOutput<typeof recordSchema>;
 
 export function getRecordDraftKey(studentId: string, recordId: string = 'new'): string {
   return `record:${studentId}:${recordId}`;

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { RECORD_CATEGORIES } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -7,26 +7,28 @@ import { isDateInRange } from '@/lib/time/dates';
 import { createDateSchema, createOptionalTextSchema } from '@/lib/validation/fields';
 import { translate } from '@/locales/translate';
 
-export const reportSchema = z
-  .object({
+export const reportSchema = v.pipe(
+  v.object({
     startDate: createDateSchema(),
     endDate: createDateSchema(),
     /** By goal id: whether the user included or excluded the goal. */
-    goalOverrides: z.record(z.string(), z.boolean()),
-    includesComments: z.boolean(),
-    recordCategories: z.array(z.enum(RECORD_CATEGORIES)),
+    goalOverrides: v.record(v.string(), v.boolean()),
+    includesComments: v.boolean(),
+    recordCategories: v.array(v.picklist(RECORD_CATEGORIES)),
     summary: createOptionalTextSchema(LIMITS.longTextLength),
-  })
-  .check(
-    z.refine(({ startDate, endDate }) => startDate <= endDate, {
-      path: ['endDate'],
-      error: translate('reports.form.endBeforeStart'),
-    }),
-  );
+  }),
+  v.forward(
+    v.check(
+      ({ startDate, endDate }) => startDate <= endDate,
+      translate('reports.form.endBeforeStart'),
+    ),
+    ['endDate'],
+  ),
+);
 
-export type ReportFormValues = z.input<typeof reportSchema>;
+export type ReportFormValues = v.InferInput<typeof reportSchema>;
 
-export type ReportOptions = z.output<typeof reportSchema>;
+export type ReportOptions = v.InferOutput<typeof reportSchema>;
 
 /** Without an override, a goal is included if it is active, or was scored or achieved in the range. */
 export function isGoalIncluded(

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { SemesterSettings } from '@/lib/calendar/calendar';
 import { findDateAssignmentTie } from '@/lib/calendar/ties';
@@ -84,24 +84,23 @@ export function createEntrySchema(
   entryId: string,
   semester: Semester,
   settings: SemesterSettings,
-): z.ZodMiniType<EntryValues, EntryInput> {
+): v.GenericSchema<EntryInput, EntryValues> {
   const otherEntries = settings.calendarDays.filter(({ id }) => id !== entryId);
-  return z
-    .object({
-      bellScheduleId: z.nullable(z.string()),
+  return v.pipe(
+    v.object({
+      bellScheduleId: v.nullable(v.string()),
       name: createOptionalTextSchema(),
       startDate: createDateSchema(),
       endDate: createDateSchema(),
-    })
-    .check(
-      createIssueCheck(findNameIssue),
-      createIssueCheck<EntryValues>(
-        (entry) =>
-          findOutsideSemesterIssue(entry, semester) ??
-          findReversedDatesIssue(entry) ??
-          findWeekendIssue(entry) ??
-          findRedundancyIssue(entry, { ...settings, calendarDays: otherEntries }) ??
-          findTieIssue({ ...entry, id: entryId }, settings),
-      ),
-    );
+    }),
+    createIssueCheck(findNameIssue),
+    createIssueCheck(
+      (entry) =>
+        findOutsideSemesterIssue(entry, semester) ??
+        findReversedDatesIssue(entry) ??
+        findWeekendIssue(entry) ??
+        findRedundancyIssue(entry, { ...settings, calendarDays: otherEntries }) ??
+        findTieIssue({ ...entry, id: entryId }, settings),
+    ),
+  );
 }

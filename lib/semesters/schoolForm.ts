@@ -1,5 +1,5 @@
 import { union } from 'es-toolkit/array';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { listTimeZones } from '@/lib/time/zones';
@@ -9,12 +9,12 @@ import { translate } from '@/locales/translate';
 /** Excludes abbreviations and `Etc/GMT±N`, whose sign is the reverse of the usual notation. */
 const REGIONAL_ZONE_PATTERN = /^(?!Etc\/)\w+\//;
 
-export const schoolSchema = z.object({
+export const schoolSchema = v.object({
   name: createRequiredTextSchema(
     LIMITS.shortTextLength,
     translate('semesters.schoolDetails.nameRequired'),
   ),
-  timeZone: z.string(),
+  timeZone: v.string(),
 });
 
 export function formatTimeZone(name: string): string {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import type { DateRange } from '@/lib/time/dates';
@@ -22,18 +22,19 @@ export type SemesterValues = SemesterInput & DateRange;
 
 export function createSemesterSchema(
   otherSemesters: readonly Semester[],
-): z.ZodMiniType<SemesterValues, SemesterInput> {
-  return z
-    .object({
+): v.GenericSchema<SemesterInput, SemesterValues> {
+  return v.pipe(
+    v.object({
       name: createRequiredTextSchema(
         LIMITS.shortTextLength,
         translate('semesters.editor.nameRequired'),
       ),
       startDate: createDateSchema(),
       endDate: createDateSchema(),
-      copiesPeriods: z.boolean(),
-    })
-    .check(createIssueCheck<DateRange>((range) => findSemesterDateIssue(range, otherSemesters)));
+      copiesPeriods: v.boolean(),
+    }),
+    createIssueCheck((range) => findSemesterDateIssue(range, otherSemesters)),
+  );
 }
 
 export function getSemesterInput(semester: Semester | undefined): SemesterInput {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { normalizeText } from '@/lib/text/search';
@@ -9,13 +9,12 @@ interface StaffValues {
   name: string;
 }
 
-export function createStaffSchema(
-  otherNames: readonly string[],
-): z.ZodMiniType<StaffValues, StaffValues> {
+export function createStaffSchema(otherNames: readonly string[]): v.GenericSchema<StaffValues> {
   const takenNames = otherNames.map(normalizeText);
-  return z.object({
-    name: createRequiredTextSchema(LIMITS.shortTextLength, translate('staff.name.required')).check(
-      z.refine(
+  return v.object({
+    name: v.pipe(
+      createRequiredTextSchema(LIMITS.shortTextLength, translate('staff.name.required')),
+      v.check(
         (name) => !takenNames.includes(normalizeText(name)),
         translate('staff.name.duplicate'),
       ),

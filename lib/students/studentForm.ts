@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
 import { normalizeText } from '@/lib/text/search';
@@ -6,16 +6,20 @@ import { createOptionalTextSchema, createRequiredTextSchema } from '@/lib/valida
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
-export const studentSchema = z.object({
+export const studentSchema = v.object({
   name: createRequiredTextSchema(LIMITS.shortTextLength, translate('students.fields.nameRequired')),
-  grade: z.pipe(z.nullable(z.number()), z.int(translate('students.fields.gradeRequired'))),
-  inclusiveClassId: z.nullable(z.string()),
-  specialClassId: z.nullable(z.string()),
+  grade: v.pipe(
+    v.nullable(v.number()),
+    v.number(translate('students.fields.gradeRequired')),
+    v.integer(),
+  ),
+  inclusiveClassId: v.nullable(v.string()),
+  specialClassId: v.nullable(v.string()),
   category: createOptionalTextSchema(),
 });
 
-export type StudentFormInput = z.input<typeof studentSchema>;
-export type StudentFormValues = z.output<typeof studentSchema>;
+export type StudentFormInput = v.InferInput<typeof studentSchema>;
+export type StudentFormValues = v.InferOutput<typeof studentSchema>;
 
 export function getStudentFormInput(student: Student | undefined): StudentFormInput {
   return {

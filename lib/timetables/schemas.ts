@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LOCATION_TYPES } from '@/constants/enums';
 import { LIMITS } from '@/constants/limits';
@@ -19,30 +19,33 @@ export interface ClassFormValues extends Omit<ClassValues, 'grade'> {
 /** `occupiedLocation` is the location of the other slot in a student's cell, if there is one. */
 export function createSlotSchema(
   occupiedLocation: LocationType | undefined,
-): z.ZodMiniType<SlotContent, SlotContent> {
-  const fieldsSchema = z
-    .object({
-      inherited: z.boolean(),
+): v.GenericSchema<SlotContent> {
+  return v.pipe(
+    v.object({
+      inherited: v.boolean(),
       subject: createOptionalTextSchema(),
-      location: z.enum(LOCATION_TYPES),
+      location: v.picklist(LOCATION_TYPES),
       room: createOptionalTextSchema(),
-      teacherId: z.nullable(z.string()),
-      staffIds: z.array(z.string()),
+      teacherId: v.nullable(v.string()),
+      staffIds: v.array(v.string()),
       note: createOptionalTextSchema(LIMITS.mediumTextLength),
-    })
-    .check(
-      z.refine(({ inherited, subject }) => inherited || subject !== '', {
-        path: ['subject'],
-        error: translate('timetables.slot.subjectRequired'),
-      }),
-      z.refine(({ location }) => location !== occupiedLocation, {
-        path: ['location'],
-        error: translate('timetables.slot.locationOccupied'),
-      }),
-    );
-  return z.pipe(
-    fieldsSchema,
-    z.transform((content: SlotContent) =>
+    }),
+    v.forward(
+      v.check(
+        ({ inherited, subject }) => inherited || subject !== '',
+        translate('timetables.slot.subjectRequired'),
+      ),
+      ['subject'],
+    ),
+    v.forward(
+      v.check(
+        ({ location }) => location !== occupiedLocation,
+        translate('timetables.slot.locationOccupied'),
+      ),
+      ['location'],
+    ),
+
+    v.transform((content) =>
       content.inherited ? { ...content, subject: '', room: '', teacherId: null } : content,
     ),
   );
@@ -50,7 +53,7 @@ export function createSlotSchema(
 
 export function createClassSchema(
   otherClasses: readonly ClassValues[],
-): z.ZodMiniType<ClassValues, ClassFormValues> {
+): v.GenericSchema<ClassFormValues, ClassValues> {
   function isUnique({ name, kind, grade }: ClassValues): boolean {
     return !otherClasses.some(
       (other) =>
@@ -60,11 +63,12 @@ export function createClassSchema(
     );
   }
 
-  return z
-    .object({
+  return v.pipe(
+    v.object({
       name: createRequiredTextSchema(LIMITS.shortTextLength, translate('classes.nameRequired')),
-      kind: z.enum(LOCATION_TYPES),
-      grade: z.pipe(z.nullable(z.number()), z.number(translate('classes.gradeRequired'))),
-    })
-    .check(z.refine(isUnique, { path: ['name'], error: translate('classes.duplicateName') }));
+      kind: v.picklist(LOCATION_TYPES),
+      grade: v.pipe(v.nullable(v.number()), v.number(translate('classes.gradeRequired'))),
+    }),
+    v.forward(v.check(isUnique, translate('classes.duplicateName')), ['name']),
+  );
 }

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 export interface FieldIssue<Values> {
   field: keyof Values & string;
@@ -7,10 +7,17 @@ export interface FieldIssue<Values> {
 
 /** An object-level check that reports the result of `findIssue` on the field that it names. */
 export function createIssueCheck<Values>(
-  findIssue: (values: Values) => FieldIssue<Values> | null,
-): z.core.$ZodCheck<Values> {
-  return z.superRefine<Values>((values, context) => {
-    const issue = findIssue(values);
-    if (issue) context.addIssue({ code: 'custom', path: [issue.field], message: issue.message });
+  findIssue: (values: NoInfer<Values>) => FieldIssue<NoInfer<Values>> | null,
+): v.RawCheckAction<Values> {
+  return v.rawCheck(({ dataset, addIssue }) => {
+    if (!dataset.typed) return;
+    const input = dataset.value;
+    const issue = findIssue(input);
+    if (!issue) return;
+    const { field, message } = issue;
+    addIssue({
+      message,
+      path: [{ type: 'unknown', origin: 'value', input, key: field, value: input[field] }],
+    });
   });
 }

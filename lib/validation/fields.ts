@@ -1,61 +1,54 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';
+import { isIsoDate } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';
 
-type StringSchema = z.ZodMiniType<string, string>;
+type StringSchema = v.GenericSchema<string>;
 
 /** Accepts the null of an empty picker as input, and rejects it during validation. */
-type SelectionSchema = z.ZodMiniType<string, string | null>;
+type SelectionSchema = v.GenericSchema<string | null, string>;
 
 const EMAIL_MAX_LENGTH = 254;
 
-/** Trimmed text that may be empty. */
-export function createOptionalTextSchema(
-  maxLength: number = LIMITS.shortTextLength,
-): z.ZodMiniString<string> {
+/** Unlike `v.email`, it accepts an apostrophe, as in o'neil@maple.org. */
+const EMAIL_PATTERN = /^(?:[\w'+-]+\.)*[\w'+-]*[\w+-]@(?:[a-z\d][a-z\d-]*\.)+[a-z]{2,}$/;
+
+/** Trimmed text that may be empty. `maxLength` counts UTF-16 code units, as the security rules do. */
+export function createOptionalTextSchema(maxLength: number = LIMITS.shortTextLength): StringSchema {
   const limit = maxLength.toLocaleString('en-US');
-  // z.maxLength counts code points, but the security rules count UTF-16 code units.
-  return z.string().check(
-    z.trim(),
-    z.refine((text) => text.length <= maxLength, translate('validation.tooLong', { limit })),
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.maxLength(maxLength, translate('validation.tooLong', { limit })),
   );
 }
 
 export function createRequiredTextSchema(
   maxLength: number = LIMITS.shortTextLength,
   requiredMessage: string = translate('validation.required'),
-): z.ZodMiniString<string> {
-  return createOptionalTextSchema(maxLength).check(z.minLength(1, requiredMessage));
+): StringSchema {
+  return v.pipe(createOptionalTextSchema(maxLength), v.nonEmpty(requiredMessage));
 }
 
 /** A trimmed, lowercase e-mail address. */
 export function createEmailSchema(): StringSchema {
-  const invalidMessage = translate('validation.email');
-  return z.pipe(
-    createRequiredTextSchema(EMAIL_MAX_LENGTH, translate('validation.emailRequired')).check(
-      z.toLowerCase(),
-    ),
-    z.email(invalidMessage),
+  return v.pipe(
+    createRequiredTextSchema(EMAIL_MAX_LENGTH, translate('validation.emailRequired')),
+    v.toLowerCase(),
+    v.regex(EMAIL_PATTERN, translate('validation.email')),
   );
 }
 
-export function createSelectionSchema(
-  requiredMessage: string = translate('validation.selection'),
-): SelectionSchema {
-  return z.pipe(
-    z.nullable(z.string()),
-    z.string(requiredMessage).check(z.minLength(1, requiredMessage)),
-  );
-}
-
-/** An existing calendar date as `YYYY-MM-DD`. Wrap it in `z.nullable` for an optional date. */
+/** An existing calendar date as `YYYY-MM-DD`. Wrap it in `v.nullable` for an optional date. */
 export function createDateSchema(
   invalidMessage: string = translate('validation.date'),
 ): SelectionSchema {
-  return z.pipe(
-    z.nullable(z.string()),
-    z.iso.date(invalidMessage).check(z.regex(/^(19|20)/, translate('validation.year'))),
+  return v.pipe(
+    v.nullable(v.string()),
+    v.string(invalidMessage),
+    v.check(isIsoDate, invalidMessage),
+    v.regex(/^(19|20)/, translate('validation.year')),
   );
 }
 
@@ -63,13 +56,15 @@ export function createDateSchema(
 export function createTimeSchema(
   invalidMessage: string = translate('validation.time'),
 ): SelectionSchema {
-  return z.pipe(
-    z.nullable(z.string()),
-    z.iso.time({ precision: z.TimePrecision.Minute, error: invalidMessage }),
-  );
+  return v.pipe(v.nullable(v.string()), v.string(invalidMessage), v.isoTime(invalidMessage));
 }
 
-export function createIntegerSchema(min: number, max: number): z.ZodMiniType<number, number> {
+export function createIntegerSchema(min: number, max: number): v.GenericSchema<number> {
   const message = translate('validation.integerRange', { min, max });
-  return z.int(message).check(z.gte(min, message), z.lte(max, message));
+  return v.pipe(
+    v.number(message),
+    v.integer(message),
+    v.minValue(min, message),
+    v.maxValue(max, message),
+  );
 }

@@ -1,5 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+
+import { parseOrNull } from '@/lib/validation/parseOrNull';
 
 import { parseStoredJson, STORAGE_PREFIX } from '../sync/userStorage';
 import type { Account } from './sessionStore';
@@ -8,11 +10,11 @@ import type { Account } from './sessionStore';
 // to fail. This record lets the app open the user's stored copy without waiting for it.
 const ACCOUNT_KEY = `${STORAGE_PREFIX}account`;
 
-const accountSchema = z.object({ userId: z.string(), email: z.string(), displayName: z.string() });
+const accountSchema = v.object({ userId: v.string(), email: v.string(), displayName: v.string() });
 
 export async function readStoredAccount(): Promise<Account | null> {
   const text = await AsyncStorage.getItem(ACCOUNT_KEY);
-  return accountSchema.safeParse(parseStoredJson(text ?? '')).data ?? null;
+  return parseOrNull(accountSchema, parseStoredJson(text ?? ''));
 }
 
 export function writeStoredAccount(account: Account | null): Promise<void> {

@@ -1,4 +1,4 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { translate } from '@/locales/translate';
 import type { Role } from '@/types/primitives';
@@ -15,7 +15,7 @@ interface Draft {
   value: unknown;
 }
 
-const draftSchema = z.object({ id: z.string(), schoolId: z.string(), role: z.string() });
+const draftSchema = v.object({ id: v.string(), schoolId: v.string(), role: v.string() });
 
 const ROLE_RANKS: Record<Role, number> = { staff: 0, teacher: 1, admin: 2 };
 

@@ -1,4 +1,4 @@
-import type * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import type { CopyStorage } from './copy/copyStorage';
 import { parseStoredJson, type StorageSection, type UserStorage } from './userStorage';
@@ -19,14 +19,14 @@ export class DurableSection<Value extends { id: string }> {
   constructor(
     private readonly storage: DurableStorage,
     private readonly section: StorageSection,
-    private readonly schema: z.ZodMiniType,
+    private readonly schema: v.GenericSchema,
   ) {}
 
   async readValues(): Promise<SectionContents<Value>> {
     const contents: SectionContents<Value> = { values: [], damagedTexts: new Map() };
     for (const [id, text] of await this.storage.userStorage.readSection(this.section)) {
       const value = parseStoredJson(text);
-      if (this.schema.safeParse(value).success) contents.values.push(value as Value);
+      if (v.is(this.schema, value)) contents.values.push(value as Value);
       else contents.damagedTexts.set(id, text);
     }
     return contents;

@@ -1,4 +1,5 @@
 import { type CallableFunction, type CallableOptions, onCall } from 'firebase-functions/https';
+import * as v from 'valibot';
 
 import { CALLABLE_SCHEMAS } from '@/lib/callableSchemas';
 import type { CallableInput, CallableName, CallableOutput } from '@/types/callables';
@@ -20,8 +21,8 @@ export function defineCallable<Name extends CallableName>(
 ): Callable {
   return onCall(options, async ({ auth, data }) => {
     if (!auth) throw new RefusalError('unauthenticated');
-    const input = CALLABLE_SCHEMAS[name].safeParse(data);
+    const input = v.safeParse(CALLABLE_SCHEMAS[name], data);
     if (!input.success) throw new RefusalError('invalidArgument');
-    return (await handler(auth.uid, input.data)) ?? null;
+    return (await handler(auth.uid, input.output)) ?? null;
   });
 }

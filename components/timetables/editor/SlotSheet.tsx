@@ -7,7 +7,7 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useRecentSlots } from '@/hooks/timetables/useRecentSlots';
 import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { getWeekdayBells } from '@/lib/calendar/bells';
 import { formatTimeRange } from '@/lib/format/times';
 import { type CellPosition, formatCellPosition } from '@/lib/timetables/cellPosition';
@@ -46,7 +46,7 @@ export function SlotSheet({
   const { semesterId } = state.base.key;
   const schedule = useSchedule();
   const recentSlots = useRecentSlots(state.slots);
-  const form = useZodForm(
+  const form = useSchemaForm(
     createSlotSchema(otherSlot?.location),
     slot ?? buildBlankContent(owner, otherSlot?.location),
   );

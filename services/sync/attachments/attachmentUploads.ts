@@ -1,5 +1,5 @@
 import { range } from 'es-toolkit/math';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { getChunkBytes, getChunkCount } from '@/lib/attachments/chunks';
 
@@ -17,7 +17,10 @@ interface Upload {
   acknowledgedChunkCount: number;
 }
 
-const uploadSchema = z.object({ id: z.string(), acknowledgedChunkCount: z.int() });
+const uploadSchema = v.object({
+  id: v.string(),
+  acknowledgedChunkCount: v.pipe(v.number(), v.integer()),
+});
 
 /** Writes attachment chunks, and stores the progress so that it can be resumed or rolled back. */
 export class AttachmentUploads {

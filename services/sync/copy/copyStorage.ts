@@ -1,5 +1,7 @@
 import { mapValues } from 'es-toolkit/object';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+
+import { parseOrNull } from '@/lib/validation/parseOrNull';
 
 import { COLLECTION_NAMES } from '../tables';
 import type { StoredDocument } from '../types';
@@ -11,25 +13,25 @@ import type { ScopeEntry } from './syncedCopy';
 /** Android cannot read a row over 2 MB, and a character takes up to three bytes. */
 const MAXIMUM_SHARD_LENGTH = 650_000;
 
-const collectionSchema = z.enum(COLLECTION_NAMES);
-const filterSchema = z.tuple([
-  z.string(),
-  z.enum(['==', '>=', '<=', 'array-contains']),
-  z.string(),
+const collectionSchema = v.picklist(COLLECTION_NAMES);
+const filterSchema = v.strictTuple([
+  v.string(),
+  v.picklist(['==', '>=', '<=', 'array-contains']),
+  v.string(),
 ]);
-const manifestSchema = z.object({
-  scope: z.union([
-    z.object({ kind: z.literal('document'), collection: collectionSchema, id: z.string() }),
-    z.object({
-      kind: z.enum(['incremental', 'snapshot']),
+const manifestSchema = v.object({
+  scope: v.union([
+    v.object({ kind: v.literal('document'), collection: collectionSchema, id: v.string() }),
+    v.object({
+      kind: v.picklist(['incremental', 'snapshot']),
       collection: collectionSchema,
-      filters: z.array(filterSchema),
+      filters: v.array(filterSchema),
     }),
   ]),
-  cursor: z.nullable(z.number()),
-  isLoaded: z.boolean(),
-  lastUsedAt: z.number(),
-  fingerprints: z.record(z.string(), z.string()),
+  cursor: v.nullable(v.number()),
+  isLoaded: v.boolean(),
+  lastUsedAt: v.number(),
+  fingerprints: v.record(v.string(), v.string()),
 });
 
 function getShardKey({ scopeKey, name }: Pick<ShardDescriptor, 'scopeKey' | 'name'>): string {
@@ -113,7 +115,7 @@ export class CopyStorage {
     manifestText: string,
     shardTexts: Map<string, string>,
   ): ScopeEntry | null {
-    const { data: manifest } = manifestSchema.safeParse(parseStoredJson(manifestText));
+    const manifest = parseOrNull(manifestSchema, parseStoredJson(manifestText));
     if (!manifest) return null;
     const { scope, cursor, isLoaded, lastUsedAt } = manifest;
     const entry: ScopeEntry = { key, scope, cursor, lastUsedAt, isLoaded, documents: new Map() };

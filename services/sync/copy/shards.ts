@@ -1,16 +1,18 @@
 import { groupBy, partition } from 'es-toolkit/array';
 import { pick } from 'es-toolkit/object';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+
+import { parseOrNull } from '@/lib/validation/parseOrNull';
 
 import type { Scope, StoredDocument } from '../types';
 import { parseStoredJson } from '../userStorage';
 import { getNewestUpdateTime, type ScopeEntry } from './syncedCopy';
 
 // Rows are not validated cell by cell: that would dominate start-up in a large school.
-const shardSchema = z.object({
-  shared: z.record(z.string(), z.unknown()),
-  columns: z.array(z.string()),
-  rows: z.custom<unknown[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray)),
+const shardSchema = v.object({
+  shared: v.record(v.string(), v.unknown()),
+  columns: v.array(v.string()),
+  rows: v.custom<unknown[][]>((rows) => Array.isArray(rows) && rows.every(Array.isArray)),
 });
 
 /** Slots are sharded by timetable and dated documents by month, so a save rewrites one small key. */
@@ -50,7 +52,7 @@ export function encodeShard(documents: StoredDocument[]): string {
 
 /** Returns no documents when `text` is damaged. */
 export function decodeShard(text: string): StoredDocument[] {
-  const { data: shard } = shardSchema.safeParse(parseStoredJson(text));
+  const shard = parseOrNull(shardSchema, parseStoredJson(text));
   if (!shard) return [];
   const template = {
     ...shard.shared,

@@ -1,5 +1,5 @@
 import { sortBy, uniqBy, xorBy } from 'es-toolkit/array';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { findRecordToUpload } from '../attachments/references';
 import { DurableSection, type DurableStorage } from '../durableSection';
@@ -10,19 +10,19 @@ import type { RefusedEdits } from './refusedEdits';
 import { extractTypedText } from './typedText';
 import { getAddressKey, getChangedFields, listWrites } from './writes';
 
-const documentSchema = z.object({ id: z.string(), deleted: z.boolean() });
-const writeSchema = z.object({
-  collection: z.enum(COLLECTION_NAMES),
-  id: z.string(),
-  before: z.nullable(documentSchema),
+const documentSchema = v.object({ id: v.string(), deleted: v.boolean() });
+const writeSchema = v.object({
+  collection: v.picklist(COLLECTION_NAMES),
+  id: v.string(),
+  before: v.nullable(documentSchema),
   after: documentSchema,
 });
-const editSchema = z.object({
-  id: z.string(),
-  sequence: z.number(),
-  summary: z.string(),
+const editSchema = v.object({
+  id: v.string(),
+  sequence: v.number(),
+  summary: v.string(),
   root: writeSchema,
-  children: z.array(writeSchema),
+  children: v.array(writeSchema),
 });
 
 function hasSameRoot(edit: Edit, other: Edit): boolean {

@@ -1,5 +1,5 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { translate } from '@/locales/translate';
 
@@ -7,12 +7,12 @@ import { DurableSection, type DurableStorage } from '../durableSection';
 import type { RefusedEdit } from '../types';
 import { recoverTypedText } from './typedText';
 
-const refusedEditSchema = z.object({
-  id: z.string(),
-  sequence: z.number(),
-  summary: z.string(),
-  text: z.string(),
-  reason: z.string(),
+const refusedEditSchema = v.object({
+  id: v.string(),
+  sequence: v.number(),
+  summary: v.string(),
+  text: v.string(),
+  reason: v.string(),
 });
 
 /** The "Not saved" list: typed text that stays until the user discards it. */

@@ -3,7 +3,7 @@ import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { range } from 'es-toolkit/math';
 import { Platform } from 'react-native';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
 import { DateField } from '@/components/fields/DateField';
 import { MultiSelectField } from '@/components/fields/MultiSelectField';
@@ -11,15 +11,15 @@ import { PickerField } from '@/components/fields/PickerField';
 import { TimeField } from '@/components/fields/TimeField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Button } from '@/components/ui/Button';
-import { useZodForm } from '@/hooks/ui/useZodForm';
+import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { createRequiredTextSchema } from '@/lib/validation/fields';
 import { renderWithUi } from '@/test/support/renderWithUi';
 
 const STUDENT_OPTIONS = range(300).map((index) => ({ value: index, label: `Student ${index}` }));
-const nameSchema = z.object({ name: createRequiredTextSchema(4) });
+const nameSchema = v.object({ name: createRequiredTextSchema(4) });
 
 function NameForm() {
-  const { control, handleSubmit } = useZodForm(nameSchema, { name: '' });
+  const { control, handleSubmit } = useSchemaForm(nameSchema, { name: '' });
   return (
     <>
       <FormTextField control={control} name="name" label="Name" />

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import {
   createAnnouncementSchema,
   getAnnouncementFormValues,
@@ -23,7 +25,7 @@ test('an overlong body is refused with its limit', () => {
 });
 
 test("the body's inner line breaks are kept", () => {
-  expect(schema.parse({ ...values, body: ' One\n\nTwo\n' }).body).toBe('One\n\nTwo');
+  expect(v.parse(schema, { ...values, body: ' One\n\nTwo\n' }).body).toBe('One\n\nTwo');
 });
 
 test('a visibleUntil before minDate is refused', () => {

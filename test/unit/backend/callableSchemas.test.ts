@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { LIMITS } from '@/constants/limits';
 import { CALLABLE_SCHEMAS } from '@/lib/callableSchemas';
 
@@ -22,7 +24,7 @@ const VALID_INPUTS = {
 };
 
 test.each(Object.entries(VALID_INPUTS))('%s accepts an input at its limits', (name, input) => {
-  expect(CALLABLE_SCHEMAS[name].safeParse(input).success).toBe(true);
+  expect(v.safeParse(CALLABLE_SCHEMAS[name], input).success).toBe(true);
 });
 
 test.each([
@@ -48,7 +50,7 @@ test.each([
     { coTeacherIds: Array(LIMITS.coTeacherCount + 1).fill('teacher2') },
   ],
 ])('%s rejects %s', (name, _description, fields) => {
-  expect(CALLABLE_SCHEMAS[name].safeParse({ ...VALID_INPUTS[name], ...fields }).success).toBe(
+  expect(v.safeParse(CALLABLE_SCHEMAS[name], { ...VALID_INPUTS[name], ...fields }).success).toBe(
     false,
   );
 });

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createGoalSchema, getGoalFormValues, type GoalFormValues } from '@/lib/goals/goalForm';
 import { createEvaluationSchema } from '@/lib/goals/historyForms';
 
@@ -5,11 +7,11 @@ const TODAY = '2026-10-14';
 
 function parseGoal(overrides: Partial<GoalFormValues>, storedTargetDate?: string) {
   const values = getGoalFormValues({ text: 'Counts coins', targetDate: '2026-12-18' }, TODAY);
-  return createGoalSchema(TODAY, storedTargetDate).safeParse({ ...values, ...overrides });
+  return v.safeParse(createGoalSchema(TODAY, storedTargetDate), { ...values, ...overrides });
 }
 
 function parseEvaluation(overrides: object) {
-  return createEvaluationSchema(TODAY).safeParse({
+  return v.safeParse(createEvaluationSchema(TODAY), {
     level: 0,
     comment: '',
     date: TODAY,
@@ -19,11 +21,17 @@ function parseEvaluation(overrides: object) {
 
 describe('goal schema', () => {
   test('stores blank wording as null', () => {
-    expect(parseGoal({ levelLabels: ['', ' ', '', '', ''] }).data?.levelLabels).toBeNull();
+    expect(parseGoal({ levelLabels: ['', ' ', '', '', ''] }).output).toHaveProperty(
+      'levelLabels',
+      null,
+    );
   });
 
   test('keeps a baseline of level 0', () => {
-    expect(parseGoal({ baselineLevel: 0 }).data?.baseline).toEqual({ date: TODAY, level: 0 });
+    expect(parseGoal({ baselineLevel: 0 }).output).toHaveProperty('baseline', {
+      date: TODAY,
+      level: 0,
+    });
   });
 
   test('accepts a past target date that is already stored', () => {
@@ -37,7 +45,7 @@ describe('goal schema', () => {
     ['a target on the baseline date', { baselineLevel: 1, targetDate: TODAY }, 'targetDate'],
     ['a future baseline', { baselineLevel: 1, baselineDate: '2026-10-15' }, 'baselineDate'],
   ])('rejects %s', (_description, overrides, expectedField) => {
-    expect(parseGoal(overrides).error?.issues).toMatchObject([{ path: [expectedField] }]);
+    expect(parseGoal(overrides).issues).toMatchObject([{ path: [{ key: expectedField }] }]);
   });
 });
 
@@ -47,13 +55,11 @@ describe('evaluation schema', () => {
   });
 
   test('requires a level', () => {
-    expect(parseEvaluation({ level: null }).error?.issues).toMatchObject([
-      { message: 'Choose a level.' },
-    ]);
+    expect(parseEvaluation({ level: null }).issues).toMatchObject([{ message: 'Choose a level.' }]);
   });
 
   test('rejects a future date', () => {
-    expect(parseEvaluation({ date: '2026-10-15' }).error?.issues).toMatchObject([
+    expect(parseEvaluation({ date: '2026-10-15' }).issues).toMatchObject([
       { message: 'Choose today or an earlier date.' },
     ]);
   });

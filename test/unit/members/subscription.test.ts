@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { renewalFormSchema } from '@/lib/members/renewalForm';
 import { summarizeSubscription } from '@/lib/members/subscription';
 import { buildSchool } from '@/test/support/builders';
@@ -29,7 +31,9 @@ test('the status "expired" overrides a future end date', () => {
 });
 
 test('a renewal code is normalized', () => {
-  expect(renewalFormSchema.parse({ code: ' abcd efgh-jkmn–2345 ' }).code).toBe('ABCDEFGHJKMN2345');
+  expect(v.parse(renewalFormSchema, { code: ' abcd efgh-jkmn–2345 ' }).code).toBe(
+    'ABCDEFGHJKMN2345',
+  );
 });
 
 test('an invitation code is refused as a renewal code', () => {

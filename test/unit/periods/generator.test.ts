@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import * as v from 'valibot';
 
 import { findPeriodError } from '@/lib/periods/bellsErrors';
 import { DEFAULT_DAY_LAYOUT, endsBeforeMidnight, generatePeriods } from '@/lib/periods/generator';
@@ -45,7 +46,7 @@ test('a layout that ends before midnight generates valid periods', () => {
 test.each(['45', ' 45 ', '045', '45 min', '45 Minutes', '45m', '４５'])(
   '%j is 45 minutes',
   (lessonMinutes) => {
-    expect(generatorSchema.parse({ ...DEFAULT_INPUT, lessonMinutes }).lessonMinutes).toBe(45);
+    expect(v.parse(generatorSchema, { ...DEFAULT_INPUT, lessonMinutes }).lessonMinutes).toBe(45);
   },
 );
 

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { LIMITS } from '@/constants/limits';
 import { getPeriodSelection } from '@/lib/plans/periodOptions';
 import { getPlanFormValues, isLessonOccupied, planSchema } from '@/lib/plans/planForm';
@@ -12,8 +14,8 @@ test.each([
   ['up to 40 students', { studentIds: Array(LIMITS.planStudentCount + 1).fill('student1') }],
   ['up to 120 goals', { goalIds: Array(LIMITS.planGoalCount + 1).fill('goal1') }],
 ])('the schema reports "%s"', (expectedText, overrides) => {
-  const { error } = planSchema.safeParse({ ...getPlanFormValues(plan), ...overrides });
-  expect(error?.issues).toMatchObject([{ message: expect.stringContaining(expectedText) }]);
+  const { issues } = v.safeParse(planSchema, { ...getPlanFormValues(plan), ...overrides });
+  expect(issues).toMatchObject([{ message: expect.stringContaining(expectedText) }]);
 });
 
 describe('isLessonOccupied', () => {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { LIMITS } from '@/constants/limits';
 import { EMPTY_RECORD_FILTER, filterRecords, isFilterActive } from '@/lib/records/recordFilter';
 import { dateBoundsSchema, recordSchema } from '@/lib/records/recordForm';
@@ -59,24 +61,24 @@ describe('recordSchema', () => {
   const input = { date: '2026-10-05', category: 'other', text: ' ', attachment: null };
 
   test('rejects a record without text or an attachment', () => {
-    expect(recordSchema.safeParse(input).error.issues).toMatchObject([{ path: ['text'] }]);
+    expect(v.safeParse(recordSchema, input).issues).toMatchObject([{ path: [{ key: 'text' }] }]);
   });
 
   test('accepts an attachment without text', () => {
-    expect(recordSchema.safeParse({ ...input, attachment: { id: 'attachment1' } }).success).toBe(
+    expect(v.safeParse(recordSchema, { ...input, attachment: { id: 'attachment1' } }).success).toBe(
       true,
     );
   });
 
   test('names the limit when the text is too long', () => {
     const text = 'x'.repeat(LIMITS.longTextLength + 1);
-    expect(recordSchema.safeParse({ ...input, text }).error.issues[0].message).toContain('20,000');
+    expect(v.safeParse(recordSchema, { ...input, text }).issues[0].message).toContain('20,000');
   });
 });
 
 test('dateBoundsSchema rejects an end before the start', () => {
-  const result = dateBoundsSchema.safeParse({ startDate: '2026-10-05', endDate: '2026-10-04' });
-  expect(result.error.issues).toMatchObject([{ path: ['endDate'] }]);
+  const result = v.safeParse(dateBoundsSchema, { startDate: '2026-10-05', endDate: '2026-10-04' });
+  expect(result.issues).toMatchObject([{ path: [{ key: 'endDate' }] }]);
 });
 
 test('renderRecordsSection escapes the text, the file name and the author name', () => {

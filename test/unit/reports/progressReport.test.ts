@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { getGoalStanding } from '@/lib/goals/standing';
 import { renderDataSheet } from '@/lib/reports/dataSheet';
 import { renderProgressReport } from '@/lib/reports/progressReport';
@@ -102,9 +104,9 @@ describe('renderProgressReport', () => {
 });
 
 test('reportSchema rejects a reversed range', () => {
-  expect(reportSchema.safeParse({ ...OPTIONS, endDate: '2026-09-01' }).error?.issues).toMatchObject(
-    [{ path: ['endDate'] }],
-  );
+  expect(v.safeParse(reportSchema, { ...OPTIONS, endDate: '2026-09-01' }).issues).toMatchObject([
+    { path: [{ key: 'endDate' }] },
+  ]);
 });
 
 test('renderDataSheet escapes typed markup', () => {

@@ -1,3 +1,5 @@
+import * as v from 'valibot';
+
 import { createClassSchema, createSlotSchema } from '@/lib/timetables/schemas';
 import { listSuggestions } from '@/lib/timetables/suggestions';
 
@@ -5,8 +7,8 @@ import { buildDraft } from './fixtures';
 
 describe('createSlotSchema', () => {
   test('requires a subject', () => {
-    const { error } = createSlotSchema(undefined).safeParse(buildDraft({ subject: '  ' }));
-    expect(error?.issues).toMatchObject([{ path: ['subject'], message: 'Enter a subject.' }]);
+    const { issues } = v.safeParse(createSlotSchema(undefined), buildDraft({ subject: '  ' }));
+    expect(issues).toMatchObject([{ path: [{ key: 'subject' }], message: 'Enter a subject.' }]);
   });
 
   test('clears the fields that an inherited slot reads from its class', () => {
@@ -17,7 +19,7 @@ describe('createSlotSchema', () => {
       teacherId: 'teacher1',
       note: 'Sit in front',
     });
-    expect(createSlotSchema(undefined).parse(draft)).toMatchObject({
+    expect(v.parse(createSlotSchema(undefined), draft)).toMatchObject({
       subject: '',
       room: '',
       teacherId: null,
@@ -26,16 +28,19 @@ describe('createSlotSchema', () => {
   });
 
   test('rejects the location of the cell’s other slot', () => {
-    const { error } = createSlotSchema('special').safeParse(buildDraft({ location: 'special' }));
-    expect(error?.issues).toMatchObject([{ path: ['location'] }]);
+    const { issues } = v.safeParse(
+      createSlotSchema('special'),
+      buildDraft({ location: 'special' }),
+    );
+    expect(issues).toMatchObject([{ path: [{ key: 'location' }] }]);
   });
 });
 
 test('createClassSchema rejects a duplicate name in any case', () => {
   const schema = createClassSchema([{ name: 'Sunflower', kind: 'special', grade: 3 }]);
   expect(
-    schema.safeParse({ name: ' sunflower', kind: 'special', grade: 3 }).error?.issues,
-  ).toMatchObject([{ path: ['name'] }]);
+    v.safeParse(schema, { name: ' sunflower', kind: 'special', grade: 3 }).issues,
+  ).toMatchObject([{ path: [{ key: 'name' }] }]);
 });
 
 describe('listSuggestions', () => {

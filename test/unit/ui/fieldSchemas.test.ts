@@ -1,4 +1,4 @@
-import type { ZodMiniType } from 'zod/mini';
+import * as v from 'valibot';
 
 import {
   createDateSchema,
@@ -8,8 +8,8 @@ import {
   createTimeSchema,
 } from '@/lib/validation/fields';
 
-function getErrorMessage(schema: ZodMiniType, input: unknown) {
-  return schema.safeParse(input).error?.issues[0]?.message;
+function getErrorMessage(schema: v.GenericSchema, input: unknown) {
+  return v.safeParse(schema, input).issues?.[0].message;
 }
 
 test('required text rejects whitespace', () => {
@@ -17,7 +17,7 @@ test('required text rejects whitespace', () => {
 });
 
 test('text is trimmed before its length is checked', () => {
-  expect(createRequiredTextSchema(4).parse('  Mina ')).toBe('Mina');
+  expect(v.parse(createRequiredTextSchema(4), '  Mina ')).toBe('Mina');
 });
 
 test('the length error names the limit', () => {
@@ -25,11 +25,15 @@ test('the length error names the limit', () => {
 });
 
 test('length is measured in UTF-16 code units, like the security rules', () => {
-  expect(createOptionalTextSchema(3).safeParse('🎉🎉').success).toBe(false);
+  expect(v.safeParse(createOptionalTextSchema(3), '🎉🎉').success).toBe(false);
 });
 
 test('an e-mail address is trimmed and lowercased', () => {
-  expect(createEmailSchema().parse(' Dana@Maple.org ')).toBe('dana@maple.org');
+  expect(v.parse(createEmailSchema(), ' Dana@Maple.org ')).toBe('dana@maple.org');
+});
+
+test('an e-mail address may contain an apostrophe', () => {
+  expect(getErrorMessage(createEmailSchema(), "o'neil@maple.org")).toBeUndefined();
 });
 
 test.each([null, '', '2027-02-29'])('the date %p is rejected', (date) => {
