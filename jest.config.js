@@ -36,7 +36,6 @@ function createPlatformProject(platform) {
     transform: { '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
-      '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
     setupFiles: ['react-native-gesture-handler/jestSetup'],
