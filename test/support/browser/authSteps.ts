@@ -5,6 +5,7 @@ import { writeAccounts } from '@/dev/seed/writeSchool';
 
 import type { Credentials } from './authState';
 import { createUniqueId } from './database';
+import { touchDriver } from './inputDrivers';
 
 /** Creates an account that has no membership. */
 export async function createUnaffiliatedAccount() {
@@ -27,15 +28,23 @@ export async function submitSignInForm(page: Page, { email, password }: Credenti
 }
 
 /** Starts from Sign-in. */
-export async function submitCreateAccountForm(page: Page, displayName: string, email: string) {
-  await page.getByRole('button', { name: 'Create an account' }).click();
-  await page.getByRole('textbox', { name: 'Your name' }).fill(displayName);
-  await page.getByRole('textbox', { name: 'E-mail' }).fill(email);
-  await page.getByRole('textbox', { name: 'Password' }).fill(SEED_PASSWORD);
-  await page.getByRole('button', { name: 'Create account' }).click();
+export async function submitCreateAccountForm(
+  page: Page,
+  displayName: string,
+  email: string,
+  driver = touchDriver,
+) {
+  await driver.pressControl(page.getByRole('button', { name: 'Create an account' }));
+  await driver.fillField(page.getByRole('textbox', { name: 'Your name' }), displayName);
+  await driver.fillField(page.getByRole('textbox', { name: 'E-mail' }), email);
+  await driver.fillField(page.getByRole('textbox', { name: 'Password' }), SEED_PASSWORD);
+  await driver.pressControl(page.getByRole('button', { name: 'Create account' }));
 }
 
-export async function submitJoinForm(page: Page, code: string) {
-  await page.getByRole('textbox', { name: 'Invitation or subscription code' }).fill(code);
-  await page.getByRole('button', { name: 'Join school' }).click();
+export async function submitJoinForm(page: Page, code: string, driver = touchDriver) {
+  await driver.fillField(
+    page.getByRole('textbox', { name: 'Invitation or subscription code' }),
+    code,
+  );
+  await driver.pressControl(page.getByRole('button', { name: 'Join school' }));
 }

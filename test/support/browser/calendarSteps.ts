@@ -3,21 +3,27 @@ import { expect, type Page } from '@playwright/test';
 import { formatWeekday } from '@/lib/format/dates';
 import type { BellSchedule, PeriodSpan } from '@/types/calendar';
 
+import { touchDriver } from './inputDrivers';
+
 interface NamedRange {
   name: string;
   startDate: string;
   endDate: string;
 }
 
-async function fillNamedRange(page: Page, { name, startDate, endDate }: NamedRange) {
-  await page.getByLabel('Name', { exact: true }).fill(name);
-  await page.getByLabel('First day', { exact: true }).fill(startDate);
-  await page.getByLabel('Last day', { exact: true }).fill(endDate);
+async function fillNamedRange(
+  page: Page,
+  { name, startDate, endDate }: NamedRange,
+  driver = touchDriver,
+) {
+  await driver.fillField(page.getByLabel('Name', { exact: true }), name);
+  await driver.fillField(page.getByLabel('First day', { exact: true }), startDate);
+  await driver.fillField(page.getByLabel('Last day', { exact: true }), endDate);
 }
 
-export async function submitSemesterForm(page: Page, semester: NamedRange) {
-  await fillNamedRange(page, semester);
-  await page.getByRole('button', { name: 'Save semester' }).tap();
+export async function submitSemesterForm(page: Page, semester: NamedRange, driver = touchDriver) {
+  await fillNamedRange(page, semester, driver);
+  await driver.pressControl(page.getByRole('button', { name: 'Save semester' }));
 }
 
 export async function saveCalendarEntry(page: Page) {
@@ -38,15 +44,19 @@ export async function assignSchedule(page: Page, dayLabel: string, scheduleName:
   await saveCalendarEntry(page);
 }
 
-export async function generateDefaultPeriods(page: Page) {
-  await page.getByRole('button', { name: 'Generate periods' }).tap();
-  await page.getByRole('button', { name: 'Use these times' }).tap();
+export async function generateDefaultPeriods(page: Page, driver = touchDriver) {
+  await driver.pressControl(page.getByRole('button', { name: 'Generate periods' }));
+  await driver.pressControl(page.getByRole('button', { name: 'Use these times' }));
 }
 
-export async function fillPeriodTimes(page: Page, periods: readonly PeriodSpan[]) {
+export async function fillPeriodTimes(
+  page: Page,
+  periods: readonly PeriodSpan[],
+  driver = touchDriver,
+) {
   for (const { number, start, end } of periods) {
-    await page.getByLabel(`Period ${number} starts`).fill(start);
-    await page.getByLabel(`Period ${number} ends`).fill(end);
+    await driver.fillField(page.getByLabel(`Period ${number} starts`), start);
+    await driver.fillField(page.getByLabel(`Period ${number} ends`), end);
   }
 }
 
@@ -63,8 +73,8 @@ export async function addBellSchedule(page: Page, schedule: BellSchedule) {
   await fillPeriodTimes(page, schedule.periods);
 }
 
-export async function savePeriodTimes(page: Page) {
+export async function savePeriodTimes(page: Page, driver = touchDriver) {
   const saveButton = page.getByRole('button', { name: 'Save period times' });
-  await saveButton.tap();
+  await driver.pressControl(saveButton);
   await expect(saveButton).toBeHidden();
 }

@@ -5,6 +5,7 @@ import { normalizeCode } from '@/lib/codes';
 
 import { getSchoolInstant } from './clock';
 import { updateDocument } from './database';
+import { touchDriver } from './inputDrivers';
 
 /** Starts from Members. */
 export async function openMemberAction(page: Page, memberName: string, actionName: string) {
@@ -31,9 +32,9 @@ export async function removeNonAdminMembers({ accounts }: EmptySchool | SampleSc
 }
 
 /** Starts from Invitation codes with no open code. Returns the displayed code in its stored form. */
-export async function generateInviteCode(page: Page) {
-  await page.getByRole('button', { name: 'New code' }).click();
-  await page.getByRole('button', { name: 'Generate code' }).click();
+export async function generateInviteCode(page: Page, driver = touchDriver) {
+  await driver.pressControl(page.getByRole('button', { name: 'New code' }));
+  await driver.pressControl(page.getByRole('button', { name: 'Generate code' }));
   return normalizeCode(await page.getByText(/^\w{4}-\w{4}$/).innerText());
 }
 

@@ -1,5 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 
+import { touchDriver } from './inputDrivers';
+
 /** `position` is the start of the cell's accessible name, such as "Monday, period 2". */
 export function getCell(page: Page, position: string): Locator {
   return page.getByRole('button', { name: new RegExp(`^${position}:`) });
@@ -9,16 +11,21 @@ export function getButton(scope: Page | Locator, name: string): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 
-export async function setCellSubject(page: Page, position: string, subject: string): Promise<void> {
-  await getCell(page, position).tap();
+export async function setCellSubject(
+  page: Page,
+  position: string,
+  subject: string,
+  driver = touchDriver,
+): Promise<void> {
+  await driver.pressControl(getCell(page, position));
   const sheet = page.getByRole('dialog', { name: position });
-  await sheet.getByLabel('Subject', { exact: true }).fill(subject);
-  await sheet.getByRole('button', { name: /^(Add|Done)$/ }).tap();
+  await driver.fillField(sheet.getByLabel('Subject', { exact: true }), subject);
+  await driver.pressControl(sheet.getByRole('button', { name: /^(Add|Done)$/ }));
   await expect(getCell(page, position)).toContainText(subject);
 }
 
-export async function saveTimetable(page: Page): Promise<void> {
-  await getButton(page, 'Save timetable').tap();
+export async function saveTimetable(page: Page, driver = touchDriver): Promise<void> {
+  await driver.pressControl(getButton(page, 'Save timetable'));
   await expect(page.getByText('Timetable saved')).toBeVisible();
 }
 
