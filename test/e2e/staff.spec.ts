@@ -79,7 +79,7 @@ test('the day view names the staff who are free in each period', async ({
   openApp,
 }) => {
   const page = await openApp(sampleSchool.accounts.teacher, '/staff');
-  await page.getByRole('tab', { name: /day$/i }).tap();
+  await page.getByRole('tab', { name: 'One day' }).tap();
 
   await expect(page.getByRole('group', { name: 'Period 1' })).toContainText('Free: Rosa, Sam');
   await expect(page.getByRole('group', { name: 'Period 2' })).toContainText('No one is free');

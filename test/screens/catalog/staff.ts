@@ -25,7 +25,7 @@ export const screens: CatalogScreen[] = [
     ...overview,
     name: 'staff-day',
     readyText: 'No one is free',
-    setUp: (page) => page.getByRole('tab', { name: /day$/i }).tap(),
+    setUp: (page) => page.getByRole('tab', { name: 'One day' }).tap(),
   },
   {
     ...overview,
@@ -44,6 +44,15 @@ export const screens: CatalogScreen[] = [
     name: 'staff-detail-empty',
     readyText: 'No students yet',
     setUp: (page) => addStaffMember(page, 'Lena Ortiz'),
+  },
+  {
+    ...overview,
+    name: 'staff-overview-empty',
+    readyText: 'No support staff yet',
+    async setUp(_page, school) {
+      for (const staffId of Object.values(school.staffIds))
+        await updateDocument('staff', staffId, { deleted: true });
+    },
   },
   { ...detail, name: 'staff-detail', readyText: 'Owen Baker' },
   {
