@@ -11,12 +11,14 @@ import { renderStackScreen, RootStack, STACK_SCREEN_OPTIONS } from './RootStack'
 import { getRoleRoutes } from './routeRegistry';
 import { TabNavigator } from './TabNavigator';
 import { ThemedContainer } from './ThemedContainer';
+import { useOverlayReset } from './useOverlayReset';
 
 export function MemberNavigation(): ReactElement {
   const { role } = useMember();
   const routes = useMemo(() => getRoleRoutes(role), [role]);
   const linking = useMemo(() => createMemberLinking(routes), [routes]);
   const [initialState] = useState(() => getMemberState(getPendingPath() ?? '/', routes));
+  useOverlayReset();
 
   return (
     <ThemedContainer

@@ -11,7 +11,7 @@ export function useAccount(): Account | null {
   return useStore(sessionStore, (state) => state.account);
 }
 
-/** Has status `removed` after the user left or was removed. */
+/** Has status `removed` after a removal, and is undefined after the user left. */
 export function useOwnMembership(): Membership | undefined {
   const userId = useStore(sessionStore, (state) => state.account?.userId);
   return useDocument('memberships', userId);

@@ -55,3 +55,7 @@ export function useDialog(): typeof dialogActions {
 export function useCurrentDialog(): DialogRequest | undefined {
   return useDialogStore((state) => state.queue[0]);
 }
+
+export function cancelDialogs(): void {
+  for (const request of useDialogStore.getState().queue) request.resolveChoice(null);
+}

@@ -1,5 +1,5 @@
-import type { SyncState } from '../sync/syncStore';
-import type { SessionState } from './sessionStore';
+import { type SyncState, syncStore } from '../sync/syncStore';
+import { type SessionState, sessionStore } from './sessionStore';
 
 export type SessionStatus = 'starting' | 'signedOut' | 'loadingMembership' | 'noSchool' | 'member';
 
@@ -13,4 +13,15 @@ export function selectSessionStatus(
   if (membership?.status === 'active')
     return tables.schools.byId.has(membership.schoolId) ? 'member' : 'loadingMembership';
   return isMembershipLoaded ? 'noSchool' : 'loadingMembership';
+}
+
+/** Calls `listener` synchronously on each store update, before React renders it. */
+export function subscribeToSessionStatus(listener: (status: SessionStatus) => void): () => void {
+  function notifyListener(): void {
+    listener(selectSessionStatus(sessionStore.getState(), syncStore.getState()));
+  }
+  const unsubscribeFunctions = [sessionStore, syncStore].map((store) =>
+    store.subscribe(notifyListener),
+  );
+  return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
 }

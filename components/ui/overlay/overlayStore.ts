@@ -22,3 +22,7 @@ export function removeOverlay(id: string): void {
   overlays.delete(id);
   useOverlayStore.setState({ overlays });
 }
+
+export function removeAllOverlays(): void {
+  useOverlayStore.setState({ overlays: new Map() });
+}
