@@ -98,6 +98,7 @@ export class SyncedCopy {
     if (entry.isLoaded && !hasChanges) return;
     entry.isLoaded = true;
     this.onChange(entry, hasChanges);
+    if (scope.kind !== 'document') this.updateDocumentScopes(entry);
   }
 
   replaceDocuments(scope: Scope, documents: StoredDocument[]): void {
@@ -123,5 +124,16 @@ export class SyncedCopy {
     if (entry.cursor !== null && entry.cursor >= cursor) return;
     entry.cursor = cursor;
     this.onChange(entry, false);
+  }
+
+  /**
+   * A query can deliver a document before that document's own listener does. Without this update,
+   * dropping the query's scope would restore the older version, such as an ended membership.
+   */
+  private updateDocumentScopes(queryEntry: ScopeEntry): void {
+    for (const { scope, documents } of this.listEntries(queryEntry.scope.collection)) {
+      const document = scope.kind === 'document' && queryEntry.documents.get(scope.id);
+      if (document && documents.has(document.id)) this.mergeDocuments(scope, [document]);
+    }
   }
 }

@@ -50,7 +50,7 @@ export class FakeDatabase {
 export class FakeConnection implements SyncServer {
   nextCommitFault: 'lostAcknowledgement' | 'refusal' | null = null;
   /** Models listeners that lag behind requests. */
-  areSnapshotsPaused = false;
+  isScopePaused = (_scope: Scope) => false;
   readCount = 0;
   private readonly listeners = new Set();
 
@@ -141,7 +141,7 @@ export class FakeConnection implements SyncServer {
 
   private async deliverSnapshot(listener) {
     await Promise.resolve();
-    if (!this.listeners.has(listener) || this.areSnapshotsPaused) return;
+    if (!this.listeners.has(listener) || this.isScopePaused(listener.scope)) return;
     if (!this.isOnline) return listener.observer.onDisconnect();
     const documents = this.queryDocuments(listener.scope, listener.cursor);
     this.readCount += documents.length;

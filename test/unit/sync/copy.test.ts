@@ -1,5 +1,6 @@
 import { range } from 'es-toolkit/math';
 
+import { selectSessionStatus } from '@/services/session/sessionStatus';
 import { CACHED_SCOPE_LIMIT } from '@/services/sync/scopes/scopeManager';
 import { resolveScopeRequest } from '@/services/sync/scopes/scopes';
 import {
@@ -111,6 +112,15 @@ describe('access', () => {
     expect(
       [...client.storage.entries.keys()].filter((key) => !key.includes('memberships/teacher1')),
     ).toEqual([]);
+  });
+
+  test('a removal that reaches the school’s listener first ends the session in one step', async () => {
+    const statuses = new Set();
+    const session = { isStarting: false, account: { userId: 'teacher1' } };
+    client.store.subscribe((state) => statuses.add(selectSessionStatus(session, state)));
+    client.connection.isScopePaused = ({ kind }) => kind === 'document';
+    await writeOnServer('memberships', buildMembership({ status: 'removed' }));
+    expect([...statuses]).toEqual(['noSchool']);
   });
 
   test('a change to the staff role drops goals and students', async () => {

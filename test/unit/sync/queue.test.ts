@@ -85,7 +85,7 @@ test('a lost acknowledgement is not a conflict, even after a later edit by anoth
 });
 
 test('an applied edit stays visible and stored while its snapshot is delayed', async () => {
-  client.connection.areSnapshotsPaused = true;
+  client.connection.isScopePaused = () => true;
   await client.updateGoal({ text: 'Edited' });
   await jest.advanceTimersByTimeAsync(0);
   await client.restart({ isOnline: false });
