@@ -17,7 +17,8 @@ export function useLessonLog(lesson: DatedLesson): LessonLog | null {
 
 export function useStudentScores(state: LessonState): StudentScores[] {
   const { userId } = useMember();
+  const studentsById = useDocumentsById('students');
   const goalsByStudentId = useDocumentIndex('goals', 'studentId');
   const evaluationsById = useDocumentsById('goalEvaluations');
-  return listStudentScores({ ...state, userId, goalsByStudentId, evaluationsById });
+  return listStudentScores({ ...state, userId, studentsById, goalsByStudentId, evaluationsById });
 }

@@ -1,6 +1,7 @@
 import { sortBy, union } from 'es-toolkit/array';
 
 import { getLessonEvaluationId } from '@/lib/documents/ids';
+import type { Student } from '@/types/roster';
 import type { Goal, GoalEvaluation, LessonLog, LessonPlan } from '@/types/teaching';
 
 import type { DatedLesson } from './datedLesson';
@@ -32,6 +33,7 @@ export interface LessonState {
 
 interface ScoringInput extends LessonState {
   userId: string;
+  studentsById: ReadonlyMap<string, Student>;
   goalsByStudentId: Readonly<Record<string, readonly Goal[]>>;
   evaluationsById: ReadonlyMap<string, GoalEvaluation>;
 }
@@ -48,19 +50,27 @@ function isGoalOffered(goal: Goal, { plan, includesUnlinkedGoals }: ScoringInput
   return includesUnlinkedGoals || plan === null || plan.goalIds.includes(goal.id);
 }
 
+function hasLessonHistory({ isAbsent, scores }: StudentScores): boolean {
+  return isAbsent || scores.some(({ evaluation }) => evaluation !== null);
+}
+
 /**
  * For each student, the plan's active goals, or all active goals when there is no plan. A goal
- * that was scored in this lesson stays listed after it is achieved, dropped or unlinked.
+ * that was scored in this lesson stays listed after it is achieved, dropped or unlinked. An
+ * archived student is listed only with a score or an absence in this lesson.
  */
 export function listStudentScores(input: ScoringInput): StudentScores[] {
-  const { lesson, plan, log, goalsByStudentId } = input;
-  return union(lesson.studentIds, plan?.studentIds ?? []).map((studentId) => ({
+  const { lesson, plan, log, goalsByStudentId, studentsById } = input;
+  const studentScores = union(lesson.studentIds, plan?.studentIds ?? []).map((studentId) => ({
     studentId,
     isAbsent: log?.absentStudentIds.includes(studentId) ?? false,
     scores: sortBy(goalsByStudentId[studentId] ?? [], ['createdAt', 'id'])
       .map((goal) => ({ goal, evaluation: findEvaluation(goal, input) }))
       .filter(({ goal, evaluation }) => evaluation !== null || isGoalOffered(goal, input)),
   }));
+  return studentScores.filter(
+    (scores) => !studentsById.get(scores.studentId)?.archived || hasLessonHistory(scores),
+  );
 }
 
 /** Excludes the goals of absent students. */

@@ -6,6 +6,7 @@ import {
   buildGoalEvaluation,
   buildLessonLog,
   buildLessonPlan,
+  buildStudent,
 } from '@/test/support/builders';
 import { indexById } from '@/test/support/planning';
 
@@ -31,6 +32,7 @@ function listScores(overrides: ScoringOverrides) {
     plan: null,
     log: null,
     userId: 'teacher1',
+    studentsById: indexById([buildStudent()]),
     goalsByStudentId: { student1: goals },
     evaluationsById: new Map(),
     ...overrides,
@@ -67,6 +69,23 @@ describe('listStudentScores', () => {
     expect(listGoalIds({ evaluationsById: indexEvaluation(`words_${DATE}_2_teacher1`) })).toContain(
       'words',
     );
+  });
+});
+
+describe('an archived student whom the plan still lists', () => {
+  const overrides = {
+    lesson: { ...lesson, studentIds: [] },
+    plan: buildLessonPlan({ studentIds: ['student1'], goalIds: ['coins'] }),
+    studentsById: indexById([buildStudent({ archived: true })]),
+  };
+
+  test('is not offered for scoring', () => {
+    expect(listScores(overrides)).toEqual([]);
+  });
+
+  test('stays listed in a lesson in which they were scored', () => {
+    const evaluationsById = indexEvaluation(`coins_${DATE}_2_teacher1`);
+    expect(listGoalIds({ ...overrides, evaluationsById })).toEqual(['coins']);
   });
 });
 
