@@ -7,8 +7,9 @@ import { createBackend } from '@/backend/src/createBackend';
 import { encodeFields } from '@/backend/src/database/encoding';
 import { mintSubscriptionCode } from '@/backend/src/subscriptionCodes';
 
-// A separate project id keeps the Functions emulator's triggers away from these documents.
-const PROJECT_ID = 'demo-stepbell-functions';
+// Each test file has its own project. The Functions emulator's triggers do not fire there, and the
+// emulator locks a whole collection for a query, which would abort another file's transactions.
+const PROJECT_ID = `demo-functions-${randomUUID().slice(0, 8)}`;
 
 const app = initializeApp({ projectId: PROJECT_ID });
 afterAll(() => deleteApp(app));
