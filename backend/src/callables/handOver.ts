@@ -7,6 +7,7 @@ import type { Membership } from '@/types/school';
 
 import { listMembers } from '../database/memberships';
 import { querySchoolDocuments, type SchoolScope } from '../database/reads';
+import { querySlots, type SlotSelection, updateSlots } from '../database/slots';
 import { updateDocument } from '../database/writes';
 import { RefusalError } from '../refusal';
 
@@ -19,9 +20,15 @@ interface HandOverRequest {
   defaultsToAdmin?: boolean;
 }
 
-type Caseload = SchoolData<'students' | 'schoolClasses' | 'staff'>;
+type Caseload = SchoolData<'students' | 'schoolClasses' | 'staff'> & SlotSelection;
 
-const EMPTY_CASELOAD: Caseload = { students: [], schoolClasses: [], staff: [] };
+const EMPTY_CASELOAD: Caseload = {
+  students: [],
+  schoolClasses: [],
+  staff: [],
+  slots: [],
+  timetables: [],
+};
 
 /**
  * Transfers whatever `member` cannot hold in `nextRole`: the last administrator's role, their
@@ -74,12 +81,13 @@ async function readCaseload(scope: SchoolScope, userId: string): Promise<Caseloa
   const ownerFilter = Filter.where('ownerTeacherId', '==', userId);
   const coTeacherFilter = Filter.where('coTeacherIds', 'array-contains', userId);
   const teacherFilter = Filter.or(ownerFilter, coTeacherFilter);
-  const [students, schoolClasses, staff] = await Promise.all([
+  const [students, schoolClasses, staff, taughtSlots] = await Promise.all([
     querySchoolDocuments(scope, 'students', teacherFilter),
     querySchoolDocuments(scope, 'schoolClasses', teacherFilter),
     querySchoolDocuments(scope, 'staff', ownerFilter),
+    querySlots(scope, Filter.where('teacherId', '==', userId)),
   ]);
-  return { students, schoolClasses, staff };
+  return { students, schoolClasses, staff, ...taughtSlots };
 }
 
 /** Needs `successor` only if the user owns a document; as a co-teacher they are just removed. */
@@ -105,4 +113,6 @@ function transferCaseload(
   for (const staff of caseload.staff) {
     updateDocument(transaction, 'staff', staff, { ownerTeacherId: getNextOwnerId(staff) });
   }
+  // A slot without a named teacher becomes a lesson of its timetable's owners.
+  updateSlots(transaction, caseload, userId, () => ({ teacherId: null }));
 }

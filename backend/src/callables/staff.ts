@@ -1,5 +1,4 @@
-import { difference, union, uniq, without } from 'es-toolkit/array';
-import { isNotNil } from 'es-toolkit/predicate';
+import { difference, union, without } from 'es-toolkit/array';
 import { Filter } from 'firebase-admin/firestore';
 
 import { isTaughtBy } from '@/lib/access';
@@ -7,7 +6,8 @@ import type { CallableInput } from '@/types/callables';
 
 import { ADMINS, assertOwnerOrAdmin, runAuthorized, TEACHERS } from '../authorization';
 import { findMember, requireMember } from '../database/memberships';
-import { findSchoolDocument, querySchoolDocuments, requireSchoolDocument } from '../database/reads';
+import { findSchoolDocument, requireSchoolDocument } from '../database/reads';
+import { querySlots, updateSlots } from '../database/slots';
 import { updateDocument, writeTombstone } from '../database/writes';
 import { RefusalError } from '../refusal';
 
@@ -54,23 +54,17 @@ export function removeStaff(
     assertOwnerOrAdmin(scope.caller, staff);
 
     const linkedMember = await findMember(scope, staff.membershipId);
-    const slotFilter = Filter.where('staffIds', 'array-contains', staffId);
-    const slots = await querySchoolDocuments(scope, 'slots', slotFilter);
-    const timetableIds = uniq(slots.map((slot) => slot.timetableId));
-    const timetables = await Promise.all(
-      timetableIds.map((id) => findSchoolDocument(scope, 'timetables', id)),
+    const assignedSlots = await querySlots(
+      scope,
+      Filter.where('staffIds', 'array-contains', staffId),
     );
 
     const { transaction } = scope;
     writeTombstone(transaction, 'staff', staff);
     if (linkedMember) updateDocument(transaction, 'memberships', linkedMember, { staffId: null });
-    for (const slot of slots) {
-      updateDocument(transaction, 'slots', slot, { staffIds: without(slot.staffIds, staffId) });
-    }
-    // The new version makes a save from an editor that still shows the entry a conflict.
-    for (const timetable of timetables.filter(isNotNil)) {
-      updateDocument(transaction, 'timetables', timetable, { updatedBy: callerId });
-    }
+    updateSlots(transaction, assignedSlots, callerId, (slot) => ({
+      staffIds: without(slot.staffIds, staffId),
+    }));
   });
 }
 

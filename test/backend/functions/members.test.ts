@@ -1,4 +1,4 @@
-import { buildRecord } from '@/test/support/builders';
+import { buildRecord, buildSlot, buildTimetable } from '@/test/support/builders';
 
 import { getOutcome, readDocument } from './support/backend';
 import { addLinkedAide, createSchool, createSoloSchool } from './support/school';
@@ -70,6 +70,21 @@ describe.each([
     });
     expect(await readDocument('schoolClasses', classId)).toMatchObject(expected);
     expect(await readDocument('staff', staffId)).toMatchObject(expected);
+  });
+
+  test('removes the teacher from the slots that name them', async () => {
+    const school = await createSchool();
+    const key = { ownerId: await school.addStudent() };
+    const timetableId = await school.write('timetables', buildTimetable(key));
+    const slotId = await school.write(
+      'slots',
+      buildSlot({ ...key, teacherId: school.teacher.userId }),
+    );
+
+    await endTeaching(school);
+
+    expect(await readDocument('slots', slotId)).toMatchObject({ teacherId: null });
+    expect(await readDocument('timetables', timetableId)).toMatchObject({ version: 2 });
   });
 
   test('needs no successor for a co-teacher', async () => {
