@@ -11,6 +11,7 @@ import { useMemberName, useMembers } from '@/hooks/data/useMembers';
 import { type TeachersTarget, useSaveTeachers } from '@/hooks/students/useSaveTeachers';
 import { useDialog } from '@/hooks/ui/useDialog';
 import { useToast } from '@/hooks/ui/useToast';
+import { mergeTeacherChanges } from '@/lib/students/teacherChanges';
 import { translate } from '@/locales/translate';
 
 interface TeachersSheetProps extends TeachersTarget {
@@ -22,7 +23,7 @@ export function TeachersSheet({ collection, document, onClose }: TeachersSheetPr
   const [base] = useState(document);
   const [ownerTeacherId, setOwnerTeacherId] = useState(base.ownerTeacherId);
   const [selectedIds, setSelectedIds] = useState(base.coTeacherIds);
-  const { saveTeachers, isPending, errorMessage } = useSaveTeachers({ collection, document: base });
+  const { saveTeachers, isPending, errorMessage } = useSaveTeachers({ collection, document });
   const getMemberName = useMemberName();
   const { confirm } = useDialog();
   const { showToast } = useToast();
@@ -44,7 +45,9 @@ export function TeachersSheet({ collection, document, onClose }: TeachersSheetPr
 
   async function submitForm(): Promise<void> {
     if (isOwnerChanged && !(await confirmOwnerChange())) return;
-    if (!(await saveTeachers({ ownerTeacherId, coTeacherIds }))) return;
+    // The `setTeachers` callable has no version check, so only the user's own changes are applied.
+    const teachers = mergeTeacherChanges(base, { ownerTeacherId, coTeacherIds }, document);
+    if (!(await saveTeachers(teachers))) return;
     showToast(translate('common.saved'));
     onClose();
   }
