@@ -15,13 +15,13 @@ import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { RECORD_CATEGORIES } from '@/constants/enums';
 import { SPACING } from '@/constants/theme';
 import { useDocument } from '@/hooks/data/useDocuments';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { usePrint } from '@/hooks/printing/usePrint';
 import { useProgressReport } from '@/hooks/reports/useProgressReport';
 import { useReportForm } from '@/hooks/reports/useReportForm';
+import { RECORD_CATEGORY_OPTIONS } from '@/lib/records/categoryOptions';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
@@ -89,10 +89,7 @@ function ProgressReportForm({ student }: { student: Student }): ReactElement {
           name="recordCategories"
           label={translate('reports.form.recordCategories')}
           hint={translate('reports.form.recordsHint')}
-          options={RECORD_CATEGORIES.map((category) => ({
-            value: category,
-            label: translate(`records.categories.${category}`),
-          }))}
+          options={RECORD_CATEGORY_OPTIONS}
         />
         <FormTextField
           control={control}

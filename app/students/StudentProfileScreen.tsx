@@ -16,7 +16,7 @@ import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useMember } from '@/hooks/session/useSession';
 import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
-import { formatEnrollment } from '@/lib/students/studentStatus';
+import { describeOwner } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 
 const TAB_OPTIONS = PROFILE_TABS.map((tab) => ({
@@ -45,7 +45,7 @@ export function StudentProfileScreen(): ReactElement {
   return (
     <ScreenFrame
       title={student.name}
-      subtitle={formatEnrollment(schedule, student)}
+      subtitle={describeOwner(schedule, student)}
       headerActions={canWrite || canManageTeachers ? [menuAction] : []}
       headerContent={
         !isStaff && (

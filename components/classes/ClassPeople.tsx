@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/ListRow';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useMemberName } from '@/hooks/data/useMembers';
 import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
+import { listTeacherIds } from '@/lib/access';
 import { translate } from '@/locales/translate';
 import type { SchoolClass, Student } from '@/types/roster';
 
@@ -26,12 +27,12 @@ export function ClassPeople({ schoolClass, students }: ClassPeopleProps): ReactE
   const getMemberName = useMemberName();
   const canManageTeachers = useCanManageDocument(schoolClass);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const { ownerTeacherId, coTeacherIds } = schoolClass;
+  const { ownerTeacherId } = schoolClass;
   return (
     <>
       <SectionLabel label={translate('classes.teachers')} />
       <ListCard>
-        {[ownerTeacherId, ...coTeacherIds].map((userId) => (
+        {listTeacherIds(schoolClass).map((userId) => (
           <ListRow
             key={userId}
             title={getMemberName(userId)}

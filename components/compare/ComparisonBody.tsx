@@ -12,9 +12,9 @@ import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useCalendar } from '@/hooks/schedule/useCalendar';
 import type { Comparison } from '@/lib/compare/comparison';
 import { listMissedSubjects, listSettingTotals } from '@/lib/compare/summary';
-import { getTimetableId } from '@/lib/documents/ids';
 import { getShortName } from '@/lib/format/shortNames';
 import { type CellPosition, isSamePosition } from '@/lib/timetables/cellPosition';
+import { getOwnerTimetableId } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 import type { LocationType, Weekday } from '@/types/primitives';
 
@@ -42,11 +42,7 @@ export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): Re
   const selectedClashes = intersectionWith(clashes, selectedPositions, isSamePosition);
 
   const name = getShortName(student.name);
-  const timetableId = getTimetableId({
-    semesterId: semester.id,
-    ownerType: 'student',
-    ownerId: student.id,
-  });
+  const timetableId = getOwnerTimetableId(student, semester.id);
   const timetableAction = {
     icon: canWrite ? Pencil : CalendarDays,
     label: translate(canWrite ? 'compare.editTimetable' : 'compare.openTimetable', { name }),

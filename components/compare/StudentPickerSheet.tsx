@@ -1,13 +1,12 @@
-import { compact, partition } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array';
 import type { ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/fields/OptionSheet';
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useMember } from '@/hooks/session/useSession';
-import { isTaughtBy } from '@/lib/access';
-import { formatGrade } from '@/lib/format/names';
-import { sortByName } from '@/lib/text/search';
+import { sortOwnStudentsFirst } from '@/lib/students/studentFilter';
+import { describeOwner } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 
 interface StudentPickerSheetProps {
@@ -23,19 +22,12 @@ export function StudentPickerSheet({
   onClose,
 }: StudentPickerSheetProps): ReactElement {
   const { userId } = useMember();
-  const { getClass } = useSchedule();
-  const students = sortByName(useDocuments('students').filter(({ archived }) => !archived));
-  const [ownStudents, otherStudents] = partition(students, (student) =>
-    isTaughtBy(student, userId),
-  );
-  const options = [...ownStudents, ...otherStudents].map((student) => ({
+  const schedule = useSchedule();
+  const students = useDocuments('students').filter(({ archived }) => !archived);
+  const options = sortOwnStudentsFirst(students, userId).map((student) => ({
     value: student.id,
     label: student.name,
-    description: compact([
-      formatGrade(student.grade),
-      getClass(student.inclusiveClassId)?.name,
-      getClass(student.specialClassId)?.name,
-    ]).join(' · '),
+    description: describeOwner(schedule, student),
   }));
   return (
     <OptionSheet

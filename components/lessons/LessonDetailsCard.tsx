@@ -12,7 +12,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { useMemberName } from '@/hooks/data/useMembers';
 import { formatDuration, formatTimeRange } from '@/lib/format/times';
-import { listTeacherIds } from '@/lib/lessons/lessonTeachers';
+import { listLessonTeacherIds } from '@/lib/lessons/lessonTeachers';
 import type { Lesson } from '@/lib/schedule/types';
 import { getMinutesBetween } from '@/lib/time/clockTimes';
 import { formatBellScheduleNames } from '@/lib/today/headings';
@@ -22,7 +22,7 @@ import { translate } from '@/locales/translate';
 export function LessonDetailsCard({ lesson }: { lesson: Lesson }): ReactElement {
   const { start, end, bellScheduleName, room, location, schoolClass, students, staff } = lesson;
   const getMemberName = useMemberName();
-  const teacherNames = compact(listTeacherIds(lesson).map(getMemberName));
+  const teacherNames = compact(listLessonTeacherIds(lesson).map(getMemberName));
   const duration = formatDuration(getMinutesBetween(start, end));
   const [locationTitle = '', ...locationDetails] = compact([
     room,

@@ -7,7 +7,7 @@ import { ListCard } from '@/components/ui/ListCard';
 import { SPACING } from '@/constants/theme';
 import type { BellPeriod } from '@/lib/calendar/bells';
 import { formatTimeRange } from '@/lib/format/times';
-import { translate } from '@/locales/translate';
+import { getPeriodTitle } from '@/lib/periods/periodTitle';
 
 /** The read-only rows of a day's periods. */
 export function PeriodList({ periods }: { periods: readonly BellPeriod[] }): ReactElement {
@@ -15,9 +15,7 @@ export function PeriodList({ periods }: { periods: readonly BellPeriod[] }): Rea
     <ListCard>
       {periods.map((period) => (
         <Row key={period.number} wrap justify="space-between" gap={SPACING.tiny} style={styles.row}>
-          <AppText>
-            {period.label || translate('periods.period', { number: period.number })}
-          </AppText>
+          <AppText>{getPeriodTitle(period)}</AppText>
           <AppText variant="strong">{formatTimeRange(period)}</AppText>
         </Row>
       ))}

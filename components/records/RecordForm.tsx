@@ -11,16 +11,11 @@ import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { ReadOnlyLine } from '@/components/ui/ReadOnlyLine';
 import { Screen } from '@/components/ui/Screen';
-import { RECORD_CATEGORIES } from '@/constants/enums';
 import { useAttachmentPicker } from '@/hooks/attachments/useAttachmentPicker';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { type RecordFormOptions, useRecordForm } from '@/hooks/records/useRecordForm';
+import { RECORD_CATEGORY_OPTIONS } from '@/lib/records/categoryOptions';
 import { translate } from '@/locales/translate';
-
-const CATEGORY_OPTIONS = RECORD_CATEGORIES.map((category) => ({
-  value: category,
-  label: translate(`records.categories.${category}`),
-}));
 
 export function RecordForm(options: RecordFormOptions): ReactElement {
   const { student, record } = options;
@@ -65,7 +60,7 @@ export function RecordForm(options: RecordFormOptions): ReactElement {
           control={control}
           name="category"
           label={translate('records.fields.category')}
-          options={CATEGORY_OPTIONS}
+          options={RECORD_CATEGORY_OPTIONS}
         />
         <FormDateField control={control} name="date" label={translate('records.fields.date')} />
       </Card>

@@ -48,7 +48,7 @@ function SlotCard({ slot }: { slot: ResolvedSlot }): ReactElement {
     <Card tone={getSubjectTone(slot.subject)} gap={SPACING.tiny}>
       <Row wrap justify="space-between">
         <AppText variant="cardTitle">{slot.subject}</AppText>
-        <Badge variant="surface" label={translate(`students.fields.${slot.location}`)} />
+        <Badge variant="surface" label={translate(`timetables.locations.${slot.location}`)} />
       </Row>
       {details.length > 0 && <AppText>{details.join(' · ')}</AppText>}
       {slot.note !== '' && <AppText color="heading">{slot.note}</AppText>}

@@ -10,7 +10,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useMember } from '@/hooks/session/useSession';
 import { isTaughtBy } from '@/lib/access';
-import { formatEnrollment } from '@/lib/students/studentStatus';
+import { describeOwner } from '@/lib/timetables/timetableOwners';
 import type { Student } from '@/types/roster';
 
 import { GoalCountBadges } from './GoalCountBadges';
@@ -30,7 +30,7 @@ export const StudentCard = memo(function StudentCard({
         <Avatar name={student.name} />
         <Column flex gap={1}>
           <AppText variant="cardTitle">{student.name}</AppText>
-          <AppText variant="caption">{formatEnrollment(schedule, student)}</AppText>
+          <AppText variant="caption">{describeOwner(schedule, student)}</AppText>
         </Column>
         <Icon icon={ChevronRight} />
       </Row>

@@ -55,7 +55,7 @@ export function StudentFields({ control, autoFocus }: StudentFieldsProps): React
             key={kind}
             control={control}
             name={`${kind}ClassId`}
-            label={translate(`students.fields.${kind}`)}
+            label={translate(`timetables.locations.${kind}`)}
             placeholder={translate('students.fields.noClass')}
             options={classes
               .filter((schoolClass) => schoolClass.kind === kind)

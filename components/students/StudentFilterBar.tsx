@@ -28,7 +28,7 @@ function getClassOptions(classes: readonly SchoolClass[]): Option[] {
     ...sortByName(classes).map(({ id, name, kind }) => ({
       value: id,
       label: name,
-      description: translate(`students.fields.${kind}`),
+      description: translate(`timetables.locations.${kind}`),
     })),
   ];
 }

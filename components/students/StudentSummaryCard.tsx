@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/Layout';
 import { useDocument, useDocuments } from '@/hooks/data/useDocuments';
 import { useMemberName } from '@/hooks/data/useMembers';
 import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
+import { listTeacherIds } from '@/lib/access';
 import { sortByName } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
@@ -24,7 +25,7 @@ export function StudentSummaryCard({ student }: { student: Student }): ReactElem
   const getMemberName = useMemberName();
   const areGoalsLoaded = useGoalScopes([student.id]) === 'loaded';
   const staffNames = sortByName(assignedStaff).map(({ name }) => name);
-  const teacherNames = [student.ownerTeacherId, ...student.coTeacherIds].map(getMemberName);
+  const teacherNames = listTeacherIds(student).map(getMemberName);
   return (
     <Card>
       {!student.archived && (
@@ -35,8 +36,8 @@ export function StudentSummaryCard({ student }: { student: Student }): ReactElem
         </>
       )}
       <Row wrap align="flex-start">
-        <Detail label={translate('students.fields.inclusive')} value={inclusiveClass?.name} />
-        <Detail label={translate('students.fields.special')} value={specialClass?.name} />
+        <Detail label={translate('timetables.locations.inclusive')} value={inclusiveClass?.name} />
+        <Detail label={translate('timetables.locations.special')} value={specialClass?.name} />
         <Detail label={translate('students.fields.teachers')} value={teacherNames.join(', ')} />
         <Detail label={translate('students.fields.staff')} value={staffNames.join(', ')} />
         <Detail label={translate('students.fields.category')} value={student.category} />

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/Button';
 import { Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
-import { getTimetableId } from '@/lib/documents/ids';
+import { getOwnerTimetableId } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
@@ -22,7 +22,7 @@ export function StudentTimetableLinks({
 }: StudentTimetableLinksProps): ReactElement {
   const navigation = useNavigation();
   const { canWrite } = useWriteAccess(student);
-  const timetableId = getTimetableId({ semesterId, ownerType: 'student', ownerId: student.id });
+  const timetableId = getOwnerTimetableId(student, semesterId);
   return (
     <Row wrap gap={SPACING.small}>
       <Button

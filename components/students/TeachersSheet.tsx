@@ -7,7 +7,8 @@ import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
 import { Sheet } from '@/components/ui/Sheet';
 import { LIMITS } from '@/constants/limits';
-import { useMemberName, useMembers } from '@/hooks/data/useMembers';
+import { useMemberName } from '@/hooks/data/useMembers';
+import { useTeacherOptions } from '@/hooks/members/useTeacherOptions';
 import { type TeachersTarget, useSaveTeachers } from '@/hooks/students/useSaveTeachers';
 import { useDialog } from '@/hooks/ui/useDialog';
 import { useToast } from '@/hooks/ui/useToast';
@@ -28,9 +29,7 @@ export function TeachersSheet({ collection, document, onClose }: TeachersSheetPr
   const { confirm } = useDialog();
   const { showToast } = useToast();
 
-  const teacherOptions = useMembers()
-    .filter(({ role }) => role !== 'staff')
-    .map(({ userId, displayName }) => ({ value: userId, label: displayName }));
+  const teacherOptions = useTeacherOptions();
   const coTeacherIds = without(selectedIds, ownerTeacherId);
   const isOwnerChanged = ownerTeacherId !== base.ownerTeacherId;
 

@@ -7,6 +7,7 @@ import { ReadOnlyLine } from '@/components/ui/ReadOnlyLine';
 import { SPACING } from '@/constants/theme';
 import { useMemberName } from '@/hooks/data/useMembers';
 import type { ReadOnlyReason } from '@/hooks/data/useWriteAccess';
+import { listTeacherIds } from '@/lib/access';
 import { translate } from '@/locales/translate';
 import type { TeacherOwned } from '@/types/primitives';
 
@@ -22,7 +23,7 @@ interface ReadOnlyNoticeProps {
 
 export function ReadOnlyNotice({ owner, reason, isDirty }: ReadOnlyNoticeProps): ReactElement {
   const getMemberName = useMemberName();
-  const teacherIds = owner ? [owner.ownerTeacherId, ...owner.coTeacherIds] : [];
+  const teacherIds = owner ? listTeacherIds(owner) : [];
   const teacherNames = compact(teacherIds.map(getMemberName));
   const message =
     reason === 'expired'

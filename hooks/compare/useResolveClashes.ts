@@ -3,6 +3,7 @@ import { useEffect, useRef } from 'react';
 import type { Comparison } from '@/lib/compare/comparison';
 import { resolveClashes, restoreCells } from '@/lib/compare/resolution';
 import type { Placement } from '@/lib/schedule/types';
+import { getTimetableKey } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 import type { LocationType } from '@/types/primitives';
 
@@ -16,11 +17,7 @@ type ResolveAction = (clashes: readonly Placement[], location: LocationType) => 
 export function useResolveClashes({ student, semester }: Comparison): ResolveAction {
   const { showToast } = useToast();
   const saveTimetable = useSaveTimetable();
-  const base = useTimetableSnapshot({
-    semesterId: semester.id,
-    ownerType: 'student',
-    ownerId: student.id,
-  });
+  const base = useTimetableSnapshot(getTimetableKey(student, semester.id));
   const ownerName = student.name;
 
   // Undo runs after the save, so it must be based on the version that the save produced.

@@ -1,6 +1,7 @@
 import { useCallback, useMemo } from 'react';
 
 import { getFormerMemberId } from '@/lib/documents/ids';
+import { compareNames } from '@/lib/text/search';
 import type { Membership } from '@/types/school';
 
 import { useMember } from '../session/useSession';
@@ -18,7 +19,7 @@ export function useMembers(): readonly Membership[] {
           const leftAt = formerMembersById.get(getFormerMemberId(schoolId, userId))?.leftAt;
           return status === 'active' && (leftAt === undefined || leftAt < joinedAt);
         })
-        .sort((first, second) => first.displayName.localeCompare(second.displayName)),
+        .sort((first, second) => compareNames(first.displayName, second.displayName)),
     [memberships, formerMembersById],
   );
 }

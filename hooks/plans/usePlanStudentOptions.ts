@@ -1,11 +1,9 @@
-import { partition } from 'es-toolkit/array';
 import { useMemo } from 'react';
 
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useMember } from '@/hooks/session/useSession';
-import { isTaughtBy } from '@/lib/access';
 import { formatGrade } from '@/lib/format/names';
-import { sortByName } from '@/lib/text/search';
+import { sortOwnStudentsFirst } from '@/lib/students/studentFilter';
 
 /** The user's students, then all others. Archived students appear only when in `selectedIds`. */
 export function usePlanStudentOptions(
@@ -17,8 +15,10 @@ export function usePlanStudentOptions(
     const selectableStudents = students.filter(
       ({ id, archived }) => !archived || selectedIds.includes(id),
     );
-    return partition(sortByName(selectableStudents), (student) => isTaughtBy(student, userId))
-      .flat()
-      .map(({ id, name, grade }) => ({ value: id, label: name, description: formatGrade(grade) }));
+    return sortOwnStudentsFirst(selectableStudents, userId).map(({ id, name, grade }) => ({
+      value: id,
+      label: name,
+      description: formatGrade(grade),
+    }));
   }, [students, selectedIds, userId]);
 }

@@ -3,6 +3,7 @@ import { isPlainObject } from 'es-toolkit/predicate';
 import { formatDate, formatWeekday } from '@/lib/format/dates';
 import { formatShortGrade } from '@/lib/format/names';
 import { formatTime, formatTimeRange } from '@/lib/format/times';
+import { getPeriodTitle } from '@/lib/periods/periodTitle';
 import { conflicts } from '@/locales/en/conflicts';
 import { translate } from '@/locales/translate';
 import type { PeriodSpan } from '@/types/calendar';
@@ -39,7 +40,7 @@ function formatScalar(field: string, text: string, namesById: NamesById): string
 
 function formatPeriod(period: PeriodSpan & { label?: string }): string {
   return translate('fields.labeledValue', {
-    label: period.label || translate('periods.period', { number: period.number }),
+    label: getPeriodTitle(period),
     value: formatTimeRange(period),
   });
 }

@@ -8,6 +8,7 @@ import { getPlacement } from '@/lib/schedule/placement';
 import type { DocumentIndex, Schedule } from '@/lib/schedule/types';
 import { getSubjectTone } from '@/lib/subjectTone';
 import { type CellPosition, isSamePosition } from '@/lib/timetables/cellPosition';
+import { findTimetableOwner } from '@/lib/timetables/timetableOwners';
 import type { Semester } from '@/types/calendar';
 import type { Slot, TimetableKey } from '@/types/timetable';
 
@@ -50,9 +51,9 @@ function listCellEntries(
  * when the semester or the owner of `key` does not exist.
  */
 export function buildTimetableDocument(schedule: Schedule, key: TimetableKey): GridDocument | null {
-  const { semesterId, ownerType, ownerId } = key;
+  const { semesterId } = key;
   const semester = schedule.semesters.find(({ id }) => id === semesterId);
-  const owner = ownerType === 'class' ? schedule.getClass(ownerId) : schedule.getStudent(ownerId);
+  const owner = findTimetableOwner(schedule, key);
   if (!semester || !owner) return null;
 
   const bellContext = { calendar: schedule, semesterId, grade: owner.grade };

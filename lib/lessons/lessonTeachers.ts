@@ -3,7 +3,12 @@ import { uniq } from 'es-toolkit/array';
 import type { Lesson } from '@/lib/schedule/types';
 
 /** The named teacher, or else the owners of the special class and students whose slots form `lesson`. */
-export function listTeacherIds({ teacherId, schoolClass, students, slots }: Lesson): string[] {
+export function listLessonTeacherIds({
+  teacherId,
+  schoolClass,
+  students,
+  slots,
+}: Lesson): string[] {
   if (teacherId !== null) return [teacherId];
   const owners = schoolClass?.kind === 'special' ? [schoolClass, ...students] : students;
   const slotOwners = owners.filter(({ id }) =>

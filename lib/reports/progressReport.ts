@@ -2,6 +2,7 @@ import { compact } from 'es-toolkit/array';
 import { range } from 'es-toolkit/math';
 
 import { PAPER_COLORS } from '@/constants/paper';
+import { listTeacherIds } from '@/lib/access';
 import { formatDateRange } from '@/lib/format/dates';
 import { formatGrade } from '@/lib/format/names';
 import type { GoalStanding } from '@/lib/goals/standing';
@@ -62,9 +63,7 @@ export function renderProgressReport(
 ): PaperContent {
   const { startDate, endDate, recordCategories } = options;
   const period = formatDateRange(options, 'withYear');
-  const teacherNames = compact(
-    [student.ownerTeacherId, ...student.coTeacherIds].map(getMemberName),
-  );
+  const teacherNames = compact(listTeacherIds(student).map(getMemberName));
   const goalSections = standings
     .filter((standing) => isGoalIncluded(standing, options))
     .map((standing) => renderGoalSection(standing, options, getMemberName));

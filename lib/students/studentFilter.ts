@@ -1,5 +1,7 @@
+import { partition } from 'es-toolkit/array';
+
 import { isTaughtBy } from '@/lib/access';
-import { createSearchMatcher } from '@/lib/text/search';
+import { createSearchMatcher, sortByName } from '@/lib/text/search';
 import type { Student } from '@/types/roster';
 
 export const STUDENT_VIEWS = ['mine', 'all', 'archived'] as const;
@@ -29,4 +31,9 @@ export function filterStudents(
       (classId === null || [student.inclusiveClassId, student.specialClassId].includes(classId)) &&
       matchesQuery(student.name),
   );
+}
+
+/** The students of `userId`, then all others, each ordered by name. */
+export function sortOwnStudentsFirst(students: readonly Student[], userId: string): Student[] {
+  return partition(sortByName(students), (student) => isTaughtBy(student, userId)).flat();
 }

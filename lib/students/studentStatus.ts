@@ -1,25 +1,14 @@
 import { compact } from 'es-toolkit/array';
 
-import { formatGrade } from '@/lib/format/names';
 import { formatTime } from '@/lib/format/times';
-import type { Lesson, Schedule } from '@/lib/schedule/types';
+import type { Lesson } from '@/lib/schedule/types';
 import { isTimeInSpan } from '@/lib/time/clockTimes';
 import { translate } from '@/locales/translate';
 import type { ClockTime } from '@/types/primitives';
-import type { Student } from '@/types/roster';
 
 export interface StudentStatus {
   kind: 'current' | 'clash' | 'next' | 'finished' | 'noLessons';
   text: string;
-}
-
-/** Example: "Grade 3 · 3-1 · Sunflower". */
-export function formatEnrollment(schedule: Schedule, student: Student): string {
-  return compact([
-    formatGrade(student.grade),
-    schedule.getClass(student.inclusiveClassId)?.name,
-    schedule.getClass(student.specialClassId)?.name,
-  ]).join(' · ');
 }
 
 /** Excludes the staff whom only a classmate's own slot names. */
@@ -41,7 +30,7 @@ function formatLesson(lesson: Lesson, studentId: string, viewerStaffId: string |
   const names = listStaffNames(lesson, studentId, viewerStaffId).join(', ');
   return compact([
     subject,
-    room || schoolClass?.name || translate(`students.fields.${location}`),
+    room || schoolClass?.name || translate(`timetables.locations.${location}`),
     names && translate('students.now.withStaff', { names }),
   ]).join(' · ');
 }

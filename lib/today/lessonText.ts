@@ -9,7 +9,7 @@ import { translate } from '@/locales/translate';
 
 /** `subject` is empty when a staff member cannot read the class slot that defines it. */
 export function getLessonTitle({ subject, location }: Lesson): string {
-  return subject || translate(`today.lesson.${location}`);
+  return subject || translate(`timetables.locations.${location}`);
 }
 
 /** Example: "Mina, Owen · Room 104 · with Rosa". */

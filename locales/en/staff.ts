@@ -15,7 +15,6 @@ export const staff = {
     emptyTitle: 'No support staff yet',
     emptyMessage:
       'Add your aides to see where each of them is all week. They don’t need an account.',
-    period: 'Period %{number}',
     free: 'Free: %{names}',
     nobodyFree: 'No one is free',
     unlinkedAccounts: {

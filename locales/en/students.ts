@@ -56,8 +56,6 @@ export const students = {
     nameRequired: 'Enter the student’s name.',
     grade: 'Grade',
     gradeRequired: 'Choose a grade.',
-    inclusive: 'Inclusive class',
-    special: 'Special class',
     noClass: 'No class yet',
     noClassesHint: 'Add classes in the Timetables tab. You can choose one later.',
     category: 'Disability category',

@@ -22,8 +22,6 @@ export const today = {
     clear: 'Show all',
   },
   lesson: {
-    inclusive: 'Inclusive class',
-    special: 'Special class',
     withStaff: 'with %{names}',
     clash: { one: 'Clash: %{names} is in two places', other: 'Clash: %{names} are in two places' },
   },

@@ -4,6 +4,7 @@ import { isEqual, isNotNil } from 'es-toolkit/predicate';
 import { type DocumentSnapshot, Filter, Timestamp } from 'firebase-admin/firestore';
 import type { Change } from 'firebase-functions/firestore';
 
+import { listTeacherIds } from '@/lib/access';
 import { translate } from '@/locales/translate';
 import type { PushSender } from '@/services/pushChannel';
 import type { Slot, Timetable } from '@/types/timetable';
@@ -106,7 +107,7 @@ function readRecipientIds(
 
     const ownerCollection = timetable.ownerType === 'student' ? 'students' : 'schoolClasses';
     const owner = await findSchoolDocument(scope, ownerCollection, timetable.ownerId);
-    const teacherIds = owner ? [owner.ownerTeacherId, ...owner.coTeacherIds] : [];
+    const teacherIds = owner ? listTeacherIds(owner) : [];
     return without([...teacherIds, ...staffUserIds], timetable.updatedBy);
   });
 }

@@ -9,11 +9,12 @@ import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
 import { formatShortNames } from '@/lib/format/shortNames';
 import { formatTimeRange } from '@/lib/format/times';
+import { getPeriodTitle } from '@/lib/periods/periodTitle';
 import type { PeriodCoverage } from '@/lib/staff/dayCoverage';
 import { translate } from '@/locales/translate';
 
 export function PeriodHeader({ period, staffLessons, freeStaff }: PeriodCoverage): ReactElement {
-  const title = period.label || translate('staff.overview.period', { number: period.number });
+  const title = getPeriodTitle(period);
   const names = formatShortNames(
     freeStaff,
     staffLessons.map(({ staff }) => staff),

@@ -7,7 +7,7 @@ import { FormSelectField } from '@/components/forms/FormSelectField';
 import { FormTextField } from '@/components/forms/FormTextField';
 import { LIMITS } from '@/constants/limits';
 import { useDocuments } from '@/hooks/data/useDocuments';
-import { useMembers } from '@/hooks/data/useMembers';
+import { useTeacherOptions } from '@/hooks/members/useTeacherOptions';
 import { sortByName } from '@/lib/text/search';
 import { getLocationOptions } from '@/lib/timetables/locationOptions';
 import type { SlotContent } from '@/lib/timetables/slotDrafts';
@@ -25,9 +25,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
   const { control } = props;
   const isInherited = useWatch({ control, name: 'inherited' });
   const staff = useDocuments('staff');
-  const teacherOptions = useMembers()
-    .filter(({ role }) => role !== 'staff')
-    .map(({ userId, displayName }) => ({ value: userId, label: displayName }));
+  const teacherOptions = useTeacherOptions();
   const staffOptions = useMemo(
     () => sortByName(staff).map(({ id, name }) => ({ value: id, label: name })),
     [staff],

@@ -1,6 +1,6 @@
 import { compact, uniq } from 'es-toolkit/array';
 
-import { isTaughtBy } from '@/lib/access';
+import { isTaughtBy, listTeacherIds } from '@/lib/access';
 import type { CollectionName } from '@/types/collections';
 import type { Membership } from '@/types/school';
 
@@ -48,10 +48,7 @@ function planTeacherScopes(
     isTaughtBy(schoolClass, userId),
   );
   // A plan's students can change but its author cannot, so plans are synced by author.
-  const planAuthorIds = uniq([
-    userId,
-    ...students.flatMap((student) => [student.ownerTeacherId, ...student.coTeacherIds]),
-  ]);
+  const planAuthorIds = uniq([userId, ...students.flatMap(listTeacherIds)]);
   return {
     coreScopes: [
       ...createScopes(role === 'admin' ? ['students', 'inviteCodes'] : ['students'], { schoolId }),
