@@ -1,9 +1,7 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { translate } from '@/locales/translate';
 
 interface AreaFallbackProps {
@@ -13,17 +11,13 @@ interface AreaFallbackProps {
 
 export function AreaFallback({ hasFailed, onRetry }: AreaFallbackProps): ReactElement {
   return (
-    <Screen title={translate('common.appName')}>
-      {hasFailed ? (
-        <EmptyState
-          icon={CloudOff}
-          title={translate('navigation.loadFailedTitle')}
-          message={translate('navigation.loadFailedMessage')}
-          action={{ label: translate('common.retry'), onPress: onRetry }}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <NotFoundScreen
+      screenTitle={translate('common.appName')}
+      isLoading={!hasFailed}
+      icon={CloudOff}
+      title={translate('navigation.loadFailedTitle')}
+      message={translate('navigation.loadFailedMessage')}
+      action={{ label: translate('common.retry'), onPress: onRetry }}
+    />
   );
 }

@@ -3,9 +3,7 @@ import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 
 import { StaffDetail } from '@/components/staff/detail/StaffDetail';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { useDocument } from '@/hooks/data/useDocuments';
 import { useHasSchoolLoaded } from '@/hooks/data/useHasSchoolLoaded';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
@@ -20,17 +18,13 @@ export function StaffDetailScreen(): ReactElement {
 
   if (staff && hasSchoolLoaded) return <StaffDetail staff={staff} onRemoved={openOverview} />;
   return (
-    <Screen title={translate('staff.title')}>
-      {hasSchoolLoaded ? (
-        <EmptyState
-          icon={UserSearch}
-          title={translate('staff.notFound.title')}
-          message={translate('staff.notFound.message')}
-          action={{ label: translate('staff.notFound.action'), onPress: openOverview }}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <NotFoundScreen
+      screenTitle={translate('staff.title')}
+      isLoading={!hasSchoolLoaded}
+      icon={UserSearch}
+      title={translate('staff.notFound.title')}
+      message={translate('staff.notFound.message')}
+      action={{ label: translate('staff.notFound.action'), onPress: openOverview }}
+    />
   );
 }

@@ -2,9 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { type ReactElement, useState } from 'react';
 
 import { ClassForm } from '@/components/classes/ClassForm';
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { useDocument } from '@/hooks/data/useDocuments';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
@@ -20,16 +18,12 @@ export function ClassEditorScreen(): ReactElement {
   if (!classId) return <ClassForm timetableSemesterId={timetableSemesterId} />;
   if (baseClass?.id === classId) return <ClassForm key={classId} baseClass={baseClass} />;
   return (
-    <Screen title={translate('classes.title')}>
-      {isSchoolLoaded ? (
-        <EmptyState
-          icon={SearchX}
-          title={translate('classes.notFound')}
-          message={translate('refusals.notFound')}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <NotFoundScreen
+      screenTitle={translate('classes.title')}
+      isLoading={!isSchoolLoaded}
+      icon={SearchX}
+      title={translate('classes.notFound')}
+      message={translate('refusals.notFound')}
+    />
   );
 }

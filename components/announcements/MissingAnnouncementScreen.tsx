@@ -2,9 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { useIsOffline } from '@/hooks/data/useSyncStatus';
 import { useDelayedFlag } from '@/hooks/useDelayedFlag';
@@ -19,23 +17,19 @@ export function MissingAnnouncementScreen(): ReactElement {
   const isOffline = useIsOffline();
   const hasTimedOut = useDelayedFlag(useIsSchoolLoaded(), SYNC_TIMEOUT_MS);
   return (
-    <Screen title={translate('announcements.detailTitle')}>
-      {hasTimedOut ? (
-        <EmptyState
-          icon={MegaphoneOff}
-          tone="pink"
-          title={translate('announcements.notFound.title')}
-          message={translate(
-            isOffline ? 'announcements.notFound.offlineMessage' : 'announcements.notFound.message',
-          )}
-          action={{
-            label: translate('announcements.notFound.action'),
-            onPress: () => navigation.dispatch(StackActions.popTo('Announcements')),
-          }}
-        />
-      ) : (
-        <LoadingState />
+    <NotFoundScreen
+      screenTitle={translate('announcements.detailTitle')}
+      isLoading={!hasTimedOut}
+      icon={MegaphoneOff}
+      tone="pink"
+      title={translate('announcements.notFound.title')}
+      message={translate(
+        isOffline ? 'announcements.notFound.offlineMessage' : 'announcements.notFound.message',
       )}
-    </Screen>
+      action={{
+        label: translate('announcements.notFound.action'),
+        onPress: () => navigation.dispatch(StackActions.popTo('Announcements')),
+      }}
+    />
   );
 }

@@ -1,9 +1,7 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { useGoBack } from '@/hooks/ui/useGoBack';
 import { translate } from '@/locales/translate';
 
@@ -16,17 +14,13 @@ interface LessonFallbackProps {
 export function LessonFallback({ area, isLoading }: LessonFallbackProps): ReactElement {
   const goBack = useGoBack();
   return (
-    <Screen title={translate(`${area}.title`)}>
-      {isLoading ? (
-        <LoadingState />
-      ) : (
-        <EmptyState
-          icon={CalendarSearch}
-          title={translate(`${area}.notFound.title`)}
-          message={translate(`${area}.notFound.message`)}
-          action={{ label: translate('lessons.notFound.action'), onPress: goBack }}
-        />
-      )}
-    </Screen>
+    <NotFoundScreen
+      screenTitle={translate(`${area}.title`)}
+      isLoading={isLoading}
+      icon={CalendarSearch}
+      title={translate(`${area}.notFound.title`)}
+      message={translate(`${area}.notFound.message`)}
+      action={{ label: translate('lessons.notFound.action'), onPress: goBack }}
+    />
   );
 }

@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import UserSearch from 'lucide-react-native/icons/user-search';
 import type { ReactElement } from 'react';
 
-import { EmptyState } from '@/components/ui/EmptyState';
-import { LoadingState } from '@/components/ui/LoadingState';
-import { Screen } from '@/components/ui/Screen';
+import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { translate } from '@/locales/translate';
 
@@ -13,20 +11,16 @@ export function MissingStudentScreen(): ReactElement {
   const navigation = useNavigation();
   const isSchoolLoaded = useIsSchoolLoaded();
   return (
-    <Screen title={translate('students.profile.title')}>
-      {isSchoolLoaded ? (
-        <EmptyState
-          icon={UserSearch}
-          title={translate('students.notFound.title')}
-          message={translate('students.notFound.message')}
-          action={{
-            label: translate('students.notFound.action'),
-            onPress: () => navigation.navigate('Tabs', { screen: 'Students' }, { pop: true }),
-          }}
-        />
-      ) : (
-        <LoadingState />
-      )}
-    </Screen>
+    <NotFoundScreen
+      screenTitle={translate('students.profile.title')}
+      isLoading={!isSchoolLoaded}
+      icon={UserSearch}
+      title={translate('students.notFound.title')}
+      message={translate('students.notFound.message')}
+      action={{
+        label: translate('students.notFound.action'),
+        onPress: () => navigation.navigate('Tabs', { screen: 'Students' }, { pop: true }),
+      }}
+    />
   );
 }
