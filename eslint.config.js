@@ -114,6 +114,10 @@ module.exports = defineConfig([
     layer.map((directory) => restrictLayerImports(directory, layerIndex)),
   ),
   {
+    files: ['app/navigation/areaChunk.ts'],
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  {
     files: ['test/**/*.{ts,tsx}'],
     rules: {
       // jest.mock factories are hoisted above imports, so they load modules with require.

@@ -1,11 +1,12 @@
+import { importArea } from '@/app/navigation/importArea';
 import { createLazyArea } from '@/app/navigation/lazyArea';
 import type { MemberRoute } from '@/app/navigation/routeDefinition';
 import { ROLES } from '@/constants/enums';
 
 const { createScreen } = createLazyArea(async () => {
   const { startDeviceSchedule, NotificationSettingsScreen, WidgetsScreen } =
-    await import('./screens');
-  // In a browser, reminders start when this chunk is prefetched after sign-in. On a phone they
+    await importArea('notifications');
+  // In a browser, reminders start when this area is prefetched after sign-in. On a phone they
   // started at launch, and the call has no effect.
   startDeviceSchedule();
   return { NotificationSettingsScreen, WidgetsScreen };

@@ -1,8 +1,9 @@
+import { importArea } from '@/app/navigation/importArea';
 import { createLazyArea } from '@/app/navigation/lazyArea';
 import type { MemberRoute } from '@/app/navigation/routeDefinition';
 import { TEACHING_ROLES } from '@/constants/enums';
 
-const { createScreen } = createLazyArea(() => import('./screens'));
+const { createScreen } = createLazyArea(() => importArea('staff'));
 
 export const staffRoutes: MemberRoute[] = [
   {

@@ -1,10 +1,11 @@
+import { importArea } from '@/app/navigation/importArea';
 import { createLazyArea } from '@/app/navigation/lazyArea';
 import type { MemberRoute } from '@/app/navigation/routeDefinition';
 import { ROLES, TEACHING_ROLES } from '@/constants/enums';
 
-const listArea = createLazyArea(() => import('./screens'));
-// A separate chunk, so that the list opens without the gesture library.
-const editorArea = createLazyArea(() => import('./TimetableEditorScreen'));
+const listArea = createLazyArea(() => importArea('timetables'));
+// A separate area, so that the list opens without evaluating the gesture library.
+const editorArea = createLazyArea(() => importArea('timetableEditor'));
 
 export const timetableRoutes: MemberRoute[] = [
   {
