@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
-import type { ReactElement, ReactNode } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -25,7 +26,8 @@ interface GoalCardProps {
   children?: ReactNode;
 }
 
-export function GoalCard({ standing, studentName, children }: GoalCardProps): ReactElement {
+/** Props are compared by value, so a score renders only the card of its goal. */
+export const GoalCard = memo(function GoalCard({ standing, studentName, children }: GoalCardProps): ReactElement {
   const navigation = useNavigation();
   const today = useSchoolDate();
   const { goal, attention, latestEvaluation, unscoredDayCount } = standing;
@@ -62,6 +64,6 @@ export function GoalCard({ standing, studentName, children }: GoalCardProps): Re
       {children}
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({ footer: { marginTop: SPACING.small } });

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -14,7 +14,7 @@ import { translate } from '@/locales/translate';
 
 import { GoalChart } from './GoalChart';
 
-export function GoalChartCard({
+export const GoalChartCard = memo(function GoalChartCard({
   standing: { goal, evaluations },
 }: {
   standing: GoalStanding;
@@ -49,6 +49,6 @@ export function GoalChartCard({
       <GoalChart goal={goal} evaluations={evaluations} range={range} />
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ ranges: { maxWidth: '100%' } });

@@ -1,3 +1,4 @@
+import { isEqual } from 'es-toolkit/predicate';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
@@ -80,6 +81,7 @@ interface HistoryItemProps extends Pick<GoalHistoryListProps, 'student' | 'onEdi
   isLast: boolean;
 }
 
+/** Props are compared by value, so a new evaluation renders only its own row. */
 const HistoryItem = memo(function HistoryItem({
   student,
   goal,
@@ -100,7 +102,7 @@ const HistoryItem = memo(function HistoryItem({
       )}
     </View>
   );
-});
+}, isEqual);
 
 const useStyles = createStyles(({ colors }) => ({
   header: { marginBottom: SPACING.small },

@@ -1,7 +1,7 @@
 import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -23,7 +23,7 @@ const TREND_APPEARANCE = {
   declining: { tone: 'warning', icon: TrendingDown },
 } as const;
 
-export function GoalSummaryCard({ standing }: { standing: GoalStanding }): ReactElement {
+export const GoalSummaryCard = memo(function GoalSummaryCard({ standing }: { standing: GoalStanding }): ReactElement {
   const today = useSchoolDate();
   const { goal, trend } = standing;
   return (
@@ -43,6 +43,6 @@ export function GoalSummaryCard({ standing }: { standing: GoalStanding }): React
       </Row>
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ badges: { marginTop: SPACING.tiny } });

@@ -1,5 +1,5 @@
 import UserRound from 'lucide-react-native/icons/user-round';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -11,7 +11,7 @@ import type { GridCell } from '@/lib/timetables/gridCells';
 import { translate } from '@/locales/translate';
 
 /** Explains the `isFaint`, `isSpecial` and `hasStaff` marks that occur in `cells`. */
-export function GridLegend({ cells }: { cells: readonly GridCell[] }): ReactElement | null {
+export const GridLegend = memo(function GridLegend({ cells }: { cells: readonly GridCell[] }): ReactElement | null {
   const styles = useStyles();
   const hasFaintCell = cells.some((cell) => cell.isFaint);
   const hasSpecialCell = cells.some((cell) => cell.isSpecial);
@@ -36,7 +36,7 @@ export function GridLegend({ cells }: { cells: readonly GridCell[] }): ReactElem
       )}
     </Row>
   );
-}
+});
 
 function LegendItem({ label, children }: { label: string; children: ReactNode }): ReactElement {
   return (

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
@@ -31,7 +31,7 @@ const MIN_WINDOW_WIDTH_FOR_TIMES = 360;
 const WIDE_ROW_HEIGHT = 58;
 
 /** A card with weekday columns and period rows. `renderCell` supplies each cell. */
-export function WeekGridLayout({
+export const WeekGridLayout = memo(function WeekGridLayout({
   label,
   showsTitle,
   showsTimes,
@@ -80,7 +80,7 @@ export function WeekGridLayout({
       ))}
     </Card>
   );
-}
+});
 
 function HeaderText(props: AppTextProps): ReactElement {
   return (

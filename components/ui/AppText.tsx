@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { mapValues } from 'es-toolkit/object';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { type ColorName, FONTS, type ToneName } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
-import { useTheme } from '@/hooks/ui/useTheme';
 
 export type TextVariant = keyof ReturnType<typeof useStyles>;
 
@@ -18,7 +18,7 @@ export interface AppTextProps extends TextProps {
   flex?: boolean;
 }
 
-export function AppText({
+export const AppText = memo(function AppText({
   variant = 'body',
   color,
   tone,
@@ -29,22 +29,36 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const styles = useStyles();
-  const { colors, tones } = useTheme();
+  const colorStyles = useColorStyles();
+  const toneStyles = useToneStyles();
   return (
     <Text
       {...textProps}
       style={[
         styles[variant],
-        color && { color: colors[color] },
-        tone && { color: tones[tone].accent },
-        weight && { fontFamily: FONTS[weight] },
-        align && { textAlign: align },
-        flex && { flex: 1 },
+        color && colorStyles[color],
+        tone && toneStyles[tone],
+        weight && weightStyles[weight],
+        align && layoutStyles[align],
+        flex && layoutStyles.flex,
         style,
       ]}
     />
   );
-}
+});
+
+const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
+
+const useToneStyles = createStyles(({ tones }) => mapValues(tones, ({ accent }) => ({ color: accent })));
+
+const weightStyles = StyleSheet.create(mapValues(FONTS, (fontFamily) => ({ fontFamily })));
+
+const layoutStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+  flex: { flex: 1 },
+});
 
 const useStyles = createStyles(({ colors }) => ({
   display: {

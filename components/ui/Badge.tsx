@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { RADII, SPACING, type ToneName } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
@@ -17,7 +17,7 @@ interface BadgeProps {
   variant?: 'tinted' | 'surface' | 'solid';
 }
 
-export function Badge({
+export const Badge = memo(function Badge({
   label,
   tone = 'neutral',
   icon,
@@ -38,7 +38,7 @@ export function Badge({
       </Row>
     </Row>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   badge: { paddingHorizontal: 10, paddingVertical: SPACING.tiny, borderRadius: RADII.input },

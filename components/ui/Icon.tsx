@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import type { ColorName, ToneName } from '@/constants/theme';
@@ -13,11 +13,11 @@ interface IconProps {
   tone?: ToneName;
 }
 
-export function Icon({ icon: Glyph, size = 20, color = 'caption', tone }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'caption', tone }: IconProps): ReactElement {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={tone ? tones[tone].accent : colors[color]} />
     </View>
   );
-}
+});

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { RADII, SIZES, type ToneName } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -16,7 +16,7 @@ interface IconBoxProps {
   size?: number;
 }
 
-export function IconBox({
+export const IconBox = memo(function IconBox({
   icon,
   text,
   tone = 'brand',
@@ -50,4 +50,4 @@ export function IconBox({
       )}
     </Column>
   );
-}
+});

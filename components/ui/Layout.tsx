@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
 
@@ -26,7 +26,7 @@ export function Column({
   return (
     <View
       {...viewProps}
-      style={[{ gap, alignItems: align, justifyContent: justify }, flex && { flex: 1 }, style]}
+      style={[{ gap, alignItems: align, justifyContent: justify }, flex && styles.flex, style]}
     />
   );
 }
@@ -36,7 +36,13 @@ export function Row({ align = 'center', wrap, style, ...columnProps }: RowProps)
     <Column
       {...columnProps}
       align={align}
-      style={[{ flexDirection: 'row' }, wrap && { flexWrap: 'wrap' }, style]}
+      style={[styles.row, wrap && styles.wrap, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  flex: { flex: 1 },
+  row: { flexDirection: 'row' },
+  wrap: { flexWrap: 'wrap' },
+});

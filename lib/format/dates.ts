@@ -1,4 +1,4 @@
-import { addDays, type DateRange, getDaysBetween } from '@/lib/time/dates';
+import { type DateRange, getDaysBetween } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';
 import type { IsoDate, Weekday } from '@/types/primitives';
 
@@ -6,7 +6,8 @@ import { type FormatName, getFormatter } from './formatters';
 
 export type DateFormat = Exclude<FormatName, 'time'>;
 
-const REFERENCE_SUNDAY: IsoDate = '2023-01-01';
+/** Starts on a Monday, so its first days are numbered like the weekdays. */
+const REFERENCE_MONTH = '2024-01';
 
 export function formatDate(date: IsoDate, format: DateFormat = 'short'): string {
   return getFormatter(format).format(new Date(`${date}T00:00:00Z`));
@@ -34,7 +35,7 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate, format?: DateF
 
 export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'long'): string {
   return formatDate(
-    addDays(REFERENCE_SUNDAY, weekday),
+    `${REFERENCE_MONTH}-0${weekday}`,
     length === 'short' ? 'weekdayShort' : 'weekdayLong',
   );
 }

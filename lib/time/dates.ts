@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { range } from 'es-toolkit/math';
 import moment, { type Moment } from 'moment';
 
@@ -44,9 +45,9 @@ export function getDaysBetween(startDate: IsoDate, endDate: IsoDate): number {
 }
 
 /** Null on Saturday and Sunday. */
-export function getWeekday(date: IsoDate): Weekday | null {
-  return WEEKDAYS[parseDate(date).isoWeekday() - 1] ?? null;
-}
+export const getWeekday = memoize(
+  (date: IsoDate): Weekday | null => WEEKDAYS[parseDate(date).isoWeekday() - 1] ?? null,
+);
 
 /** The Monday of the Monday-to-Sunday week that contains `date`. */
 export function getWeekStart(date: IsoDate): IsoDate {

@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit/array';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -8,6 +8,7 @@ import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { type CellPosition, getCellKey, isSamePosition } from '@/lib/timetables/cellPosition';
 import type { GridCell } from '@/lib/timetables/gridCells';
+import { addUnresolvedCells } from '@/lib/timetables/timetableWeek';
 
 import { WeekGridLayout, type WeekGridLayoutProps } from '../WeekGridLayout';
 import { DraggedCell } from './DraggedCell';
@@ -23,13 +24,14 @@ export function EditableGrid({ editor, cells, ...layoutProps }: EditableGridProp
   const isWide = useIsWide();
   const [gridView, setGridView] = useState<View | null>(null);
   const { gesture, registerCell, drag, offset } = useCellDrag(gridView, dispatch);
-  const cellsByKey = keyBy(cells, getCellKey);
-  const filledCellKeys = new Set(state.slots.map(getCellKey));
+  const { slots } = state;
+  const cellsByKey = useMemo(() => keyBy(addUnresolvedCells(cells, slots), getCellKey), [cells, slots]);
+  const filledCellKeys = useMemo(() => new Set(slots.map(getCellKey)), [slots]);
   const moveSource = state.mode.kind === 'move' ? state.mode.source : undefined;
   const highlightedPosition = drag ? drag.target?.position : moveSource;
 
-  function renderCell(position: CellPosition): ReactElement {
-    return (
+  // Memoized, so that opening or closing a sheet does not render the grid.
+  const renderCell = useCallback((position: CellPosition): ReactElement => (
       <EditableCell
         position={position}
         cell={cellsByKey[getCellKey(position)]}
@@ -42,8 +44,7 @@ export function EditableGrid({ editor, cells, ...layoutProps }: EditableGridProp
         registerCell={registerCell}
         dispatch={dispatch}
       />
-    );
-  }
+    ), [cellsByKey, filledCellKeys, drag, highlightedPosition, isWide, registerCell, dispatch]);
 
   return (
     <View ref={setGridView} collapsable={false} style={isSaving && styles.locked}>

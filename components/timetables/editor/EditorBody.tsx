@@ -9,7 +9,7 @@ import type { TimetableEditor } from '@/hooks/timetables/useTimetableEditor';
 import { getTimetableId } from '@/lib/documents/ids';
 import { buildPreviewSlots } from '@/lib/timetables/slotDrafts';
 import type { TimetableOwner } from '@/lib/timetables/timetableOwners';
-import { addUnresolvedCells, buildTimetableWeek } from '@/lib/timetables/timetableWeek';
+import { buildTimetableWeek } from '@/lib/timetables/timetableWeek';
 import { translate } from '@/locales/translate';
 
 import { GridLegend } from '../GridLegend';
@@ -58,7 +58,7 @@ export function EditorBody({ editor, owner, onStartFrom }: EditorBodyProps): Rea
         <EditableGrid
           {...layoutProps}
           editor={editor}
-          cells={addUnresolvedCells(week.cells, slots)}
+          cells={week.cells}
         />
       ) : (
         <ReadOnlyGrid {...layoutProps} week={week} />
