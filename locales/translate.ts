@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import { I18n, type TranslateOptions } from 'i18n-js';
 
 import { en } from './en';
@@ -18,7 +19,9 @@ const i18n = new I18n({ en });
 i18n.interpolate = (_i18n: I18n, message: string, values: TranslateOptions): string =>
   message.replace(/%\{(\w+)\}/g, (_placeholder: string, name: string) => String(values[name]));
 
+const translateStaticText = memoize((key: TranslationKey): string => i18n.t(key));
+
 /** `values.count` selects the plural form. */
 export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
-  return i18n.t(key, values);
+  return values ? i18n.t(key, values) : translateStaticText(key);
 }

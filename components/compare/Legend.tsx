@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { WeekGridCell } from '@/components/timetables/WeekGridCell';
@@ -9,7 +9,7 @@ import { translate } from '@/locales/translate';
 
 const LEGEND_MARKERS = ['shaded', 'faint', 'clash'] as const;
 
-export function Legend(): ReactElement {
+export const Legend = memo(function Legend(): ReactElement {
   return (
     <Row wrap justify="center" gap={10}>
       {LEGEND_MARKERS.map((marker) => (
@@ -22,6 +22,6 @@ export function Legend(): ReactElement {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ swatch: { width: 26, height: 24 } });

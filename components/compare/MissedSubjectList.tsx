@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -15,7 +16,7 @@ interface MissedSubjectListProps {
   missedSubjects: readonly MissedSubject[];
 }
 
-export function MissedSubjectList({
+export const MissedSubjectList = memo(function MissedSubjectList({
   studentName,
   missedSubjects,
 }: MissedSubjectListProps): ReactElement {
@@ -47,4 +48,4 @@ export function MissedSubjectList({
       ))}
     </ListCard>
   );
-}
+}, isEqual);

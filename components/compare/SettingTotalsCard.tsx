@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -15,7 +16,11 @@ const SETTING_COLORS: Record<Setting, ColorName> = {
   clash: 'clash',
 };
 
-export function SettingTotalsCard({ totals }: { totals: readonly SettingTotal[] }): ReactElement {
+export const SettingTotalsCard = memo(function SettingTotalsCard({
+  totals,
+}: {
+  totals: readonly SettingTotal[];
+}): ReactElement {
   const { colors } = useTheme();
   return (
     <Card role="group" aria-label={translate('compare.summary.title')}>
@@ -53,7 +58,7 @@ export function SettingTotalsCard({ totals }: { totals: readonly SettingTotal[] 
       </Row>
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   total: { flexGrow: 1, flexBasis: 76, paddingLeft: SPACING.small, borderLeftWidth: 3 },

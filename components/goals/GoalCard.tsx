@@ -27,7 +27,11 @@ interface GoalCardProps {
 }
 
 /** Props are compared by value, so a score renders only the card of its goal. */
-export const GoalCard = memo(function GoalCard({ standing, studentName, children }: GoalCardProps): ReactElement {
+export const GoalCard = memo(function GoalCard({
+  standing,
+  studentName,
+  children,
+}: GoalCardProps): ReactElement {
   const navigation = useNavigation();
   const today = useSchoolDate();
   const { goal, attention, latestEvaluation, unscoredDayCount } = standing;

@@ -23,7 +23,11 @@ const TREND_APPEARANCE = {
   declining: { tone: 'warning', icon: TrendingDown },
 } as const;
 
-export const GoalSummaryCard = memo(function GoalSummaryCard({ standing }: { standing: GoalStanding }): ReactElement {
+export const GoalSummaryCard = memo(function GoalSummaryCard({
+  standing,
+}: {
+  standing: GoalStanding;
+}): ReactElement {
   const today = useSchoolDate();
   const { goal, trend } = standing;
   return (

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 
 import { WeekGrid } from '@/components/timetables/WeekGrid';
 import { Banner } from '@/components/ui/Banner';
@@ -21,7 +21,7 @@ interface StaffWeekGridProps {
 }
 
 /** One staff member's week, below a description of its clashes. */
-export function StaffWeekGrid({
+export const StaffWeekGrid = memo(function StaffWeekGrid({
   label,
   week,
   semester,
@@ -56,4 +56,4 @@ export function StaffWeekGrid({
       )}
     </>
   );
-}
+});

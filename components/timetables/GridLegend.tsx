@@ -11,7 +11,11 @@ import type { GridCell } from '@/lib/timetables/gridCells';
 import { translate } from '@/locales/translate';
 
 /** Explains the `isFaint`, `isSpecial` and `hasStaff` marks that occur in `cells`. */
-export const GridLegend = memo(function GridLegend({ cells }: { cells: readonly GridCell[] }): ReactElement | null {
+export const GridLegend = memo(function GridLegend({
+  cells,
+}: {
+  cells: readonly GridCell[];
+}): ReactElement | null {
   const styles = useStyles();
   const hasFaintCell = cells.some((cell) => cell.isFaint);
   const hasSpecialCell = cells.some((cell) => cell.isSpecial);

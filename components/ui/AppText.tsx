@@ -49,7 +49,9 @@ export const AppText = memo(function AppText({
 
 const useColorStyles = createStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
 
-const useToneStyles = createStyles(({ tones }) => mapValues(tones, ({ accent }) => ({ color: accent })));
+const useToneStyles = createStyles(({ tones }) =>
+  mapValues(tones, ({ accent }) => ({ color: accent })),
+);
 
 const weightStyles = StyleSheet.create(mapValues(FONTS, (fontFamily) => ({ fontFamily })));
 

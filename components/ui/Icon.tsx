@@ -13,7 +13,12 @@ interface IconProps {
   tone?: ToneName;
 }
 
-export const Icon = memo(function Icon({ icon: Glyph, size = 20, color = 'caption', tone }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'caption',
+  tone,
+}: IconProps): ReactElement {
   const { colors, tones } = useTheme();
   return (
     <View aria-hidden>

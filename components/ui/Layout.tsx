@@ -32,13 +32,7 @@ export function Column({
 }
 
 export function Row({ align = 'center', wrap, style, ...columnProps }: RowProps): ReactElement {
-  return (
-    <Column
-      {...columnProps}
-      align={align}
-      style={[styles.row, wrap && styles.wrap, style]}
-    />
-  );
+  return <Column {...columnProps} align={align} style={[styles.row, wrap && styles.wrap, style]} />;
 }
 
 const styles = StyleSheet.create({

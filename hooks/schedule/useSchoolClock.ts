@@ -30,8 +30,5 @@ export function useSchoolClock(): ZonedDateTime {
 /** The current date in the school's zone. The clock re-renders it only when the date changes. */
 export function useSchoolDate(): IsoDate {
   const { timeZone } = useSchool();
-  return useSyncExternalStore(
-    subscribeToClock,
-    () => getCurrentDate(timeZone),
-  );
+  return useSyncExternalStore(subscribeToClock, () => getCurrentDate(timeZone));
 }

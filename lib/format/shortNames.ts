@@ -18,11 +18,14 @@ export function formatShortNames(
   people: readonly NamedPerson[],
   peers: readonly NamedPerson[] = [],
 ): string {
-  const candidates = [...people, ...peers];
+  const candidates = [...people, ...peers].map(({ id, name }) => ({
+    id,
+    shortName: getShortName(name),
+  }));
   const names = people.map(({ id, name }) => {
     const shortName = getShortName(name);
     const isAmbiguous = candidates.some(
-      (other) => other.id !== id && getShortName(other.name) === shortName,
+      (other) => other.id !== id && other.shortName === shortName,
     );
     return isAmbiguous ? name : shortName;
   });

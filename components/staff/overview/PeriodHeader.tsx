@@ -1,5 +1,5 @@
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,7 +13,11 @@ import { getPeriodTitle } from '@/lib/periods/periodTitle';
 import type { PeriodCoverage } from '@/lib/staff/dayCoverage';
 import { translate } from '@/locales/translate';
 
-export function PeriodHeader({ period, staffLessons, freeStaff }: PeriodCoverage): ReactElement {
+export const PeriodHeader = memo(function PeriodHeader({
+  period,
+  staffLessons,
+  freeStaff,
+}: PeriodCoverage): ReactElement {
   const title = getPeriodTitle(period);
   const names = formatShortNames(
     freeStaff,
@@ -33,6 +37,6 @@ export function PeriodHeader({ period, staffLessons, freeStaff }: PeriodCoverage
       </Row>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({ header: { paddingTop: SPACING.tiny, paddingBottom: 10 } });

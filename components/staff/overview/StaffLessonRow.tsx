@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
@@ -22,7 +22,7 @@ interface StaffLessonRowProps extends StaffLesson {
   period: TimeSpan;
 }
 
-export function StaffLessonRow({
+export const StaffLessonRow = memo(function StaffLessonRow({
   staff,
   lesson,
   hasClash,
@@ -60,7 +60,7 @@ export function StaffLessonRow({
       <AppText numberOfLines={3}>{details.join(' · ')}</AppText>
     </Card>
   );
-}
+});
 
 const useStyles = createStyles(({ colors }) => ({
   card: { paddingVertical: 10, marginBottom: SPACING.small, borderRadius: RADII.button },

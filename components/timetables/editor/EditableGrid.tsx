@@ -25,13 +25,17 @@ export function EditableGrid({ editor, cells, ...layoutProps }: EditableGridProp
   const [gridView, setGridView] = useState<View | null>(null);
   const { gesture, registerCell, drag, offset } = useCellDrag(gridView, dispatch);
   const { slots } = state;
-  const cellsByKey = useMemo(() => keyBy(addUnresolvedCells(cells, slots), getCellKey), [cells, slots]);
+  const cellsByKey = useMemo(
+    () => keyBy(addUnresolvedCells(cells, slots), getCellKey),
+    [cells, slots],
+  );
   const filledCellKeys = useMemo(() => new Set(slots.map(getCellKey)), [slots]);
   const moveSource = state.mode.kind === 'move' ? state.mode.source : undefined;
   const highlightedPosition = drag ? drag.target?.position : moveSource;
 
   // Memoized, so that opening or closing a sheet does not render the grid.
-  const renderCell = useCallback((position: CellPosition): ReactElement => (
+  const renderCell = useCallback(
+    (position: CellPosition): ReactElement => (
       <EditableCell
         position={position}
         cell={cellsByKey[getCellKey(position)]}
@@ -44,7 +48,9 @@ export function EditableGrid({ editor, cells, ...layoutProps }: EditableGridProp
         registerCell={registerCell}
         dispatch={dispatch}
       />
-    ), [cellsByKey, filledCellKeys, drag, highlightedPosition, isWide, registerCell, dispatch]);
+    ),
+    [cellsByKey, filledCellKeys, drag, highlightedPosition, isWide, registerCell, dispatch],
+  );
 
   return (
     <View ref={setGridView} collapsable={false} style={isSaving && styles.locked}>

@@ -55,11 +55,7 @@ export function EditorBody({ editor, owner, onStartFrom }: EditorBodyProps): Rea
     <>
       {readOnlyReason && <ReadOnlyNotice owner={owner} reason={readOnlyReason} isDirty={isDirty} />}
       {canWrite ? (
-        <EditableGrid
-          {...layoutProps}
-          editor={editor}
-          cells={week.cells}
-        />
+        <EditableGrid {...layoutProps} editor={editor} cells={week.cells} />
       ) : (
         <ReadOnlyGrid {...layoutProps} week={week} />
       )}
