@@ -1,4 +1,6 @@
-import { type DateRange, getDaysBetween } from '@/lib/time/dates';
+import { memoize } from 'es-toolkit/function';
+
+import { type DateRange, addDays, getDaysBetween } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';
 import type { IsoDate, Weekday } from '@/types/primitives';
 
@@ -6,8 +8,7 @@ import { type FormatName, getFormatter } from './formatters';
 
 export type DateFormat = Exclude<FormatName, 'time'>;
 
-/** Starts on a Monday, so its first days are numbered like the weekdays. */
-const REFERENCE_MONTH = '2024-01';
+const REFERENCE_SUNDAY: IsoDate = '2023-01-01';
 
 export function formatDate(date: IsoDate, format: DateFormat = 'short'): string {
   return getFormatter(format).format(new Date(`${date}T00:00:00Z`));
@@ -33,9 +34,16 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate, format?: DateF
   return formatDate(date, format);
 }
 
+function createWeekdayFormatter(format: DateFormat): (weekday: Weekday) => string {
+  return memoize((weekday: Weekday) => formatDate(addDays(REFERENCE_SUNDAY, weekday), format));
+}
+
+// Memoized, because each cell of a week grid names its weekday.
+const WEEKDAY_FORMATTERS = {
+  short: createWeekdayFormatter('weekdayShort'),
+  long: createWeekdayFormatter('weekdayLong'),
+};
+
 export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'long'): string {
-  return formatDate(
-    `${REFERENCE_MONTH}-0${weekday}`,
-    length === 'short' ? 'weekdayShort' : 'weekdayLong',
-  );
+  return WEEKDAY_FORMATTERS[length](weekday);
 }

@@ -44,7 +44,8 @@ export function DayCoverageList({
       )}
       ListEmptyComponent={<SetUpState semesterId={semesterId} />}
       stickySectionHeadersEnabled={false}
-      windowSize={5}
+      initialNumToRender={7}
+      windowSize={3}
       contentContainerStyle={contentStyle}
     />
   );
