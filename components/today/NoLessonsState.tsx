@@ -4,6 +4,7 @@ import Coffee from 'lucide-react-native/icons/coffee';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 
+import { SetUpState } from '@/components/timetables/SetUpState';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
@@ -32,8 +33,12 @@ export function NoLessonsState({ status, filterStudent }: NoLessonsStateProps): 
   const schedule = useSchedule();
   const member = useMember();
   const { canWrite } = useWriteAccess();
+  const semesterId = status.semester.id;
 
-  if (hasTimetable(schedule, member, status.semester.id)) {
+  if (schedule.getSemesterSettings(semesterId).periods.length === 0)
+    return <SetUpState semesterId={semesterId} />;
+
+  if (hasTimetable(schedule, member, semesterId)) {
     return (
       <EmptyState
         icon={Coffee}

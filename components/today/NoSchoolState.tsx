@@ -3,6 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 
+import { SetUpState } from '@/components/timetables/SetUpState';
 import type { LabeledAction } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
@@ -40,6 +41,7 @@ export function NoSchoolState({ date, status, onSelectDate }: NoSchoolStateProps
     };
   }
 
+  if (status.kind === 'noSemesters' && canEditSemesters) return <SetUpState />;
   return (
     <EmptyState
       icon={isTimeOff ? Sun : CalendarDays}

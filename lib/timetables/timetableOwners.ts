@@ -20,6 +20,11 @@ export function getOwnerType(owner: TimetableOwner): TimetableKey['ownerType'] {
   return isSchoolClass(owner) ? 'class' : 'student';
 }
 
+/** Classes, unless `owners` holds only students. */
+export function getDefaultOwnerType(owners: readonly TimetableOwner[]): TimetableKey['ownerType'] {
+  return owners.length > 0 && !owners.some(isSchoolClass) ? 'student' : 'class';
+}
+
 export function getTimetableKey(owner: TimetableOwner, semesterId: string): TimetableKey {
   return { semesterId, ownerType: getOwnerType(owner), ownerId: owner.id };
 }

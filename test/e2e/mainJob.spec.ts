@@ -44,7 +44,7 @@ async function startSemester(page: Page, driver: InputDriver) {
 }
 
 async function enterPeriodTimes(page: Page, driver: InputDriver) {
-  await driver.pressControl(page.getByRole('button', { name: 'Set period times' }));
+  await driver.pressControl(getButton(page, 'Set period times'));
   await generateDefaultPeriods(page, driver);
   await fillPeriodTimes(page, GRIFFITHS_SCHOOL.periodTimes, driver);
   await savePeriodTimes(page, driver);
@@ -65,6 +65,7 @@ async function addStudentWithSlot(page: Page, driver: InputDriver) {
   await setCellSubject(page, 'Tuesday, period 2', 'Reading', driver);
   await saveTimetable(page, driver);
   await driver.pressControl(getButton(page, 'Back'));
+  await expect(page.getByRole('button', { name: STUDENT_NAME })).toBeVisible();
 }
 
 async function addGoal(page: Page, driver: InputDriver) {

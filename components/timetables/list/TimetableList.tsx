@@ -14,6 +14,7 @@ import { useTimetableLoadStatus } from '@/hooks/timetables/useTimetableLoadStatu
 import { useTimetableOwners } from '@/hooks/timetables/useTimetableOwners';
 import { buildListItems } from '@/lib/timetables/listItems';
 import { getSemesterOptions } from '@/lib/timetables/semesterOptions';
+import { getDefaultOwnerType } from '@/lib/timetables/timetableOwners';
 import { translate } from '@/locales/translate';
 import type { Semester } from '@/types/calendar';
 import type { TimetableKey } from '@/types/timetable';
@@ -38,7 +39,9 @@ export function TimetableList({ semester, onSemesterChange }: TimetableListProps
   const { userId } = useMember();
   const { canWrite } = useWriteAccess();
   const loadStatus = useTimetableLoadStatus(semester.id);
-  const [ownerType, setOwnerType] = useState<TimetableKey['ownerType']>('class');
+  const isLoaded = loadStatus === 'loaded';
+  const [selectedOwnerType, setOwnerType] = useState<TimetableKey['ownerType'] | null>(null);
+  const ownerType = selectedOwnerType ?? (isLoaded ? getDefaultOwnerType(owners) : 'class');
   const [sheetName, setSheetName] = useState<'semester' | 'create' | 'copy' | null>(null);
   const [searchText, setSearchText] = useState('');
   const query = useDeferredValue(searchText);
@@ -47,7 +50,6 @@ export function TimetableList({ semester, onSemesterChange }: TimetableListProps
     [schedule, owners, ownerType, query, userId],
   );
 
-  const isLoaded = loadStatus === 'loaded';
   const canCreate = canWrite && isLoaded;
   const earlierSemesters = schedule.semesters.filter(
     ({ startDate }) => startDate < semester.startDate,

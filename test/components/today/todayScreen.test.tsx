@@ -147,6 +147,12 @@ test('a teacher without a timetable is offered Create', () => {
   expect(screen.getByRole('button', { name: 'Create' })).toBeVisible();
 });
 
+test('a teacher in a semester without periods is told to ask the administrator', () => {
+  renderToday('2025-09-08T09:10:00+09:00', { slots: [], periodTimes: [] });
+  expect(screen.getByText(/Ask your administrator/)).toBeVisible();
+  expect(screen.queryByRole('button', { name: 'Create' })).toBeNull();
+});
+
 test('a staff member without a timetable is not offered Create', () => {
   renderToday('2025-09-08T09:10:00+09:00', {
     memberships: [buildMembership({ role: 'staff', staffId: 'staff1' })],
