@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 
 import { OpeningSchoolScreen } from '@/app/auth/OpeningSchoolScreen';
 import { joinRoutes, signedOutRoutes } from '@/app/auth/routes';
+import { useRoleChangeToast } from '@/hooks/session/useRoleChangeToast';
 import { useOwnMembership, useSessionStatus } from '@/hooks/session/useSession';
 
 import { GuestNavigation } from './GuestNavigation';
@@ -18,6 +19,8 @@ export function AppNavigation(): ReactElement | null {
   }, [status]);
 
   useEffect(() => (status === 'member' ? undefined : deferIncomingLinks()), [status]);
+
+  useRoleChangeToast(status === 'member' ? role : undefined);
 
   // Each `key` discards the navigation state when the set of permitted routes changes.
   switch (status) {

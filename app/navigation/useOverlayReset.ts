@@ -12,6 +12,9 @@ import { subscribeToSessionStatus } from '@/services/session/sessionStatus';
 export function useOverlayReset(): void {
   const { hideToast } = useToast();
 
+  // A role change remounts the navigator, and a dialog would outlive the screen that opened it.
+  useEffect(() => cancelDialogs, []);
+
   useEffect(
     () =>
       subscribeToSessionStatus((status) => {

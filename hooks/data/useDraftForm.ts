@@ -40,7 +40,7 @@ export function useDraftForm<Input extends FieldValues, Output extends FieldValu
   const { initialDraft, saveDraft, clearDraft } = useDraft<FormDraft<Input, Base>>(draftKey);
   const [savedValues] = useState(savedState.values);
   const [{ values: initialValues, base }] = useState(initialDraft ?? savedState);
-  const form = useSchemaForm(schema, initialValues as DefaultValues<Input>);
+  const form = useSchemaForm(schema, initialValues as DefaultValues<Input>, { hasDraft: true });
   const { control, subscribe } = form;
   const isDirty = useWatch({ control, compute: (values: Input) => !isEqual(values, savedValues) });
   const { allowLeaving } = useDiscardGuard(isDirty, clearDraft);

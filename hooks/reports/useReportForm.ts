@@ -16,13 +16,14 @@ export type ReportForm = CrossFieldForm<ReportFormValues, ReportOptions>;
 export function useReportForm(studentId: string, rangeOptions: readonly RangeOption[]): ReportForm {
   const initialOption = rangeOptions.find(({ value }) => value === 'semester') ?? rangeOptions[0];
   const { initialDraft, saveDraft, clearDraft } = useDraft<string>(`reportSummary-${studentId}`);
-  const form = useCrossFieldForm(reportSchema, {
+  const defaultValues = {
     ...initialOption?.range,
     goalOverrides: {},
     includesComments: true,
     recordCategories: [],
     summary: initialDraft ?? '',
-  });
+  };
+  const form = useCrossFieldForm(reportSchema, defaultValues, { hasDraft: true });
   const { subscribe } = form;
 
   useEffect(

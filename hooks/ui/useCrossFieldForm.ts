@@ -7,7 +7,7 @@ import {
 } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 
-import { useSchemaForm } from './useSchemaForm';
+import { type FormOptions, useSchemaForm } from './useSchemaForm';
 
 export type CrossFieldForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,
@@ -24,8 +24,9 @@ export type CrossFieldForm<Input extends FieldValues, Output> = UseFormReturn<
 export function useCrossFieldForm<Input extends FieldValues, Output extends FieldValues>(
   schema: GenericSchema<Input, Output>,
   defaultValues: NoInfer<DefaultValues<Input>>,
+  options?: FormOptions,
 ): CrossFieldForm<Input, Output> {
-  const form = useSchemaForm(schema, defaultValues);
+  const form = useSchemaForm(schema, defaultValues, options);
   const { control, trigger, formState } = form;
   const hasFailedSubmit = formState.isSubmitted && !formState.isSubmitSuccessful;
   // With `compute`, the result keeps its identity until a value changes.

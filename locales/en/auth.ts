@@ -42,7 +42,7 @@ export const auth = {
     signedInAs: 'Signed in as %{email}',
     removedTitle: 'You were removed from your school',
     removedMessage:
-      'Its records and your drafts on this device were erased. To join again, ask for a new invitation code.',
+      'Its records, your drafts and anything you were still typing were erased from this device. To join again, ask for a new invitation code.',
     advice: {
       codeNotFound:
         'Check it for typos. An invitation code has 8 characters, and a subscription code has 16.',

@@ -1,4 +1,5 @@
 export const recovery = {
   damagedSummary: 'A change that couldn’t be read',
   draftSummary: 'An unfinished draft',
+  newRole: 'Your role is now %{roleName}.',
 } as const;

@@ -3,6 +3,7 @@ import { LIMITS } from '@/constants/limits';
 export const refusals = {
   unauthenticated: 'Please sign in again.',
   permissionDenied: 'You don’t have permission to make this change.',
+  roleChanged: 'Your role changed before this was saved.',
   invalidArgument: 'Something in this form isn’t valid. Check it and try again.',
   notFound: 'This is no longer there. Someone may have removed it.',
   subscriptionExpired: 'Your school’s subscription has ended, so changes can’t be saved.',

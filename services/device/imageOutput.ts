@@ -15,7 +15,7 @@ export type ImageOutcome = 'saved' | 'downloaded' | 'shared' | 'denied';
 
 export type ImageOutput = (image: PngImage) => Promise<ImageOutcome>;
 
-/** Writes to the export directory, which sign-out deletes. */
+/** Writes to the export directory, which is deleted when the user's access ends. */
 function writeCacheFile({ title, base64 }: PngImage): File {
   const file = new File(getExportDirectory(), createFileName(title, 'png'));
   file.create({ intermediates: true, overwrite: true });

@@ -1,10 +1,12 @@
-import { File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
 import { PAPER_MARGIN_POINTS } from '@/constants/paper';
 import type { PaperDocument } from '@/lib/printing/paperLayout';
 import { createFileName } from '@/lib/text/fileName';
+
+import { getExportDirectory } from './attachments/directories';
 
 export type PaperOutput = (paperDocument: PaperDocument) => Promise<void>;
 
@@ -45,8 +47,11 @@ export const openPdfShareSheet: PaperOutput | null = async ({ title, markup, ori
     margins: IOS_MARGINS,
     ...PAGE_SIZES[orientation],
   });
+  // The receiving app may read the file after the sheet closes, so it stays until access ends.
+  const exportDirectory = getExportDirectory();
+  exportDirectory.create({ intermediates: true, idempotent: true });
   const pdfFile = new File(uri);
-  await pdfFile.move(new File(Paths.cache, createFileName(title, 'pdf')), { overwrite: true });
+  await pdfFile.move(new File(exportDirectory, createFileName(title, 'pdf')), { overwrite: true });
   await Sharing.shareAsync(pdfFile.uri, {
     mimeType: 'application/pdf',
     UTI: 'com.adobe.pdf',

@@ -1,12 +1,10 @@
 import * as v from 'valibot';
 
-import { translate } from '@/locales/translate';
 import type { Role } from '@/types/primitives';
 import type { Membership } from '@/types/school';
 
 import { DurableSection, type DurableStorage } from './durableSection';
 import type { RefusedEdits } from './queue/refusedEdits';
-import { extractTypedText } from './queue/typedText';
 
 interface Draft {
   id: string;
@@ -47,6 +45,12 @@ export class Drafts {
     return [...this.drafts.values()].map(({ value }) => value);
   }
 
+  /** Reads storage, so the count includes the drafts of other tabs. */
+  async countStoredDrafts(): Promise<number> {
+    const { values } = await this.section.readValues();
+    return values.length;
+  }
+
   saveDraft(id: string, value: unknown, { schoolId, role }: Membership): Promise<void> {
     const draft = { id, schoolId, role, value };
     this.drafts.set(id, draft);
@@ -67,14 +71,7 @@ export class Drafts {
         await this.removeDraft(id);
       } else if (ROLE_RANKS[member.role] < ROLE_RANKS[role]) {
         this.drafts.delete(id);
-        const summary = translate('recovery.draftSummary');
-        await this.refusedEdits.addItem({
-          id,
-          sequence: Date.now(),
-          summary,
-          text: extractTypedText(value),
-          reason: 'permissionDenied',
-        });
+        await this.refusedEdits.addInterruptedForm(id, value);
         await this.removeDraft(id);
       }
     }

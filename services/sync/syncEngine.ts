@@ -1,5 +1,6 @@
 import type { StoreApi } from 'zustand/vanilla';
 
+import type { Role } from '@/types/primitives';
 import type { Membership } from '@/types/school';
 import type { Attachment } from '@/types/teaching';
 
@@ -32,6 +33,8 @@ export interface SyncEngineOptions {
 /** One user's offline copy, edit queue and drafts. It works from storage until `connectServer`. */
 export class SyncEngine {
   readonly drafts: Drafts;
+  /** Null without an active membership. */
+  activeRole: Role | null = null;
   private readonly userStorage: UserStorage;
   private readonly copy: SyncedCopy;
   private readonly copyStorage: CopyStorage;
@@ -69,6 +72,7 @@ export class SyncEngine {
       options.store,
       { copy, queue, refusedEdits, scopeManager },
       () => {
+        this.updateActiveRole();
         this.pruneDrafts();
         this.pruneAttachments();
       },
@@ -101,7 +105,11 @@ export class SyncEngine {
   /** Erases the synced copy, but keeps the queue and drafts for the user's next sign-in. */
   async eraseCopy(): Promise<void> {
     for (const { scope } of this.copy.listEntries()) this.copy.removeScope(scope);
-    await Promise.all([this.copyWriter.flushChanges(), this.attachments.pruneFiles([])]);
+    await Promise.all([
+      this.copyWriter.flushChanges(),
+      this.attachments.pruneFiles([]),
+      this.options.attachmentStorage.removeTemporaryFiles(),
+    ]);
   }
 
   async eraseAllData(): Promise<void> {
@@ -168,6 +176,11 @@ export class SyncEngine {
     this.sendQueue();
   }
 
+  /** Adds the typed text in `formValues` to "Not saved", after a role change closed its form. */
+  keepInterruptedText(formValues: unknown): Promise<void> {
+    return this.refusedEdits.addInterruptedForm(this.options.createId(), formValues);
+  }
+
   /** Stores a picked file for the draft or edit that will reference it. Rejects when storage is full. */
   stageAttachment(attachmentId: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
     return this.attachments.files.stageFile(attachmentId, bytes);
@@ -230,6 +243,15 @@ export class SyncEngine {
 
   private pruneAttachments(): void {
     this.attachments.pruneFiles(this.publisher.tables.records.documents).catch(reportError);
+  }
+
+  private updateActiveRole(): void {
+    const member = this.getMembership();
+    const previousRole = this.activeRole;
+    this.activeRole = member?.status === 'active' ? member.role : null;
+    // After a removal or a role change, an export may hold data that the user can no longer read.
+    if (previousRole && previousRole !== this.activeRole)
+      this.options.attachmentStorage.removeTemporaryFiles().catch(reportError);
   }
 
   private pruneDrafts(): void {

@@ -58,7 +58,7 @@ export interface RefusedEdit {
   sequence: number;
   summary: string;
   text: string;
-  reason: FailureReason | 'damaged' | 'fileMissing';
+  reason: FailureReason | 'damaged' | 'fileMissing' | 'roleChanged';
   /** The name of the attachment that was removed from the device with the edit. */
   attachmentName?: string;
 }

@@ -12,6 +12,7 @@ import {
   reconnectServer,
   test,
 } from '@/test/support/browser';
+import { getRecordsPath } from '@/test/support/browser/recordSteps';
 
 const UPLOAD_TIMEOUT_MS = 90_000;
 const WEB_PAGE = {
@@ -20,7 +21,6 @@ const WEB_PAGE = {
   buffer: Buffer.from('<h1>Notes</h1>'),
 };
 
-const getRecordsPath = (school) => `/students/${school.studentIds.mina}?tab=records`;
 const listChunks = ({ schoolId }) => queryDocuments('attachmentChunks', { schoolId });
 
 function createPdf(byteCount: number) {

@@ -10,8 +10,8 @@ import {
   updateDocument,
 } from '@/test/support/browser';
 import { getLessonPath } from '@/test/support/browser/planSteps';
+import { getRecordsPath } from '@/test/support/browser/recordSteps';
 
-const getRecordsPath = (school) => `/students/${school.studentIds.mina}?tab=records`;
 const getEditorPath = (school) => `/record-editor?studentId=${school.studentIds.mina}`;
 
 test('acceptance 7: filtering by academic shows exactly 2 records', async ({

@@ -2,7 +2,12 @@ import { Directory, File } from 'expo-file-system';
 
 import type { AttachmentStorage } from '@/services/sync/attachments/types';
 
-import { deleteIfExists, getExportDirectory, getUserDirectory } from './directories';
+import {
+  deleteIfExists,
+  deleteTemporaryDirectories,
+  getExportDirectory,
+  getUserDirectory,
+} from './directories';
 
 export function createAttachmentStorage(userId: string): AttachmentStorage {
   const directory = getUserDirectory(userId);
@@ -43,8 +48,11 @@ export function createAttachmentStorage(userId: string): AttachmentStorage {
         deleteIfExists(new File(directory, attachmentId));
       }
     },
+    async removeTemporaryFiles() {
+      deleteTemporaryDirectories();
+    },
     async removeAllFiles() {
-      deleteIfExists(getExportDirectory());
+      deleteTemporaryDirectories();
       deleteIfExists(directory);
     },
   };

@@ -45,6 +45,9 @@ export function createAttachmentStorage(userId: string): AttachmentStorage {
       attachmentIds.forEach(revokeObjectUrl);
       return delMany(attachmentIds, store);
     },
+    async removeTemporaryFiles() {
+      // A browser keeps picked and exported files in memory only.
+    },
     removeAllFiles() {
       [...objectUrls.keys()].forEach(revokeObjectUrl);
       return clear(store);

@@ -15,6 +15,8 @@ export interface AttachmentStorage {
   /** Resolves to a URI that is valid until the file is removed, or null when it does not exist. */
   getFileUri(attachmentId: string): Promise<string | null>;
   removeFiles(attachmentIds: string[]): Promise<void>;
+  /** Removes the copies that exports, the share sheet and interrupted pickers leave behind. */
+  removeTemporaryFiles(): Promise<void>;
   removeAllFiles(): Promise<void>;
 }
 

@@ -5,7 +5,7 @@ import { translate } from '@/locales/translate';
 
 import { DurableSection, type DurableStorage } from '../durableSection';
 import type { RefusedEdit } from '../types';
-import { recoverTypedText } from './typedText';
+import { extractTypedText, recoverTypedText } from './typedText';
 
 const refusedEditSchema = v.object({
   id: v.string(),
@@ -36,6 +36,14 @@ export class RefusedEdits {
   async addItem(item: RefusedEdit): Promise<void> {
     await this.section.writeValue(item);
     this.setItems([item, ...this.items]);
+  }
+
+  /** Adds nothing when `formValues` holds no typed text. */
+  async addInterruptedForm(id: string, formValues: unknown): Promise<void> {
+    const text = extractTypedText(formValues);
+    if (!text) return;
+    const summary = translate('recovery.draftSummary');
+    await this.addItem({ id, sequence: Date.now(), summary, text, reason: 'roleChanged' });
   }
 
   async addDamagedEntries(damagedTexts: Map<string, string>): Promise<void> {

@@ -17,6 +17,8 @@ const TEXT_FIELDS = new Set([
   'evaluation',
   'reflection',
   'summary',
+  'displayName',
+  'recipients',
 ]);
 
 function collectText(value: unknown, field: string): string[] {

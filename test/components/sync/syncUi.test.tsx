@@ -21,7 +21,7 @@ jest.mock('@/hooks/session/useAuthActions', () => ({
 jest.mock('@/hooks/data/useWriteAccess', () => ({ useIsSubscriptionActive: () => true }));
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }));
 
-const engine = { reapplyEdit: jest.fn() };
+const engine = { reapplyEdit: jest.fn(), drafts: { countStoredDrafts: async () => 0 } };
 const student = { ...buildStudent({ name: 'Mina' }) };
 const edit: Edit = {
   id: 'edit-1',
@@ -116,7 +116,7 @@ test('Copy writes the refused text to the clipboard', async () => {
 test('sign-out with a queued edit waits for confirmation', async () => {
   syncStore.setState({ edits: [edit] });
   renderWithUi(<SignOutLink />);
-  fireEvent.press(screen.getByText('Sign out'));
+  await pressText('Sign out');
   expect(mockSignOut).not.toHaveBeenCalled();
 
   await pressText('Sign out anyway');

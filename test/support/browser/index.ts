@@ -9,6 +9,6 @@ export * from './database';
 export { test } from './fixtures';
 export { closeProxiedContext, disconnectServer, reconnectServer } from './network';
 export { capturePrinting, renderPdf } from './printing';
-export { waitForStoredCopy } from './storedCopy';
+export { readLocalStorage, truncateStoredEntries, waitForStoredCopy } from './storedCopy';
 export { buildStudentSchool } from './studentSchool';
 export { startTapCounter } from './taps';

@@ -18,3 +18,18 @@ export async function waitForStoredCopy(page: Page): Promise<void> {
     .poll(() => page.evaluate(() => Object.keys(localStorage)))
     .toEqual(expect.arrayContaining(expectedKeys));
 }
+
+/** Returns every key and value of localStorage as one string. */
+export function readLocalStorage(page: Page): Promise<string> {
+  return page.evaluate(() => Object.entries(localStorage).join('\n'));
+}
+
+/** Truncates each value whose key contains `keySubstring`, which makes it invalid JSON. */
+export async function truncateStoredEntries(page: Page, keySubstring: string): Promise<void> {
+  const entryCount = await page.evaluate((substring) => {
+    const entries = Object.entries(localStorage).filter(([key]) => key.includes(substring));
+    for (const [key, value] of entries) localStorage.setItem(key, value.slice(0, -10));
+    return entries.length;
+  }, keySubstring);
+  expect(entryCount, `entries whose key contains "${keySubstring}"`).toBeGreaterThan(0);
+}

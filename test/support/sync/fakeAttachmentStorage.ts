@@ -2,6 +2,7 @@ import type { AttachmentStorage } from '@/services/sync/attachments/types';
 
 export class FakeAttachmentStorage implements AttachmentStorage {
   readonly files = new Map<string, { bytes: Uint8Array; storedAt: number }>();
+  hasTemporaryFiles = false;
 
   listIds() {
     return [...this.files.keys()];
@@ -31,7 +32,12 @@ export class FakeAttachmentStorage implements AttachmentStorage {
     attachmentIds.forEach((attachmentId) => this.files.delete(attachmentId));
   }
 
+  async removeTemporaryFiles() {
+    this.hasTemporaryFiles = false;
+  }
+
   async removeAllFiles() {
+    this.hasTemporaryFiles = false;
     this.files.clear();
   }
 }

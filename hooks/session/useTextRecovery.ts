@@ -1,0 +1,33 @@
+import { pickBy } from 'es-toolkit/object';
+import { isEqual } from 'es-toolkit/predicate';
+import { useEffect } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+
+import { reportError } from '@/services/errorReporting';
+import { sessionStore } from '@/services/session/sessionStore';
+
+/**
+ * A role change unmounts every screen without a discard prompt. When it unmounts `form`, this adds
+ * the text of the changed fields to "Not saved".
+ */
+export function useTextRecovery<Input extends FieldValues, Output>(
+  form: UseFormReturn<Input, unknown, Output>,
+  isEnabled: boolean,
+): void {
+  useEffect(() => {
+    const { engine } = sessionStore.getState();
+    const initialRole = engine?.activeRole;
+    if (!isEnabled || !initialRole) return;
+
+    return () => {
+      // After a removal `activeRole` is null, and the text is erased like a draft.
+      if (engine.activeRole === null || engine.activeRole === initialRole) return;
+      const defaultValues: FieldValues = form.formState.defaultValues ?? {};
+      const changedValues = pickBy<FieldValues>(
+        form.getValues(),
+        (value, field) => !isEqual(value, defaultValues[field]),
+      );
+      engine.keepInterruptedText(changedValues).catch(reportError);
+    };
+  }, [form, isEnabled]);
+}
