@@ -1,7 +1,9 @@
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 
-import { NotFoundScreen } from '@/components/ui/NotFoundScreen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { LoadingState } from '@/components/ui/LoadingState';
+import { Screen } from '@/components/ui/Screen';
 import { translate } from '@/locales/translate';
 
 interface AreaFallbackProps {
@@ -11,13 +13,17 @@ interface AreaFallbackProps {
 
 export function AreaFallback({ hasFailed, onRetry }: AreaFallbackProps): ReactElement {
   return (
-    <NotFoundScreen
-      screenTitle={translate('common.appName')}
-      isLoading={!hasFailed}
-      icon={CloudOff}
-      title={translate('navigation.loadFailedTitle')}
-      message={translate('navigation.loadFailedMessage')}
-      action={{ label: translate('common.retry'), onPress: onRetry }}
-    />
+    <Screen title={translate('common.appName')}>
+      {hasFailed ? (
+        <EmptyState
+          icon={CloudOff}
+          title={translate('navigation.loadFailedTitle')}
+          message={translate('navigation.loadFailedMessage')}
+          action={{ label: translate('common.retry'), onPress: onRetry }}
+        />
+      ) : (
+        <LoadingState />
+      )}
+    </Screen>
   );
 }
