@@ -1,6 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Banner } from '@/components/ui/Banner';
@@ -12,6 +11,7 @@ import { LIMITS } from '@/constants/limits';
 import type { AttachmentPicker } from '@/hooks/attachments/useAttachmentPicker';
 import { formatFileSize } from '@/lib/attachments/fileDetails';
 import { translate } from '@/locales/translate';
+import { openAppSettings } from '@/services/device/systemSettings';
 import type { Attachment } from '@/types/teaching';
 
 import { AttachmentView } from './AttachmentView';
@@ -25,7 +25,7 @@ interface AttachmentFieldProps {
 
 const SETTINGS_ACTION: LabeledAction = {
   label: translate('attachments.openSettings'),
-  onPress: () => Linking.openSettings(),
+  onPress: openAppSettings,
 };
 
 export function AttachmentField({

@@ -2,7 +2,6 @@ import ImageDown from 'lucide-react-native/icons/image-down';
 import Printer from 'lucide-react-native/icons/printer';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
-import { Linking } from 'react-native';
 
 import { Banner } from '@/components/ui/Banner';
 import { Button } from '@/components/ui/Button';
@@ -13,6 +12,7 @@ import { useSchool } from '@/hooks/session/useSession';
 import type { GridDocument } from '@/lib/export/gridDocument';
 import { renderGridPaperContent } from '@/lib/export/gridHtml';
 import { translate } from '@/locales/translate';
+import { openAppSettings } from '@/services/device/systemSettings';
 
 import { OffscreenPage } from './OffscreenPage';
 import { PagePreview } from './PagePreview';
@@ -69,7 +69,7 @@ export function ExportSheet({ document, onClose }: ExportSheetProps): ReactEleme
           message={translate('exporting.denied')}
           action={{
             label: translate('exporting.openSettings'),
-            onPress: () => Linking.openSettings(),
+            onPress: openAppSettings,
           }}
         />
       )}

@@ -1,3 +1,4 @@
+import { getErrorCode } from '@/lib/errorCode';
 import type { TranslationKey } from '@/locales/translate';
 
 const MESSAGE_KEYS_BY_CODE: Record<string, TranslationKey> = {
@@ -18,6 +19,5 @@ const MESSAGE_KEYS_BY_CODE: Record<string, TranslationKey> = {
 
 /** Returns undefined for an error that the user cannot act on. */
 export function getAuthErrorKey(error: unknown): TranslationKey | undefined {
-  const hasCode = error instanceof Error && 'code' in error;
-  return hasCode ? MESSAGE_KEYS_BY_CODE[String(error.code)] : undefined;
+  return MESSAGE_KEYS_BY_CODE[getErrorCode(error)];
 }

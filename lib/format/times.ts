@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@/constants/time';
 import type { TimeSpan } from '@/lib/time/clockTimes';
 import { translate } from '@/locales/translate';
 import type { ClockTime, EpochMillis } from '@/types/primitives';
@@ -32,7 +33,7 @@ export function formatDuration(totalMinutes: number): string {
 }
 
 export function formatRelativeTime(instant: EpochMillis, now: EpochMillis): string {
-  const minutes = Math.floor((now - instant) / 60_000);
+  const minutes = Math.floor((now - instant) / MINUTE_MS);
   const hours = Math.floor(minutes / 60);
   const days = Math.floor(hours / 24);
   if (days > 0) return translate('common.elapsed.days', { count: days });

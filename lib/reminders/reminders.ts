@@ -1,5 +1,6 @@
 import { uniqBy } from 'es-toolkit/array';
 
+import { MINUTE_MS } from '@/constants/time';
 import { formatTime } from '@/lib/format/times';
 import { getPublicLessonText, type UserSchedule } from '@/lib/schedule/publicLesson';
 import type { Lesson } from '@/lib/schedule/types';
@@ -14,7 +15,6 @@ import type { EpochMillis, IsoDate } from '@/types/primitives';
 const REMINDER_DAY_COUNT = 7;
 /** iOS silently discards pending notifications beyond this count. */
 const MAX_REMINDER_COUNT = 64;
-const MINUTE_MS = 60_000;
 
 /** One reminder for each start time of the user's own lessons after `now`, soonest first. */
 export function listReminders(

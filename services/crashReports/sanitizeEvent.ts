@@ -1,6 +1,8 @@
 import type { ErrorEvent, Exception, StackFrame } from '@sentry/react-native';
 import { pick } from 'es-toolkit/object';
 
+import { getErrorCode } from '@/lib/errorCode';
+
 import { ServerError } from '../serverError';
 
 const ALLOWED_EVENT_FIELDS = [
@@ -22,9 +24,9 @@ const ERROR_CODE_PATTERN = /^((auth|functions)\/[a-z-]+|ERR_[A-Z_]+)$/;
 const BUNDLE_PATH_PATTERN = /^[\w:/.-]+\.(js|bundle|jsbundle)$/;
 const OMITTED_MESSAGE = 'Message omitted';
 
-function getErrorCode(error: unknown): string | undefined {
+function getReportableCode(error: unknown): string | undefined {
   if (error instanceof ServerError) return error.reason;
-  const code = error instanceof Error && 'code' in error ? String(error.code) : '';
+  const code = getErrorCode(error);
   return ERROR_CODE_PATTERN.test(code) ? code : undefined;
 }
 
@@ -59,7 +61,7 @@ function sanitizeException(
  */
 export function sanitizeEvent(event: ErrorEvent, originalError: unknown): ErrorEvent {
   const { os, device } = event.contexts ?? {};
-  const errorCode = getErrorCode(originalError);
+  const errorCode = getReportableCode(originalError);
   const exceptions = event.exception?.values ?? [{}];
   return {
     ...pick(event, ALLOWED_EVENT_FIELDS),

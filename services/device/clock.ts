@@ -1,8 +1,7 @@
 import { AppState, type NativeEventSubscription } from 'react-native';
 
+import { MINUTE_MS } from '@/constants/time';
 import type { EpochMillis } from '@/types/primitives';
-
-const MINUTE_MS = 60_000;
 
 const listeners = new Set<() => void>();
 let timeout: ReturnType<typeof setTimeout> | undefined;

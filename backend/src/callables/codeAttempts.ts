@@ -1,12 +1,13 @@
 import { type DocumentReference, getFirestore, type Transaction } from 'firebase-admin/firestore';
 
 import { LIMITS } from '@/constants/limits';
+import { MINUTE_MS } from '@/constants/time';
 import type { EpochMillis } from '@/types/primitives';
 
 import { runTransaction } from '../database/transactions';
 import { RefusalError } from '../refusal';
 
-const WINDOW_MILLIS = LIMITS.failedRedeemWindowMinutes * 60_000;
+const WINDOW_MS = LIMITS.failedRedeemWindowMinutes * MINUTE_MS;
 
 export function getAttemptsReference(userId: string): DocumentReference {
   return getFirestore().collection('redeemAttempts').doc(userId);
@@ -26,7 +27,7 @@ export async function runCodeAttempt<Result>(
     const failureTimes: EpochMillis[] =
       (await transaction.get(reference)).get('failureTimes') ?? [];
     const now = Date.now();
-    const recentTimes = failureTimes.filter((time) => now - time < WINDOW_MILLIS);
+    const recentTimes = failureTimes.filter((time) => now - time < WINDOW_MS);
     if (recentTimes.length >= LIMITS.failedRedeemCount) throw new RefusalError('tooManyAttempts');
 
     const attemptResult = await attempt(transaction);

@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit/array';
 import * as logger from 'firebase-functions/logger';
 
+import { DAY_MS } from '@/constants/time';
 import { formatCode, getInviteCodeState, normalizeCode } from '@/lib/codes';
 import { translate } from '@/locales/translate';
 import type { CallableInput, CallableOutput } from '@/types/callables';
@@ -12,8 +13,6 @@ import { setDocument, updateDocument } from '../database/writes';
 import { generateCode } from '../generateCode';
 import { type EmailContent, sendEmails, type SmtpSettings } from '../mailer';
 import { RefusalError } from '../refusal';
-
-const MILLIS_PER_DAY = 86_400_000;
 
 export function createInviteCode(
   callerId: string,
@@ -32,7 +31,7 @@ export function createInviteCode(
       uses: 0,
       revoked: false,
       createdAt,
-      expiresAt: createdAt + validDays * MILLIS_PER_DAY,
+      expiresAt: createdAt + validDays * DAY_MS,
     });
     return { code };
   });
