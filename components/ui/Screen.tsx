@@ -7,16 +7,11 @@ import { ScrollBody, type ScrollOptions } from './ScrollBody';
 export function Screen({
   children,
   scrollRef,
-  scrollEnabled,
   ...frameProps
 }: ScreenFrameProps & ScrollOptions): ReactElement {
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollBody
-        scrollRef={scrollRef}
-        scrollEnabled={scrollEnabled}
-        contentStyle={getBodyStyle(frameProps)}
-      >
+      <ScrollBody scrollRef={scrollRef} contentStyle={getBodyStyle(frameProps)}>
         {children}
       </ScrollBody>
     </ScreenFrame>

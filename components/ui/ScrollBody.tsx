@@ -7,7 +7,6 @@ import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 
 export interface ScrollOptions {
   scrollRef?: RefObject<ScrollView | null>;
-  scrollEnabled?: boolean;
 }
 
 interface ScrollBodyProps extends ScrollOptions {
@@ -16,12 +15,7 @@ interface ScrollBodyProps extends ScrollOptions {
 }
 
 /** The scroll view of a screen or sheet. Fields inside it can scroll themselves into view. */
-export function ScrollBody({
-  scrollRef,
-  scrollEnabled,
-  contentStyle,
-  children,
-}: ScrollBodyProps): ReactElement {
+export function ScrollBody({ scrollRef, contentStyle, children }: ScrollBodyProps): ReactElement {
   const internalScrollRef = useRef<ScrollView>(null);
   const scrollViewRef = scrollRef ?? internalScrollRef;
   const contentRef = useRef<View>(null);
@@ -43,7 +37,6 @@ export function ScrollBody({
   return (
     <ScrollView
       ref={scrollViewRef}
-      scrollEnabled={scrollEnabled}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.container}
     >

@@ -10,7 +10,7 @@ import type { Drafts, SeedAccount, SeededSchool } from './types';
 export const SEED_PASSWORD = 'stepbell-dev';
 
 /** Sync cursors overlap by a few seconds, so closer documents would be read again on each start. */
-export const UPDATE_INTERVAL_MILLIS = 6_000;
+const UPDATE_INTERVAL_MILLIS = 6_000;
 
 type Metadata = Omit<SchoolDocument, 'id'>;
 

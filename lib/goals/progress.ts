@@ -10,9 +10,9 @@ export type Pace = 'onTrack' | 'behindAim' | 'reviewTeaching';
 export type Trend = 'improving' | 'steady' | 'declining';
 
 /** The number of consecutive evaluations behind the aim line that yields `reviewTeaching`. */
-export const REVIEW_EVALUATION_COUNT = 4;
+const REVIEW_EVALUATION_COUNT = 4;
 
-export const MIN_TREND_EVALUATION_COUNT = 6;
+const MIN_TREND_EVALUATION_COUNT = 6;
 
 /** The evaluations dated on or after the last teaching change, oldest first. */
 function listEvaluationsSinceLastChange(

@@ -10,7 +10,7 @@ import { isAtHighestLevel } from './achievement';
 import { getAchievementRate, sortEvaluations } from './evaluations';
 import { getPace, getTrend, type Pace, type Trend } from './progress';
 
-export const UNSCORED_DAY_LIMIT = 14;
+const UNSCORED_DAY_LIMIT = 14;
 
 /** Why an active goal needs its teacher, highest priority first. */
 export const ATTENTION_REASONS = [

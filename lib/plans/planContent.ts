@@ -3,8 +3,6 @@ import type { Goal } from '@/types/teaching';
 
 export const PLAN_SECTION_NAMES = ['activities', 'materials', 'evaluation'] as const;
 
-export type PlanSectionName = (typeof PLAN_SECTION_NAMES)[number];
-
 type GoalsById = ReadonlyMap<string, Goal>;
 
 /** The documents that plans refer to by id. */

@@ -63,7 +63,7 @@ export const planSchema = v.object({
 export type PlanFormInput = v.InferInput<typeof planSchema>;
 export type PlanFormOutput = v.InferOutput<typeof planSchema>;
 
-export const LINK_FIELD_NAMES = [
+const LINK_FIELD_NAMES = [
   'date',
   'period',
   'slotId',

@@ -4,7 +4,7 @@ import { LOCATION_TYPES, WEEKDAYS } from '@/constants/enums';
 import type { Student } from '@/types/roster';
 import type { Slot } from '@/types/timetable';
 
-import { findClassSlot, findClassSlotByLocation, findSourceSlot, resolveSlot } from './slots';
+import { findClassSlotByLocation, findSourceSlot, resolveSlot } from './slots';
 import type { Cell, DocumentIndex, Placement, PlacementStatus, Schedule } from './types';
 
 function getPlacementStatus([firstSlot, secondSlot]: Slot[]): PlacementStatus {
@@ -46,8 +46,6 @@ export function getPlacement(index: DocumentIndex, student: Student, cell: Cell)
     status: getPlacementStatus(slots),
     slots: compact(slots.map((slot) => resolveSlot(index, slot))),
     ownSlots: listOwnSlots(index, student, cell),
-    inclusiveClassSlot: findClassSlot(index, student.inclusiveClassId, cell),
-    specialClassSlot: findClassSlot(index, student.specialClassId, cell),
   };
 }
 

@@ -6,11 +6,7 @@ import type { Slot } from '@/types/timetable';
 
 import type { Cell, DocumentIndex, ResolvedSlot } from './types';
 
-export function findClassSlot(
-  index: DocumentIndex,
-  classId: string | null,
-  cell: Cell,
-): Slot | null {
+function findClassSlot(index: DocumentIndex, classId: string | null, cell: Cell): Slot | null {
   const schoolClass = index.getClass(classId);
   if (!schoolClass) return null;
   return index.getCellSlots('class', schoolClass.id, cell)[0] ?? null;

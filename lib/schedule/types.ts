@@ -41,8 +41,6 @@ export interface Placement extends Cell {
   slots: ResolvedSlot[];
   /** The student's stored slots that count. Empty when the class slots determine `status`. */
   ownSlots: Slot[];
-  inclusiveClassSlot: Slot | null;
-  specialClassSlot: Slot | null;
 }
 
 /** One slot, or all the slots of a group lesson, with the day's clock times. */

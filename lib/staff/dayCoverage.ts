@@ -1,12 +1,7 @@
 import { sortBy } from 'es-toolkit/array';
 
-import {
-  type BellPeriod,
-  getDayPattern,
-  getWeekdayBells,
-  getWeekdayPattern,
-} from '@/lib/calendar/bells';
-import { getDateStatus } from '@/lib/calendar/dateStatus';
+import { type BellPeriod, getWeekdayBells, getWeekdayPattern } from '@/lib/calendar/bells';
+import { findDayLessons } from '@/lib/schedule/lessons';
 import { findDayClashes } from '@/lib/schedule/staffWeek';
 import type { DayLessons, Lesson, Schedule } from '@/lib/schedule/types';
 import { doTimeSpansOverlap } from '@/lib/time/clockTimes';
@@ -70,8 +65,6 @@ export function getDayCoverage(
 
 /** The number of staff members who have a lesson on `date`. */
 export function countStaffOnDuty(schedule: Schedule, date: IsoDate): number {
-  const status = getDateStatus(schedule, date);
-  if (status.kind !== 'schoolDay') return 0;
-  const { slots } = schedule.getDayLessons(getDayPattern(status));
+  const slots = findDayLessons(schedule, date)?.slots ?? [];
   return new Set(slots.flatMap(({ staffIds }) => staffIds).filter(schedule.getStaff)).size;
 }

@@ -12,10 +12,6 @@ export interface TimeSpan {
   end: ClockTime;
 }
 
-export function isClockTime(text: string): boolean {
-  return /^([01]\d|2[0-3]):[0-5]\d$/.test(text);
-}
-
 export function getMinuteOfDay(time: ClockTime): number {
   return moment.duration(time).asMinutes();
 }

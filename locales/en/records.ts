@@ -7,7 +7,6 @@ export const records = {
   saved: 'Record saved',
   editSummary: 'Record for %{name}',
   deleteSummary: 'Deleting a record for %{name}',
-  count: { one: '1 record', other: '%{count} records' },
   actions: 'Actions for the record of %{date}',
   showMore: 'Show more',
   showLess: 'Show less',

@@ -3,7 +3,6 @@ export const validation = {
   tooLong: 'Shorten this to %{limit} characters or fewer.',
   emailRequired: 'Enter an e-mail address.',
   email: 'Enter an e-mail address like name@school.org.',
-  selection: 'Choose one to continue.',
   date: 'Choose a date.',
   year: 'Enter the year in full, like 2027.',
   time: 'Choose a time.',
