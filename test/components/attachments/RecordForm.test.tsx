@@ -145,6 +145,7 @@ test('removing an attachment deletes its file', async () => {
 });
 
 test('a denied camera permission offers the system settings', async () => {
+  jest.mocked(Linking.openSettings).mockResolvedValue();
   requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
   await pressButton(/^Camera/);
   await pressButton('Settings');
