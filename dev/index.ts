@@ -1,7 +1,6 @@
-import Constants from 'expo-constants';
 import { connectAuthEmulator, getAuth } from 'firebase/auth';
 import { connectFunctionsEmulator } from 'firebase/functions';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 
 import { start } from '@/app/start';
 import type { AppEnvironment } from '@/services/environment';
@@ -9,12 +8,13 @@ import type { AppEnvironment } from '@/services/environment';
 import { ConsentPage } from './google/ConsentPage';
 import { requestGoogleIdToken } from './google/consentRequest';
 import { createLocalPushReceiver } from './push/localPushReceiver';
-import { DEV_FIREBASE_OPTIONS, DEV_PORTS, LOOPBACK_HOST } from './settings';
+import { DEV_FIREBASE_OPTIONS, DEV_PORTS } from './settings';
 
 /** The emulators run on the machine that serves the bundle. */
 function getEmulatorHost(): string {
   if (Platform.OS === 'web') return window.location.hostname;
-  return new URL(`http://${Constants.expoConfig?.hostUri ?? LOOPBACK_HOST}`).hostname;
+  // Expo's `hostUri` exists only in Expo Go and expo-dev-client, not in a plain debug build.
+  return new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
 }
 
 const host = getEmulatorHost();
