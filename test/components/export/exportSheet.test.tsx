@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Asset, type PermissionResponse, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 import { captureRef } from 'react-native-view-shot';
@@ -36,7 +36,10 @@ function renderSheet({ granted }: { granted: boolean }) {
 async function exportImage(buttonName: string) {
   fireEvent.press(screen.getByRole('button', { name: buttonName }));
   const page = screen.getByTestId('offscreen-page', { includeHiddenElements: true });
-  await act(async () => fireEvent(page, 'layout'));
+  fireEvent(page, 'layout');
+  await waitFor(() =>
+    expect(screen.queryByTestId('offscreen-page', { includeHiddenElements: true })).toBeNull(),
+  );
 }
 
 beforeEach(() => {
