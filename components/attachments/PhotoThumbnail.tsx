@@ -25,7 +25,10 @@ export function PhotoThumbnail({ attachment }: { attachment: Attachment }): Reac
   if (state.status === 'loading') {
     return (
       <View style={styles.frame}>
-        <ActivityIndicator aria-label={translate('common.loading')} color={colors.primary} />
+        <ActivityIndicator
+          accessibilityLabel={translate('common.loading')}
+          color={colors.primary}
+        />
       </View>
     );
   }

@@ -1,6 +1,8 @@
 import { NavigationContext, NavigationRouteContext } from '@react-navigation/native';
-import { useContext, useId, useLayoutEffect } from 'react';
+import { type ReactElement, useContext, useId, useLayoutEffect } from 'react';
 import { Keyboard } from 'react-native';
+
+import { useIsScreenFocused } from '@/hooks/navigation/useIsScreenFocused';
 
 import { type OverlayProps, removeOverlay, setOverlay } from './overlayStore';
 
@@ -9,7 +11,12 @@ import { type OverlayProps, removeOverlay, setOverlay } from './overlayStore';
  * sibling is open or closing. Only the navigation contexts and those above `UiProvider` reach
  * `children`.
  */
-export function Overlay({ label, onClose, children }: OverlayProps): null {
+export function Overlay(props: OverlayProps): ReactElement | null {
+  // A notification or link can push a screen while an overlay is open. The overlay returns on Back.
+  return useIsScreenFocused() ? <OverlayPortal {...props} /> : null;
+}
+
+function OverlayPortal({ label, onClose, children }: OverlayProps): null {
   const id = useId();
   const navigation = useContext(NavigationContext);
   const route = useContext(NavigationRouteContext);
