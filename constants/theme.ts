@@ -152,6 +152,13 @@ export const PHOTO_VIEWER_BACKGROUND = '#000000';
 
 export const SPACING = { gutter: 20, card: 16, gap: 12, small: 8, tiny: 4 } as const;
 
+/** Values for `maxFontSizeMultiplier`. The largest iOS text size is over 300%. */
+export const MAX_FONT_SCALES = {
+  content: 2,
+  /** Headers do not scroll, so they must leave room for a form above the keyboard. */
+  header: 1.4,
+} as const;
+
 export const SIZES = {
   touchTarget: 44,
   inputHeight: 50,

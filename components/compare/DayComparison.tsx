@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { CELL_GAP } from '@/components/timetables/gridMetrics';
+import { CELL_GAP, GRID_MAX_FONT_SCALE } from '@/components/timetables/gridMetrics';
 import { LabeledGridCell } from '@/components/timetables/LabeledGridCell';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -55,10 +55,16 @@ export function DayComparison({
       {periods.map(({ number, label, start }) => (
         <Row key={number} gap={CELL_GAP} align="stretch" style={styles.row}>
           <View style={styles.rowHeader}>
-            <AppText variant="small" color="heading" weight="heavy" numberOfLines={1}>
+            <AppText
+              variant="small"
+              color="heading"
+              weight="heavy"
+              numberOfLines={1}
+              maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
+            >
               {label || number}
             </AppText>
-            <AppText variant="small" weight="regular">
+            <AppText variant="small" weight="regular" maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}>
               {formatShortTime(start)}
             </AppText>
           </View>

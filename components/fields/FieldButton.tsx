@@ -30,6 +30,9 @@ interface FieldButtonProps extends FieldValueProps {
   onClear?: () => void;
 }
 
+/** Two compact fields share a row, where a larger time would wrap between its digits. */
+const COMPACT_MAX_FONT_SCALE = 1.4;
+
 /** An input box that shows the current value and opens a picker. */
 export function FieldButton({
   label,
@@ -69,6 +72,7 @@ export function FieldValue({
         align={compact ? 'center' : undefined}
         color={text ? 'heading' : 'caption'}
         numberOfLines={3}
+        maxFontSizeMultiplier={compact ? COMPACT_MAX_FONT_SCALE : undefined}
       >
         {text ?? placeholder}
       </AppText>

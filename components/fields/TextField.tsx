@@ -6,7 +6,7 @@ import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { FONTS, SPACING } from '@/constants/theme';
+import { FONTS, MAX_FONT_SCALES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { translate } from '@/locales/translate';
@@ -68,6 +68,7 @@ export function TextField({
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.content}
           placeholderTextColor={colors.caption}
           secureTextEntry={isPassword && !isRevealed}
           {...(isPassword && PASSWORD_PROPS)}

@@ -2,7 +2,7 @@ import { mapValues } from 'es-toolkit/object';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type ColorName, FONTS, type ToneName } from '@/constants/theme';
+import { type ColorName, FONTS, MAX_FONT_SCALES, type ToneName } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 
 export type TextVariant = keyof ReturnType<typeof useStyles>;
@@ -25,6 +25,7 @@ export const AppText = memo(function AppText({
   weight,
   align,
   flex,
+  maxFontSizeMultiplier = MAX_FONT_SCALES.content,
   style,
   ...textProps
 }: AppTextProps): ReactElement {
@@ -33,6 +34,7 @@ export const AppText = memo(function AppText({
   const toneStyles = useToneStyles();
   return (
     <Text
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       {...textProps}
       style={[
         styles[variant],

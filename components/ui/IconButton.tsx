@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 
-import { type ColorName, RADII } from '@/constants/theme';
+import { type ColorName, MAX_FONT_SCALES, RADII } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 
 import { AppText } from './AppText';
@@ -45,7 +45,12 @@ export function IconButton({
     >
       <Icon icon={icon} color={ICON_COLORS[variant]} />
       {badgeCount > 0 && (
-        <AppText variant="small" weight="heavy" style={styles.badge}>
+        <AppText
+          variant="small"
+          weight="heavy"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+          style={styles.badge}
+        >
           {badgeCount}
         </AppText>
       )}

@@ -7,6 +7,7 @@ import { SPACING } from '@/constants/theme';
 import { ScreenNoticesContext } from '@/contexts/ScreenNoticesContext';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useSidePadding } from '@/hooks/ui/useSidePadding';
 
 import { Fab } from './Fab';
 import { Column } from './Layout';
@@ -31,6 +32,7 @@ export function ScreenFrame({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const sidePadding = useSidePadding();
   const notices = useContext(ScreenNoticesContext);
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   // The bottom tab bar already covers the bottom inset.
@@ -47,17 +49,19 @@ export function ScreenFrame({
         hasBackButton={hasBackButton ?? !isTabScreen}
         columnStyle={columnStyle}
       />
-      <Column gap={SPACING.small} style={columnStyle}>
-        {/* The empty first child produces a top gap only while a notice is rendered. */}
-        <View />
-        {notices}
-      </Column>
-      <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
-        {children}
-        {fab && <Fab {...fab} />}
+      <View style={[styles.body, sidePadding]}>
+        <Column gap={SPACING.small} style={columnStyle}>
+          {/* The empty first child produces a top gap only while a notice is rendered. */}
+          <View />
+          {notices}
+        </Column>
+        <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
+          {children}
+          {fab && <Fab {...fab} />}
+        </View>
       </View>
       {footer ? (
-        <View style={[styles.footer, { paddingBottom: bottomInset + SPACING.gap }]}>
+        <View style={[styles.footer, sidePadding, { paddingBottom: bottomInset + SPACING.gap }]}>
           <Column gap={SPACING.small} style={columnStyle}>
             {footer}
           </Column>

@@ -2,7 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useSidePadding } from '@/hooks/ui/useSidePadding';
 
 import { AppText } from './AppText';
 import { BackButton } from './BackButton';
@@ -29,8 +30,6 @@ interface ScreenHeaderProps extends HeaderOptions {
   columnStyle: StyleProp<ViewStyle>;
 }
 
-const TITLE_MAX_FONT_SCALE = 1.4;
-
 /** The character count above which a `display` title wraps beside one action at a width of 390. */
 const LONG_TITLE_LENGTH = 20;
 
@@ -45,9 +44,10 @@ export function ScreenHeader({
   columnStyle,
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const sidePadding = useSidePadding();
   const paddingTop = Math.max(insets.top + SPACING.small, SPACING.gutter);
   return (
-    <BrandGradient style={[styles.header, { paddingTop }]}>
+    <BrandGradient style={[styles.header, sidePadding, { paddingTop }]}>
       <Column gap={14} style={columnStyle}>
         <Row gap={10} style={styles.titleRow}>
           {hasBackButton && <BackButton onPress={onBack} />}
@@ -58,7 +58,7 @@ export function ScreenHeader({
               variant={hasBackButton ? 'title' : 'display'}
               color="onPrimary"
               numberOfLines={2}
-              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.header}
               style={!hasBackButton && title.length > LONG_TITLE_LENGTH && styles.longTitle}
             >
               {title}
@@ -77,7 +77,13 @@ export function ScreenHeader({
 
 function HeaderCaption({ text }: { text: string }): ReactElement {
   return (
-    <AppText variant="caption" weight="semibold" color="onPrimaryMuted" numberOfLines={2}>
+    <AppText
+      variant="caption"
+      weight="semibold"
+      color="onPrimaryMuted"
+      numberOfLines={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+    >
       {text}
     </AppText>
   );

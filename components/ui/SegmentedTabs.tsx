@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { RADII, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 
 import { AppText } from './AppText';
@@ -42,6 +42,7 @@ export function SegmentedTabs<Value extends OptionValue>({
             <AppText
               variant="strong"
               align="center"
+              maxFontSizeMultiplier={variant === 'header' ? MAX_FONT_SCALES.header : undefined}
               color={isSelected ? labelColors.selected : labelColors.unselected}
             >
               {option.label}

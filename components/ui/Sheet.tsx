@@ -3,7 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADII, SIZES, SPACING } from '@/constants/theme';
+import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { useConfirmDiscard } from '@/hooks/ui/useDiscardGuard';
 import { useIsWide } from '@/hooks/ui/useIsWide';
@@ -69,11 +69,21 @@ export function Sheet({
         >
           <Row style={styles.header}>
             <Column flex gap={0}>
-              <AppText role="heading" aria-level={2} variant="title" numberOfLines={2}>
+              <AppText
+                role="heading"
+                aria-level={2}
+                variant="title"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+              >
                 {title}
               </AppText>
               {subtitle ? (
-                <AppText variant="caption" numberOfLines={3}>
+                <AppText
+                  variant="caption"
+                  numberOfLines={3}
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.header}
+                >
                   {subtitle}
                 </AppText>
               ) : null}
