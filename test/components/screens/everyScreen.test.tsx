@@ -69,7 +69,8 @@ afterEach(() => {
 describe.each([admin, teacher, aide])('role $role', (account) => {
   test.each(listRouteNames(account.role))('%s mounts with its data', async (routeName) => {
     expect(Object.keys(SCREEN_CASES)).toContain(routeName);
-    const { path, expectedText } = SCREEN_CASES[routeName];
+    const { path: casePath, expectedText } = SCREEN_CASES[routeName];
+    const path = typeof casePath === 'string' ? casePath : casePath(account.userId);
     expect(resolveRouteName(path, account.role)).toBe(routeName);
 
     await startSampleSession(account);

@@ -1,7 +1,7 @@
 import { SAMPLE_SCHOOL } from './renderApp';
 
 interface ScreenCase {
-  path: string;
+  path: string | ((userId: string) => string);
   /** Text that appears only once the screen has its data, for every role that may open it. */
   expectedText: string | RegExp;
 }
@@ -19,6 +19,11 @@ const {
 const PROFILE_PATH = `/students/${studentIds.mina}`;
 const COINS_GOAL = 'Counts coins up to one dollar';
 
+function getOwnPlanPath(userId: string): string {
+  const plan = SAMPLE_SCHOOL.data.lessonPlans.find(({ authorId }) => authorId === userId);
+  return `/plans/${plan?.id}`;
+}
+
 /** One case for each member route, by route name. */
 export const SCREEN_CASES: Record<string, ScreenCase> = {
   Today: { path: '/today', expectedText: '25 min left' },
@@ -29,7 +34,7 @@ export const SCREEN_CASES: Record<string, ScreenCase> = {
 
   Plans: { path: '/plans', expectedText: 'Social skills' },
   PlanSearch: { path: '/plan-search', expectedText: /^\d+ plans$/ },
-  PlanDetail: { path: `/plans/${mathLesson.planId}`, expectedText: COINS_GOAL },
+  PlanDetail: { path: getOwnPlanPath, expectedText: 'Activities' },
   PlanEditor: {
     path: `/plan-editor?date=2026-10-21&slotId=${mathLesson.slotId}`,
     expectedText: COINS_GOAL,
@@ -79,7 +84,7 @@ export const SCREEN_CASES: Record<string, ScreenCase> = {
 };
 
 /** Views that a route shows only for a query parameter. */
-export const TEACHER_TAB_CASES: ScreenCase[] = [
+export const TEACHER_TAB_CASES = [
   { path: `${PROFILE_PATH}?tab=goals`, expectedText: COINS_GOAL },
   { path: `${PROFILE_PATH}?tab=records`, expectedText: /Paid 65 cents/ },
   { path: '/plans?view=goals', expectedText: 'Ready to mark achieved' },
