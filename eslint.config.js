@@ -36,6 +36,42 @@ const FIREBASE_IMPORTS = {
 };
 const COLOR_PATTERN = '/^#([0-9a-f]{3,4}|[0-9a-f]{6}|[0-9a-f]{8})$|(rgb|hsl)a?\\(/i';
 
+const HERMES_MESSAGE = 'This API is not available in every Hermes release.';
+const HERMES_MISSING_PROPERTIES = [
+  ...[
+    'DisplayNames',
+    'ListFormat',
+    'Locale',
+    'PluralRules',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  { object: 'Array', property: 'fromAsync' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Object', property: 'groupBy' },
+  { property: 'formatRange' },
+  { property: 'toSorted' },
+].map((restriction) => ({ ...restriction, message: HERMES_MESSAGE }));
+const BROWSER_GLOBALS = [
+  'crypto',
+  'document',
+  'history',
+  'HTMLElement',
+  'indexedDB',
+  'localStorage',
+  'location',
+  'navigator',
+  'sessionStorage',
+  'window',
+].map((name) => ({ name, message: 'Use browser globals only in a .web module.' }));
+/** Modules that only a .web module imports, or that check `Platform.OS` first. */
+const BROWSER_GLOBAL_EXCEPTIONS = [
+  'hooks/timetables/drag/useBrowserScrollLock.ts',
+  'hooks/ui/useDiscardGuard.ts',
+  'services/device/browserDownload.ts',
+];
+
 function restrictProductImports(files, patterns) {
   return {
     files,
@@ -97,6 +133,14 @@ module.exports = defineConfig([
           message: 'Define colors in constants/.',
         },
       ],
+    },
+  },
+  {
+    files: LAYERS.flat().map((directory) => `${directory}/**`),
+    ignores: ['**/*.web.*', ...BROWSER_GLOBAL_EXCEPTIONS],
+    rules: {
+      'no-restricted-globals': ['error', ...BROWSER_GLOBALS],
+      'no-restricted-properties': ['error', ...HERMES_MISSING_PROPERTIES],
     },
   },
   restrictProductImports(['index.ts'], []),
