@@ -84,5 +84,5 @@ test('a search field follows a change of its value prop', () => {
 
 test('a switch passes its label to the native view', () => {
   renderWithUi(<SwitchRow label="Reminders" value onChange={jest.fn()} />);
-  expect(screen.getByRole('switch')).toHaveProp('accessibilityLabel', 'Reminders');
+  expect(screen.getByLabelText('Reminders')).toHaveProp('accessibilityLabel', 'Reminders');
 });
