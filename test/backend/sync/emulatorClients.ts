@@ -119,7 +119,13 @@ beforeAll(() => {
   setLogLevel('silent');
   setLiteLogLevel('silent');
   setErrorReporter(jest.fn());
+  // Node parses responses outside Jest's sandbox, so their arrays fail the SDK's `instanceof Array`.
+  jest.spyOn(Response.prototype, 'json').mockImplementation(async function parseBody() {
+    return JSON.parse(await this.text());
+  });
 });
+
+afterAll(() => jest.restoreAllMocks());
 
 beforeEach(createProject);
 
