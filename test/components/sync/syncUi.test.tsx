@@ -116,7 +116,8 @@ test('Copy writes the refused text to the clipboard', async () => {
 test('sign-out with a queued edit waits for confirmation', async () => {
   syncStore.setState({ edits: [edit] });
   renderWithUi(<SignOutLink />);
-  await pressText('Sign out');
+  fireEvent.press(screen.getByText('Sign out'));
+  await screen.findByText('Sign out and lose changes?');
   expect(mockSignOut).not.toHaveBeenCalled();
 
   await pressText('Sign out anyway');
