@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 
 import { Tile } from '@/components/ui/Tile';
 import { useDocuments } from '@/hooks/data/useDocuments';
+import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
 import { countStaffOnDuty } from '@/lib/staff/dayCoverage';
@@ -17,6 +18,7 @@ function formatSubtitle(staffCount: number, onDutyCount: number): string {
 
 export function StaffTile(): ReactElement {
   const navigation = useNavigation();
+  const isSchoolLoaded = useIsSchoolLoaded();
   const staffCount = useDocuments('staff').length;
   const onDutyCount = countStaffOnDuty(useSchedule(), useSchoolDate());
   return (
@@ -24,7 +26,9 @@ export function StaffTile(): ReactElement {
       icon={HeartHandshake}
       tone="teal"
       title={translate('staff.title')}
-      subtitle={formatSubtitle(staffCount, onDutyCount)}
+      subtitle={
+        isSchoolLoaded ? formatSubtitle(staffCount, onDutyCount) : translate('common.loading')
+      }
       onPress={() => navigation.navigate('StaffOverview')}
     />
   );
