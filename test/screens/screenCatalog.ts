@@ -39,6 +39,7 @@ export function getScreenPath(screen: CatalogScreen, school: SampleSchool): stri
 /** Waits for `readyText`, fonts, and the two frames that lay out a resize or a theme change. */
 export async function waitForScreen(page: Page, { readyText }: CatalogScreen): Promise<void> {
   await expect(page.getByText(readyText).filter({ visible: true }).first()).toBeVisible();
+  await expect(page.getByText('Loading…').filter({ visible: true })).toHaveCount(0);
   await page.evaluate(async () => {
     await document.fonts.ready;
     await new Promise(requestAnimationFrame);
