@@ -69,7 +69,7 @@ export class ScopeManager {
     const neededScopes = [
       ...this.plan.coreScopes,
       ...[...this.retainedScopes].filter((scope) => canCacheScope(scope, member)),
-      ...this.plan.historyScopes,
+      ...this.listStartableHistoryScopes(),
     ];
     const scopesByKey = new Map(neededScopes.map((scope) => [getScopeKey(scope), scope]));
 
@@ -86,6 +86,13 @@ export class ScopeManager {
     }
     neededScopes.forEach((scope) => this.copy.addScope(scope));
     this.updateSubscriptions(scopesByKey);
+  }
+
+  /** New history scopes wait for the core scopes, whose pages they would otherwise delay. */
+  private listStartableHistoryScopes(): Scope[] {
+    const { historyScopes } = this.plan;
+    if (this.isCoreLoaded()) return historyScopes;
+    return historyScopes.filter((scope) => this.copy.getEntry(getScopeKey(scope)));
   }
 
   private updateSubscriptions(scopesByKey: Map<string, Scope>): void {

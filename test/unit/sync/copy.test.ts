@@ -208,3 +208,16 @@ test('a full disk evicts the cache, then other timetables, then the oldest histo
   }
   expect([...evictedMarkers]).toEqual(expectedOrder);
 });
+
+test('a first load fetches the slots before any history', async () => {
+  const newClient = createClient(database);
+  await newClient.start();
+  const fetchScope = jest.spyOn(newClient.connection, 'fetchScope');
+
+  await settleSync();
+
+  const collections = fetchScope.mock.calls.map(([scope]) => scope.collection);
+  expect(collections.slice(collections.indexOf('slots'))).toEqual(
+    expect.arrayContaining(['lessonPlans', 'lessonLogs', 'goals', 'goalEvaluations', 'records']),
+  );
+});
