@@ -9,6 +9,7 @@ import {
   useLayoutEffect,
 } from 'react';
 
+import { preloadAppFonts } from '@/hooks/ui/useAppFonts';
 import { startCrashReports } from '@/services/crashReports/startCrashReports';
 import { homeScreenWidgets } from '@/services/device/widgets/widgets';
 import { startDeviceScheduleAtLaunch } from '@/services/deviceSchedule/launch';
@@ -30,6 +31,7 @@ export function start(
   RootWrapper: ComponentType<PropsWithChildren> = Fragment,
 ): void {
   void preventAutoHideAsync();
+  preloadAppFonts();
   setEnvironment(environment);
   if (environment.settings.sentryDsn) startCrashReports(environment.settings.sentryDsn);
   homeScreenWidgets?.registerHeadlessTask?.();
