@@ -30,20 +30,37 @@ async function removeTargets(session: ChannelSession, targetIds: number[]): Prom
 export function createChannelTracker() {
   const sessionsById = new Map<string, ChannelSession>();
   const targetIds = new Set<number>();
+  let handshake: ChannelSession | undefined;
 
-  function trackRequest(url: URL, body: string): void {
-    const form = new URLSearchParams(body);
-    if (!url.pathname.endsWith('/Listen/channel') || !form.has('ofs')) return;
+  function trackMessages(url: URL, form: URLSearchParams): void {
     for (const [name, value] of form) {
       const targetId = name.endsWith('___data__') && JSON.parse(value).addTarget?.targetId;
       if (targetId) targetIds.add(targetId);
     }
-    const sessionId = url.searchParams.get('SID');
-    if (!sessionId) return;
-    sessionsById.set(sessionId, {
+    const session = {
       nextRequestUrl: incrementRequestId(url),
       sentMessageCount: Number(form.get('ofs')) + Number(form.get('count')),
-    });
+    };
+    const sessionId = url.searchParams.get('SID');
+    if (sessionId) sessionsById.set(sessionId, session);
+    else handshake = session;
+  }
+
+  /** The handshake can add targets too, before the session has an id. The back channel carries it. */
+  function trackBackChannel(url: URL): void {
+    const sessionId = url.searchParams.get('SID');
+    if (!handshake || !sessionId || sessionsById.has(sessionId)) return;
+    handshake.nextRequestUrl.searchParams.set('SID', sessionId);
+    handshake.nextRequestUrl.searchParams.set('AID', '0');
+    sessionsById.set(sessionId, handshake);
+    handshake = undefined;
+  }
+
+  function trackRequest(url: URL, body: string): void {
+    if (!url.pathname.endsWith('/Listen/channel')) return;
+    const form = new URLSearchParams(body);
+    if (form.has('ofs')) trackMessages(url, form);
+    else trackBackChannel(url);
   }
 
   async function removeListeners(): Promise<void> {
