@@ -1,6 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { useEffect } from 'react';
 
+import { cacheAppFiles } from '@/services/device/appFiles';
 import { waitUntilIdle } from '@/services/device/idle';
 import { loadViewShot } from '@/services/device/viewCapture';
 
@@ -12,6 +13,8 @@ async function prefetchChunks(): Promise<void> {
   await waitUntilIdle();
   // An export imports the library again and shows its own error.
   await loadViewShot().catch(noop);
+  // Registration fails offline, and the next launch repeats it.
+  await cacheAppFiles().catch(noop);
 }
 
 export function AreaPrefetcher(): null {

@@ -31,6 +31,8 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
   use: {
     viewport: PHONE_VIEWPORT,
     hasTouch: true,
+    // Otherwise each context would download and cache the whole export.
+    serviceWorkers: 'block',
     locale: 'en-US',
     timezoneId: SCHOOL_TIME_ZONE,
     contextOptions: { reducedMotion: 'reduce' },

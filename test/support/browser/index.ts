@@ -7,8 +7,15 @@ export * from './authSteps';
 export * from './clock';
 export * from './database';
 export { test } from './fixtures';
-export { closeProxiedContext, disconnectServer, reconnectServer } from './network';
+export {
+  closeProxiedContext,
+  disconnectNetwork,
+  disconnectServer,
+  reconnectServer,
+  recordBackendExchanges,
+} from './network';
 export { capturePrinting, renderPdf } from './printing';
 export { readLocalStorage, truncateStoredEntries, waitForStoredCopy } from './storedCopy';
 export { buildStudentSchool } from './studentSchool';
 export { startTapCounter } from './taps';
+export { waitForServiceWorker } from './serviceWorker';

@@ -1,6 +1,6 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
-import { startProxy, type NetworkProxy } from './proxy';
+import { startProxy, type BackendExchange, type NetworkProxy } from './proxy';
 
 const proxiesByContext = new WeakMap<BrowserContext, NetworkProxy>();
 
@@ -31,6 +31,11 @@ export async function closeProxiedContext(context: BrowserContext): Promise<void
   await getProxy(context).removeListeners();
 }
 
+/** Returns an array to which each later request of `page` to the emulators is appended. */
+export function recordBackendExchanges(page: Page): BackendExchange[] {
+  return getProxy(page.context()).recordExchanges();
+}
+
 async function setServerReachable(page: Page, isReachable: boolean): Promise<void> {
   getProxy(page.context()).setBackendReachable(isReachable);
 
@@ -44,6 +49,12 @@ async function setServerReachable(page: Page, isReachable: boolean): Promise<voi
 /** Drops open and future connections to the emulators. The app's files still load. */
 export function disconnectServer(page: Page): Promise<void> {
   return setServerReachable(page, false);
+}
+
+/** Permanently drops all connections, including those for the app's files. */
+export async function disconnectNetwork(page: Page): Promise<void> {
+  getProxy(page.context()).close();
+  await page.context().setOffline(true);
 }
 
 export function reconnectServer(page: Page): Promise<void> {

@@ -1,4 +1,9 @@
-import { request as sendRequest, type IncomingMessage, type ServerResponse } from 'node:http';
+import {
+  request as sendRequest,
+  type ClientRequest,
+  type IncomingMessage,
+  type ServerResponse,
+} from 'node:http';
 
 import { LOOPBACK_HOST } from '@/dev/settings';
 
@@ -7,12 +12,25 @@ import { startServer, type LocalServer } from './servers';
 
 const LOOPBACK_HOSTNAMES = [LOOPBACK_HOST, 'localhost'];
 
+/** One backend request. Its fields are updated while it streams. */
+export interface BackendExchange {
+  url: URL;
+  requestBody: string;
+  responseBody: string;
+}
+
 export interface NetworkProxy extends LocalServer {
+  /** Returns an array to which each later backend request is appended. */
+  recordExchanges: () => BackendExchange[];
   setBackendReachable: (isReachable: boolean) => void;
   removeListeners: () => Promise<void>;
 }
 
-function forwardRequest(url: URL, request: IncomingMessage, response: ServerResponse): void {
+function forwardRequest(
+  url: URL,
+  request: IncomingMessage,
+  response: ServerResponse,
+): ClientRequest {
   const { method, headers } = request;
   const upstreamRequest = sendRequest(url, {
     hostname: LOOPBACK_HOST,
@@ -26,7 +44,20 @@ function forwardRequest(url: URL, request: IncomingMessage, response: ServerResp
   });
   upstreamRequest.on('error', () => response.destroy());
   response.on('close', () => upstreamRequest.destroy());
-  request.pipe(upstreamRequest);
+  return request.pipe(upstreamRequest);
+}
+
+function recordExchange(
+  url: URL,
+  request: IncomingMessage,
+  upstreamRequest: ClientRequest,
+): BackendExchange {
+  const exchange = { url, requestBody: '', responseBody: '' };
+  request.on('data', (chunk) => (exchange.requestBody += chunk));
+  upstreamRequest.on('response', (response) => {
+    response.on('data', (chunk) => (exchange.responseBody += chunk));
+  });
+  return exchange;
 }
 
 /**
@@ -37,6 +68,7 @@ export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
   const openBackendResponses = new Set<ServerResponse>();
   const { trackRequest, removeListeners } = createChannelTracker();
   let isBackendReachable = true;
+  let recordedExchanges: BackendExchange[] | undefined;
 
   const server = await startServer((request, response) => {
     const url = new URL(request.url ?? '');
@@ -57,13 +89,19 @@ export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
       openBackendResponses.add(response);
       response.on('close', () => openBackendResponses.delete(response));
     }
-    forwardRequest(url, request, response);
+    const upstreamRequest = forwardRequest(url, request, response);
+    if (isBackendRequest) recordedExchanges?.push(recordExchange(url, request, upstreamRequest));
   });
+
+  function recordExchanges(): BackendExchange[] {
+    recordedExchanges = [];
+    return recordedExchanges;
+  }
 
   function setBackendReachable(isReachable: boolean): void {
     isBackendReachable = isReachable;
     if (!isReachable) openBackendResponses.forEach((response) => response.destroy());
   }
 
-  return { ...server, setBackendReachable, removeListeners };
+  return { ...server, recordExchanges, setBackendReachable, removeListeners };
 }
