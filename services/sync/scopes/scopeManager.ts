@@ -18,6 +18,7 @@ export class ScopeManager {
   private readonly subscriptions = new Map<string, ScopeSubscription>();
   private readonly membershipScope: Scope;
   private server: SyncServer | null = null;
+  private isFetchingMembership = false;
 
   constructor(
     private readonly userId: string,
@@ -95,6 +96,20 @@ export class ScopeManager {
     return historyScopes.filter((scope) => this.copy.getEntry(getScopeKey(scope)));
   }
 
+  /** A refused scope can mean a removal, which the membership listener does not always deliver. */
+  private async fetchMembership(): Promise<void> {
+    const { server } = this;
+    if (!server || this.isFetchingMembership) return;
+    this.isFetchingMembership = true;
+    // A failed request is repeated when the scope's retry is refused again.
+    const membership = await server
+      .fetchDocument({ collection: 'memberships', id: this.userId })
+      .catch(() => null);
+    this.isFetchingMembership = false;
+    if (membership && this.server === server)
+      this.copy.mergeFetchedDocument('memberships', membership);
+  }
+
   private updateSubscriptions(scopesByKey: Map<string, Scope>): void {
     for (const [key, subscription] of this.subscriptions) {
       if (scopesByKey.has(key)) continue;
@@ -107,7 +122,13 @@ export class ScopeManager {
       // The membership listener is always open and always permitted, so it signals connectivity.
       const onConnectionChange =
         key === getScopeKey(this.membershipScope) ? this.onConnectionChange : undefined;
-      const subscription = new ScopeSubscription(scope, this.server, this.copy, onConnectionChange);
+      const subscription = new ScopeSubscription(
+        scope,
+        this.server,
+        this.copy,
+        () => void this.fetchMembership(),
+        onConnectionChange,
+      );
       this.subscriptions.set(key, subscription);
       void subscription.start();
     }

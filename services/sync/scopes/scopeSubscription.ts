@@ -22,6 +22,7 @@ export class ScopeSubscription {
     private readonly scope: Scope,
     private readonly server: SyncServer,
     private readonly copy: SyncedCopy,
+    private readonly onRefusal: () => void,
     private readonly onConnectionChange?: (isConnected: boolean) => void,
   ) {}
 
@@ -78,7 +79,10 @@ export class ScopeSubscription {
 
   private handleError(error: unknown): void {
     if (this.isStopped) return;
-    if (!isTransientError(error)) reportError(error);
+    if (!isTransientError(error)) {
+      reportError(error);
+      this.onRefusal();
+    }
     clearTimeout(this.cursorTimeout);
     this.retryTimer.scheduleRetry();
   }

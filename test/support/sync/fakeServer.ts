@@ -73,6 +73,11 @@ export class FakeConnection implements SyncServer {
     }
   }
 
+  refuseListeners() {
+    for (const { observer } of this.listeners)
+      observer.onError(new ServerError('permissionDenied'));
+  }
+
   async fetchScope(scope: Scope) {
     this.assertOnline();
     const documents = this.queryDocuments(scope, null);

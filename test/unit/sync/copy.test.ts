@@ -123,6 +123,14 @@ describe('access', () => {
     expect([...statuses]).toEqual(['noSchool']);
   });
 
+  test('a removal that arrives only as refused listeners erases the copy', async () => {
+    client.connection.isScopePaused = () => true;
+    await writeOnServer('memberships', buildMembership({ status: 'removed' }));
+    client.connection.refuseListeners();
+    await settleSync();
+    expect(client.storage.getText()).not.toContain('Mina Kang');
+  });
+
   test('a change to the staff role drops goals and students', async () => {
     await writeOnServer('memberships', buildMembership({ role: 'staff' }));
     expect(client.storage.getText()).not.toMatch(/Counts coins|Mina Kang/);
