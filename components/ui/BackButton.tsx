@@ -6,14 +6,14 @@ import { translate } from '@/locales/translate';
 
 import { IconButton } from './IconButton';
 
-export function BackButton({ onPress }: { onPress?: () => void }): ReactElement {
+export function BackButton(): ReactElement {
   const goBack = useGoBack();
   return (
     <IconButton
       variant="header"
       icon={ArrowLeft}
       label={translate('common.back')}
-      onPress={onPress ?? goBack}
+      onPress={goBack}
     />
   );
 }

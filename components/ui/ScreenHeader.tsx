@@ -20,7 +20,6 @@ export interface HeaderOptions {
   subtitle?: string;
   /** Defaults to true outside the tab navigator. */
   hasBackButton?: boolean;
-  onBack?: () => void;
   headerActions?: readonly HeaderAction[];
   /** Rendered on the gradient, below the title. */
   headerContent?: ReactNode;
@@ -38,7 +37,6 @@ export function ScreenHeader({
   eyebrow,
   subtitle,
   hasBackButton,
-  onBack,
   headerActions = [],
   headerContent,
   columnStyle,
@@ -50,7 +48,7 @@ export function ScreenHeader({
     <BrandGradient style={[styles.header, sidePadding, { paddingTop }]}>
       <Column gap={14} style={columnStyle}>
         <Row gap={10} style={styles.titleRow}>
-          {hasBackButton && <BackButton onPress={onBack} />}
+          {hasBackButton && <BackButton />}
           <Column flex gap={1}>
             {eyebrow ? <HeaderCaption text={eyebrow} /> : null}
             <AppText

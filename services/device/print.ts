@@ -3,6 +3,7 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 
 import { PAPER_MARGIN_POINTS } from '@/constants/paper';
+import { getErrorCode } from '@/lib/errorCode';
 import type { PaperDocument } from '@/lib/printing/paperLayout';
 import { createFileName } from '@/lib/text/fileName';
 
@@ -26,7 +27,7 @@ const PAGE_SIZES = {
 
 /** iOS rejects with this code when the user closes the dialog without printing. */
 function isCancellation(error: unknown): boolean {
-  return error instanceof Error && 'code' in error && error.code === 'ERR_PRINT_INCOMPLETE';
+  return getErrorCode(error) === 'ERR_PRINT_INCOMPLETE';
 }
 
 export async function openPrintDialog({ markup, orientation }: PaperDocument): Promise<void> {
