@@ -16,12 +16,13 @@ export function useTextRecovery<Input extends FieldValues, Output>(
 ): void {
   useEffect(() => {
     const { engine } = sessionStore.getState();
-    const initialRole = engine?.activeRole;
+    const initialRole = engine?.access.activeRole;
     if (!isEnabled || !initialRole) return;
 
     return () => {
+      const { activeRole } = engine.access;
       // After a removal `activeRole` is null, and the text is erased like a draft.
-      if (engine.activeRole === null || engine.activeRole === initialRole) return;
+      if (activeRole === null || activeRole === initialRole) return;
       const defaultValues: FieldValues = form.formState.defaultValues ?? {};
       const changedValues = pickBy<FieldValues>(
         form.getValues(),

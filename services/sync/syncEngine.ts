@@ -1,10 +1,10 @@
 import type { StoreApi } from 'zustand/vanilla';
 
-import type { Role } from '@/types/primitives';
 import type { Membership } from '@/types/school';
 import type { Attachment } from '@/types/teaching';
 
 import { reportError } from '../errorReporting';
+import { AccessMonitor } from './accessMonitor';
 import { AttachmentManager } from './attachments/attachmentManager';
 import type { AttachmentStorage } from './attachments/types';
 import { CopyStorage } from './copy/copyStorage';
@@ -33,8 +33,7 @@ export interface SyncEngineOptions {
 /** One user's offline copy, edit queue and drafts. It works from storage until `connectServer`. */
 export class SyncEngine {
   readonly drafts: Drafts;
-  /** Null without an active membership. */
-  activeRole: Role | null = null;
+  readonly access: AccessMonitor;
   private readonly userStorage: UserStorage;
   private readonly copy: SyncedCopy;
   private readonly copyStorage: CopyStorage;
@@ -65,6 +64,7 @@ export class SyncEngine {
       this.handleQueueChange(edits),
     );
     this.drafts = new Drafts(storage, this.refusedEdits, () => this.pruneAttachments());
+    this.access = new AccessMonitor(this.drafts, options.attachmentStorage);
 
     const { copy, queue, drafts, refusedEdits, scopeManager } = this;
     this.attachments = new AttachmentManager({ ...options, storage, queue, drafts });
@@ -72,8 +72,7 @@ export class SyncEngine {
       options.store,
       { copy, queue, refusedEdits, scopeManager },
       () => {
-        this.updateActiveRole();
-        this.pruneDrafts();
+        if (scopeManager.isMembershipLoaded()) this.access.applyMembership(this.getMembership());
         this.pruneAttachments();
       },
     );
@@ -243,19 +242,5 @@ export class SyncEngine {
 
   private pruneAttachments(): void {
     this.attachments.pruneFiles(this.publisher.tables.records.documents).catch(reportError);
-  }
-
-  private updateActiveRole(): void {
-    const member = this.getMembership();
-    const previousRole = this.activeRole;
-    this.activeRole = member?.status === 'active' ? member.role : null;
-    // After a removal or a role change, an export may hold data that the user can no longer read.
-    if (previousRole && previousRole !== this.activeRole)
-      this.options.attachmentStorage.removeTemporaryFiles().catch(reportError);
-  }
-
-  private pruneDrafts(): void {
-    if (this.scopeManager.isMembershipLoaded())
-      this.drafts.removeInaccessibleDrafts(this.getMembership()).catch(reportError);
   }
 }
