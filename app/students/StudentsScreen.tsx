@@ -11,10 +11,13 @@ import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useMember } from '@/hooks/session/useSession';
+import { useProgressiveResults } from '@/hooks/ui/useProgressiveResults';
 import { filterStudents, STUDENT_VIEWS, type StudentFilter } from '@/lib/students/studentFilter';
 import { sortByName } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
+
+const INITIAL_CARD_COUNT = 5;
 
 const VIEW_OPTIONS = STUDENT_VIEWS.map((view) => ({
   value: view,
@@ -43,6 +46,7 @@ export function StudentsScreen(): ReactElement {
     () => filterStudents(sortedStudents, filter, userId),
     [sortedStudents, filter, userId],
   );
+  const listedStudents = useProgressiveResults(matchingStudents, filter, INITIAL_CARD_COUNT);
 
   const addAction: LabeledAction = {
     icon: Plus,
@@ -65,9 +69,9 @@ export function StudentsScreen(): ReactElement {
         )
       }
       fab={canWrite ? addAction : undefined}
-      data={matchingStudents}
+      data={listedStudents}
       renderItem={renderStudent}
-      initialNumToRender={5}
+      initialNumToRender={INITIAL_CARD_COUNT}
       windowSize={3}
       emptyState={<StudentsEmptyState filter={filter} onChange={setFilter} />}
     >

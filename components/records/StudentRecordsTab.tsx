@@ -13,6 +13,7 @@ import { useMemberName } from '@/hooks/data/useMembers';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { usePrint } from '@/hooks/printing/usePrint';
 import { useRecordTimeline } from '@/hooks/records/useRecordTimeline';
+import { useProgressiveResults } from '@/hooks/ui/useProgressiveResults';
 import { formatDate } from '@/lib/format/dates';
 import { EMPTY_RECORD_FILTER, isFilterActive } from '@/lib/records/recordFilter';
 import { buildRecordsPrintout } from '@/lib/records/recordsHtml';
@@ -24,6 +25,8 @@ import { MilestoneCard } from './MilestoneCard';
 import { RecordCard } from './RecordCard';
 import { RecordFilterBar } from './RecordFilterBar';
 import { RecordsEmptyState } from './RecordsEmptyState';
+
+const INITIAL_ITEM_COUNT = 6;
 
 function renderTimelineItem(item: TimelineItem, student: Student): ReactElement {
   switch (item.kind) {
@@ -43,6 +46,7 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
   const getAuthorName = useMemberName();
   const [filter, setFilter] = useState(EMPTY_RECORD_FILTER);
   const { timeline, categoryCounts, loadStatus } = useRecordTimeline(student.id, filter);
+  const listedItems = useProgressiveResults(timeline, filter, INITIAL_ITEM_COUNT);
   const isFiltered = isFilterActive(filter);
 
   const addAction: LabeledAction = {
@@ -75,7 +79,7 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
   return (
     <>
       <FlatList
-        data={timeline}
+        data={listedItems}
         renderItem={({ item }) => (
           <View style={styles.item}>{renderTimelineItem(item, student)}</View>
         )}
@@ -87,7 +91,7 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
             onClearFilter={() => setFilter(EMPTY_RECORD_FILTER)}
           />
         }
-        initialNumToRender={6}
+        initialNumToRender={INITIAL_ITEM_COUNT}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={getBodyStyle({ fab: addAction })}
