@@ -32,12 +32,7 @@ export function InviteCodesScreen(): ReactElement {
 
   function renderInvite({ item, index }: ListRenderItemInfo<InviteListItem>): ReactElement {
     if (item.state === 'active') {
-      return (
-        <ActiveInviteCard
-          invite={item}
-          onEmail={hasEmail ? () => setInviteToEmail(item) : undefined}
-        />
-      );
+      return <ActiveInviteCard invite={item} onEmail={hasEmail ? setInviteToEmail : undefined} />;
     }
     return (
       <Column>

@@ -4,6 +4,7 @@ import {
   type NavigationState,
   type PartialState,
 } from '@react-navigation/native';
+import { memoize } from 'es-toolkit/function';
 import { createURL } from 'expo-linking';
 
 import type { RootParamList } from '@/types/routes';
@@ -21,13 +22,12 @@ function getPathsByName(routes: readonly RouteDefinition[]): Record<string, stri
   return Object.fromEntries(routes.map(({ name, path }) => [name, path]));
 }
 
-function getMemberConfig({ tabRoutes, stackRoutes }: RoleRoutes): AppLinking['config'] {
-  return {
-    // Puts the tabs under a deep-linked screen, so that Back has a destination.
-    initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: getPathsByName(tabRoutes) }, ...getPathsByName(stackRoutes) },
-  };
-}
+/** Memoized, because React Navigation caches the parsed paths by the identity of the config. */
+const getMemberConfig = memoize(({ tabRoutes, stackRoutes }: RoleRoutes): AppLinking['config'] => ({
+  // Puts the tabs under a deep-linked screen, so that Back has a destination.
+  initialRouteName: 'Tabs',
+  screens: { Tabs: { screens: getPathsByName(tabRoutes) }, ...getPathsByName(stackRoutes) },
+}));
 
 /** Returns null for a URL that is not one of the app's links, such as an OAuth redirect. */
 export function getLinkPath(url: string): string | null {

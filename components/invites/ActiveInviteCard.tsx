@@ -1,5 +1,5 @@
 import Mail from 'lucide-react-native/icons/mail';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -13,20 +13,23 @@ import { useSchool } from '@/hooks/session/useSession';
 import { formatCode } from '@/lib/codes';
 import { formatDate } from '@/lib/format/dates';
 import { formatTime } from '@/lib/format/times';
+import type { InviteListItem } from '@/lib/members/inviteList';
 import { getZonedDateTime } from '@/lib/time/zones';
 import { translate } from '@/locales/translate';
-import type { InviteCode } from '@/types/school';
 
 import { CodeBox } from './CodeBox';
 import { RevokeButton } from './RevokeButton';
 
 interface ActiveInviteCardProps {
-  invite: InviteCode;
+  invite: InviteListItem;
   /** Omitted when the server cannot send e-mail. */
-  onEmail?: () => void;
+  onEmail?: (invite: InviteListItem) => void;
 }
 
-export function ActiveInviteCard({ invite, onEmail }: ActiveInviteCardProps): ReactElement {
+export const ActiveInviteCard = memo(function ActiveInviteCard({
+  invite,
+  onEmail,
+}: ActiveInviteCardProps): ReactElement {
   const { code, role, uses, maxUses, expiresAt } = invite;
   const { canWrite } = useWriteAccess('admin');
   const { date, time } = getZonedDateTime(expiresAt, useSchool().timeZone);
@@ -55,7 +58,7 @@ export function ActiveInviteCard({ invite, onEmail }: ActiveInviteCardProps): Re
               icon={Mail}
               label={translate('invites.email.action')}
               aria-label={translate('invites.email.actionLabel', { code: formatCode(code) })}
-              onPress={onEmail}
+              onPress={() => onEmail(invite)}
               style={styles.action}
             />
           )}
@@ -64,6 +67,6 @@ export function ActiveInviteCard({ invite, onEmail }: ActiveInviteCardProps): Re
       )}
     </Card>
   );
-}
+});
 
 const styles = StyleSheet.create({ action: { flexGrow: 1 } });

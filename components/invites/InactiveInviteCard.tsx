@@ -1,5 +1,5 @@
 import KeyRound from 'lucide-react-native/icons/key-round';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/ui/Badge';
 import { IconBox } from '@/components/ui/IconBox';
@@ -9,7 +9,11 @@ import { formatCode } from '@/lib/codes';
 import type { InviteListItem } from '@/lib/members/inviteList';
 import { translate } from '@/locales/translate';
 
-export function InactiveInviteCard({ invite }: { invite: InviteListItem }): ReactElement {
+export const InactiveInviteCard = memo(function InactiveInviteCard({
+  invite,
+}: {
+  invite: InviteListItem;
+}): ReactElement {
   const { code, role, uses, maxUses, state } = invite;
   const details = [translate(`school.roles.${role}`), translate('invites.uses', { uses, maxUses })];
   return (
@@ -22,4 +26,4 @@ export function InactiveInviteCard({ invite }: { invite: InviteListItem }): Reac
       />
     </ListCard>
   );
-}
+});

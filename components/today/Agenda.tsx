@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Coffee from 'lucide-react-native/icons/coffee';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
@@ -28,7 +28,11 @@ function endsWithLine({ entries }: DayPeriod): boolean {
   return entries[0]?.kind === 'card' && entries.at(-1)?.kind === 'line';
 }
 
-export function Agenda({ date, periods, currentTime }: AgendaProps): ReactElement {
+export const Agenda = memo(function Agenda({
+  date,
+  periods,
+  currentTime,
+}: AgendaProps): ReactElement {
   const navigation = useNavigation();
   return (
     <View>
@@ -50,7 +54,7 @@ export function Agenda({ date, periods, currentTime }: AgendaProps): ReactElemen
       })}
     </View>
   );
-}
+});
 
 function BreakLine({
   span,
