@@ -6,6 +6,20 @@ import { SCHOOL_TIME_ZONE } from './clock';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
+const DISABLED_FEATURES = [
+  // Each context otherwise loads the address bar's two popups, for about a second of CPU time.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // The switch replaces Playwright's own, so these repeat the entries that the tests rely on.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 844 };
@@ -43,6 +57,7 @@ export const BASE_CONFIG: PlaywrightTestConfig = {
       args: [
         '--disable-background-networking',
         '--disable-component-update',
+        `--disable-features=${DISABLED_FEATURES.join(',')}`,
         '--disable-gpu',
         '--disable-quic',
         '--disable-sync',
