@@ -158,7 +158,7 @@ module.exports = defineConfig([
     layer.map((directory) => restrictLayerImports(directory, layerIndex)),
   ),
   {
-    files: ['app/navigation/areaChunk.ts'],
+    files: ['app/navigation/{AppNavigation.tsx,areaChunk.ts}'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   {

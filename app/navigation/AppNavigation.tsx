@@ -7,7 +7,6 @@ import { useRoleChangeToast } from '@/hooks/session/useRoleChangeToast';
 import { useOwnMembership, useSessionStatus } from '@/hooks/session/useSession';
 
 import { GuestNavigation } from './GuestNavigation';
-import { MemberNavigation } from './MemberNavigation';
 import { deferIncomingLinks } from './pendingLink';
 
 export function AppNavigation(): ReactElement | null {
@@ -32,7 +31,12 @@ export function AppNavigation(): ReactElement | null {
       return <OpeningSchoolScreen />;
     case 'noSchool':
       return <GuestNavigation key={status} routes={joinRoutes} />;
-    case 'member':
+    case 'member': {
+      // Required here, so that Sign-in does not evaluate Today and its libraries.
+      const {
+        MemberNavigation,
+      }: typeof import('./MemberNavigation') = require('./MemberNavigation');
       return <MemberNavigation key={role} />;
+    }
   }
 }

@@ -16,12 +16,10 @@ const EMAIL_PATTERN = /^(?:[\w'+-]+\.)*[\w'+-]*[\w+-]@(?:[a-z\d][a-z\d-]*\.)+[a-
 
 /** Trimmed text that may be empty. `maxLength` counts UTF-16 code units, as the security rules do. */
 export function createOptionalTextSchema(maxLength: number = LIMITS.shortTextLength): StringSchema {
-  const limit = maxLength.toLocaleString('en-US');
-  return v.pipe(
-    v.string(),
-    v.trim(),
-    v.maxLength(maxLength, translate('validation.tooLong', { limit })),
-  );
+  // A function, because the first `toLocaleString` call loads locale data, which would delay start-up.
+  const getMessage = (): string =>
+    translate('validation.tooLong', { limit: maxLength.toLocaleString('en-US') });
+  return v.pipe(v.string(), v.trim(), v.maxLength(maxLength, getMessage));
 }
 
 export function createRequiredTextSchema(
