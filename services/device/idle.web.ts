@@ -1,4 +1,9 @@
+import { delay } from 'es-toolkit/promise';
+
+/** A timer of 0 ms can fire before the pending frame is painted. */
+const YIELD_DURATION_MS = 32;
+
 /** Safari lacks `requestIdleCallback`, so this yields to pending input and rendering instead. */
 export function waitUntilIdle(): Promise<void> {
-  return new Promise((resolve) => setTimeout(resolve));
+  return delay(YIELD_DURATION_MS);
 }
