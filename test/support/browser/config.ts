@@ -1,5 +1,6 @@
 import type { PlaywrightTestConfig } from '@playwright/test';
 import { existsSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 
 import { SCHOOL_TIME_ZONE } from './clock';
@@ -36,7 +37,7 @@ function findChromium(): string {
 /** Shared by the e2e tests, the screenshots and the benchmark. */
 export const BASE_CONFIG: PlaywrightTestConfig = {
   fullyParallel: true,
-  workers: 2,
+  workers: availableParallelism() >= 4 ? 3 : 2,
   retries: 0,
   forbidOnly: Boolean(process.env.CI),
   timeout: 120_000,
