@@ -13,6 +13,7 @@ import {
   type QueryDocumentSnapshot,
 } from 'firebase/firestore/lite';
 
+import { isTransientError } from '../serverError';
 import { planCommit } from '../sync/queue/commitPlan';
 import type { DocumentAddress, Edit, QueryScope, StoredDocument } from '../sync/types';
 import { decodeDocument, encodeDocument } from './documentCodec';
@@ -74,10 +75,21 @@ function runEditTransaction(firestore: Firestore, edit: Edit): Promise<'applied'
   );
 }
 
-export function commitEdit(firestore: Firestore, edit: Edit): Promise<'applied' | 'conflict'> {
-  // The loser of a version race gets `permission-denied`. On a second attempt a conflict shows as
-  // a conflict, and a true refusal is refused again.
-  return runRequest(() =>
-    runEditTransaction(firestore, edit).catch(() => runEditTransaction(firestore, edit)),
-  );
+/**
+ * The loser of a version race gets `permission-denied`, so an edit counts as refused only when two
+ * consecutive attempts are. A second attempt shows a conflict as a conflict.
+ */
+export async function commitEdit(
+  firestore: Firestore,
+  edit: Edit,
+): Promise<'applied' | 'conflict'> {
+  try {
+    return await runRequest(() => runEditTransaction(firestore, edit));
+  } catch (firstError) {
+    try {
+      return await runRequest(() => runEditTransaction(firestore, edit));
+    } catch (secondError) {
+      throw isTransientError(firstError) ? firstError : secondError;
+    }
+  }
 }
