@@ -6,6 +6,7 @@ import {
 } from 'firebase/firestore/lite';
 import type { Functions } from 'firebase/functions';
 
+import { runWithTabLock } from '../device/tabLock';
 import type { AppSettings } from '../environment';
 import type { SyncServer } from '../sync/types';
 import { callFunction } from './callables';
@@ -32,7 +33,8 @@ export function createFirestoreServer(
     listenToScope: (scope, cursor, observer) =>
       listenToScope(listenerClient, scope, cursor, observer),
     async commitEdit(edit) {
-      if (!edit.call) return commitEdit(requestClient, edit);
+      // Tabs share the queue, and their simultaneous transactions would abort each other.
+      if (!edit.call) return runWithTabLock(edit.id, () => commitEdit(requestClient, edit));
       await callFunction(functions, edit.call.name, { ...edit.call.input, editId: edit.id });
       return 'applied';
     },
