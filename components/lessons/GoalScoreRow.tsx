@@ -1,4 +1,5 @@
-import { type ReactElement, useMemo, useState } from 'react';
+import { isEqual } from 'es-toolkit/predicate';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
 import { LevelButtons } from '@/components/goals/LevelButtons';
@@ -25,7 +26,8 @@ interface GoalScoreRowProps {
   scoring: LessonScoring | null;
 }
 
-export function GoalScoreRow({
+/** Props are compared by value, so a score renders only the row that it changes. */
+export const GoalScoreRow = memo(function GoalScoreRow({
   lesson: { date, period },
   score,
   scoring,
@@ -87,7 +89,7 @@ export function GoalScoreRow({
       )}
     </View>
   );
-}
+}, isEqual);
 
 const useStyles = createStyles(({ colors }) => ({
   readOnlyRow: { gap: 2, paddingBottom: SPACING.gap },

@@ -1,6 +1,7 @@
+import { isEqual } from 'es-toolkit/predicate';
 import { useNavigation } from '@react-navigation/native';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -30,7 +31,8 @@ interface StudentScoreCardProps {
   isLimitedToPlan: boolean;
 }
 
-export function StudentScoreCard({
+/** Props are compared by value, so a score renders only the card that it changes. */
+export const StudentScoreCard = memo(function StudentScoreCard({
   lesson,
   studentScores,
   scoring,
@@ -92,7 +94,7 @@ export function StudentScoreCard({
       )}
     </Card>
   );
-}
+}, isEqual);
 
 const styles = StyleSheet.create({
   // The last row's touch targets supply the rest of the bottom padding.

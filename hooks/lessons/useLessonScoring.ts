@@ -1,4 +1,6 @@
 import { compact, xor } from 'es-toolkit/array';
+import { useMemo } from 'react';
+import useLatestCallback from 'use-latest-callback';
 
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import type { EvaluationActions } from '@/hooks/goals/useEvaluationActions';
@@ -31,7 +33,7 @@ export function useLessonScoring(
   const { canWrite } = useWriteAccess();
   const { saveLog } = useLessonLogEdits();
   const { confirm } = useDialog();
-  if (!canWrite || !isRecordable(lesson, today)) return null;
+  const canScore = canWrite && isRecordable(lesson, today);
 
   function confirmClear(): Promise<boolean> {
     return confirm({
@@ -50,17 +52,22 @@ export function useLessonScoring(
     });
   }
 
-  return {
-    saveScore: ({ goal, evaluation }, fields) =>
-      evaluation
+  const saveScore = useLatestCallback<LessonScoring['saveScore']>(
+    async ({ goal, evaluation }, fields) => {
+      if (!canScore) return false;
+      return evaluation
         ? updateEvaluation(evaluation, fields)
-        : createEvaluation(goal, { ...fields, date: lesson.date, lesson }),
-
-    clearScore: async (evaluation) => {
-      if (evaluation.comment === '' || (await confirmClear())) await deleteEvaluation(evaluation);
+        : createEvaluation(goal, { ...fields, date: lesson.date, lesson });
     },
+  );
 
-    toggleAbsence: async ({ studentId, isAbsent, scores }, studentName) => {
+  const clearScore = useLatestCallback<LessonScoring['clearScore']>(async (evaluation) => {
+    if (evaluation.comment === '' || (await confirmClear())) await deleteEvaluation(evaluation);
+  });
+
+  const toggleAbsence = useLatestCallback<LessonScoring['toggleAbsence']>(
+    async ({ studentId, isAbsent, scores }, studentName) => {
+      if (!canScore) return;
       const evaluations = isAbsent ? [] : compact(scores.map((score) => score.evaluation));
       if (evaluations.length > 0 && !(await confirmAbsence(studentName, evaluations.length)))
         return;
@@ -71,5 +78,10 @@ export function useLessonScoring(
         absentStudentIds: xor(log?.absentStudentIds ?? [], [studentId]),
       });
     },
-  };
+  );
+
+  return useMemo(
+    () => (canScore ? { saveScore, clearScore, toggleAbsence } : null),
+    [canScore, saveScore, clearScore, toggleAbsence],
+  );
 }
