@@ -2,5 +2,5 @@ import type { RefusedEdit } from '@/hooks/data/usePendingChanges';
 import { translate } from '@/locales/translate';
 
 export function getRefusalMessage({ reason }: RefusedEdit): string {
-  return translate(reason === 'damaged' ? 'sync.damaged' : `refusals.${reason}`);
+  return translate(`refusals.${reason}`);
 }

@@ -23,7 +23,7 @@ export const refusals = {
   classHasStudents: 'This class still has students. Move them to another class first.',
   emailUnavailable: 'E-mail isn’t set up for your school.',
   emailFailed: 'The e-mail couldn’t be sent. Try again later.',
-  damaged: 'This was damaged in the device’s storage. Here is the text that could be recovered.',
+  damaged: 'This change couldn’t be read from your device. Here is the text we recovered.',
   fileMissing: 'The attachment was no longer on this device, so the record wasn’t saved.',
   unreachable: 'Can’t reach Stepbell. Check your connection and try again.',
   storageFull: 'This device is out of space, so that wasn’t saved. Free some space and try again.',

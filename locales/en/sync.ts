@@ -27,5 +27,4 @@ export const sync = {
   discard: 'Discard',
   discardTitle: 'Discard this change?',
   discardMessage: 'It’s only on this device, so you can’t get it back.',
-  damaged: 'This change couldn’t be read from your device. Here is the text we recovered.',
 } as const;
