@@ -59,6 +59,9 @@ test.each(scenarios)(
     ).toEqual([]);
 
     await Promise.all(clients.map(discardConflicts));
+    // Unlike Firestore, the emulator can omit a commit from a listener that is added during it, and
+    // still report that listener as current. Reconnecting repeats each query with the same cursor.
+    await Promise.all(clients.map(({ connection }) => connection.resetConnection()));
     const serverContents = sortLiveDocuments(serverDocuments).map(getContent);
     await waitUntil(() =>
       clients.every((client) => isEqual(listClientContents(client), serverContents)),
