@@ -4,6 +4,7 @@ import path from 'node:path';
 
 import { dependencies } from '@/backend/package.json';
 
+import { addShutdownHandler } from './lifecycle';
 import { DEV_DIRECTORY, EMULATOR_DIRECTORY } from './paths';
 
 export const BACKEND_SOURCE = 'backend';
@@ -19,6 +20,7 @@ export async function watchBackend(): Promise<void> {
     external: Object.keys(dependencies),
     logLevel: 'error',
   });
+  addShutdownHandler(() => buildContext.dispose());
   await buildContext.rebuild();
 
   const [nodeMajorVersion] = process.versions.node.split('.');

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 
 const INTERRUPTED_EXIT_CODE = 130;
 
-const childProcesses: ChildProcess[] = [];
+const shutdownHandlers: (() => Promise<void>)[] = [];
 
 async function stopProcess(child: ChildProcess): Promise<void> {
   // SIGINT is the signal on which the Firebase CLI exports its data.
@@ -13,14 +13,19 @@ async function stopProcess(child: ChildProcess): Promise<void> {
 
 const shutDown = callOnce(async (exitCode: number, message?: string) => {
   if (message) console.error(message);
-  await Promise.all(childProcesses.map(stopProcess));
+  await Promise.all(shutdownHandlers.map((handler) => handler()));
   process.exit(exitCode);
 });
+
+/** Registers `handler`, which `runScript` awaits before the script exits. */
+export function addShutdownHandler(handler: () => Promise<void>): void {
+  shutdownHandlers.push(handler);
+}
 
 /** Spawns a process that `runScript` stops before the script exits. */
 export function startProcess(command: string, args: string[], options: SpawnOptions): ChildProcess {
   const child = spawn(command, args, options);
-  childProcesses.push(child);
+  addShutdownHandler(() => stopProcess(child));
   return child;
 }
 
