@@ -76,8 +76,10 @@ service cloud.firestore {
         || request.auth.uid in studentOrClass.coTeacherIds;
     }
 
+    // An assignment is kept while its student is archived, but grants nothing.
     function isAssignedToCaller(studentId) {
-      return studentId in getData('staff', getMembership().staffId).studentIds;
+      return studentId in getData('staff', getMembership().staffId).studentIds
+        && !getData('students', studentId).archived;
     }
 
     // ---------- Field types ----------

@@ -20,3 +20,7 @@ export function isTransientError(error: unknown): boolean {
     (error.reason === 'unreachable' || error.reason === 'unauthenticated')
   );
 }
+
+export function isPermissionError(error: unknown): boolean {
+  return error instanceof ServerError && error.reason === 'permissionDenied';
+}

@@ -158,6 +158,29 @@ test("unassigning a student removes them from the aide's stored copy", async ({
   expect(await readAideStorage()).toContain('Mina Kang');
 });
 
+test("an archived student leaves the aide's stored copy until restored", async ({
+  sampleSchool,
+  openApp,
+}) => {
+  const studentId = sampleSchool.studentIds.mina;
+  const page = await openApp(sampleSchool.accounts.aide, '/students');
+  const listShardKeys = async () =>
+    (await page.evaluate(() => Object.keys(localStorage))).filter(
+      (key) => key.includes(':shard:') && key.includes(studentId),
+    );
+  // The student, their timetable, its slots, and those of its slots that name the aide.
+  const shardCount = 4;
+  await expect.poll(listShardKeys).toHaveLength(shardCount);
+
+  await updateDocument('students', studentId, { archived: true });
+  await expect.poll(listShardKeys).toEqual([]);
+  await expect(page.getByText('Owen Baker')).toBeVisible();
+
+  await updateDocument('students', studentId, { archived: false });
+  await expect.poll(listShardKeys).toHaveLength(shardCount);
+  await expect(page.getByText('Mina Kang')).toBeVisible();
+});
+
 test('an unlinked aide is told whom to ask until an administrator links the account', async ({
   sampleSchool,
   openApp,

@@ -27,6 +27,7 @@ const CONTENT_COLLECTIONS = [
   'staff',
   'students',
   'subscriptionCodes',
+  'suspendedSlotStaff',
   'timetables',
 ];
 

@@ -11,8 +11,12 @@ import { updateDocument } from './writes';
 /** Slots, and the timetables that they belong to. */
 export type SlotSelection = SchoolData<'slots' | 'timetables'>;
 
-export async function querySlots(scope: SchoolScope, filter: Filter): Promise<SlotSelection> {
-  const slots = await querySchoolDocuments(scope, 'slots', filter);
+export async function querySlots(
+  scope: SchoolScope,
+  filter: Filter,
+  predicate: (slot: Slot) => boolean = () => true,
+): Promise<SlotSelection> {
+  const slots = (await querySchoolDocuments(scope, 'slots', filter)).filter(predicate);
   const timetableIds = uniq(slots.map((slot) => slot.timetableId));
   const timetables = await Promise.all(
     timetableIds.map((id) => findSchoolDocument(scope, 'timetables', id)),

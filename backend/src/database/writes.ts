@@ -38,7 +38,7 @@ export function updateDocument<Name extends SchoolCollectionName>(
 }
 
 /** Keeps the revision, so that a change to server-only fields never conflicts with a user's edit. */
-export function updateServerFields<Name extends 'schools' | 'announcements'>(
+export function updateServerFields<Name extends 'schools' | 'announcements' | 'staff'>(
   transaction: Transaction,
   name: Name,
   id: string,

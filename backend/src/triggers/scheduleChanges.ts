@@ -17,15 +17,18 @@ import { sendPush } from './sendPush';
 const NANOS_PER_MICROSECOND = 1_000;
 const NANOS_PER_SECOND = 1_000_000_000;
 
-/** Sends one push for the save that changed a timetable from `before` to `after`. */
+export function hasNewEditId({ before, after }: Change<DocumentSnapshot>): boolean {
+  const editId: string | undefined = after.get('editIds')?.at(-1);
+  return editId !== undefined && editId !== before.get('editIds')?.at(-1);
+}
+
+/** Sends one push for the save that wrote the timetable `after`. */
 export async function pushScheduleChange(
-  { before, after }: Change<DocumentSnapshot>,
+  { after }: Change<DocumentSnapshot>,
   pushSender: PushSender | undefined,
 ): Promise<void> {
   const commitTime = after.updateTime;
-  const editId: string | undefined = after.get('editIds')?.at(-1);
-  const isNewEdit = editId !== undefined && editId !== before.get('editIds')?.at(-1);
-  if (!pushSender || !commitTime || !isNewEdit) return;
+  if (!pushSender || !commitTime) return;
 
   const schoolId: string = after.get('schoolId');
   const changedSlots = await readChangedSlots(schoolId, after.id, commitTime);

@@ -87,6 +87,15 @@ export class SyncedCopy {
     this.onChange(entry, true);
   }
 
+  /** Leaves `scope` loaded and empty. Without a cursor, its next subscription fetches it whole. */
+  clearScope(scope: Scope): void {
+    const entry = this.addScope(scope);
+    entry.documents.clear();
+    entry.cursor = null;
+    entry.isLoaded = true;
+    this.onChange(entry, true);
+  }
+
   markUsed(scope: Scope): void {
     const entry = this.entries.get(getScopeKey(scope));
     if (entry) entry.lastUsedAt = Date.now();

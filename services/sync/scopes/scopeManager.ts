@@ -1,5 +1,7 @@
 import { orderBy, partition } from 'es-toolkit/array';
 
+import { reportError } from '../../errorReporting';
+import { isPermissionError } from '../../serverError';
 import type { RetentionPolicy } from '../copy/eviction';
 import type { SyncedCopy } from '../copy/syncedCopy';
 import type { Tables } from '../tables';
@@ -65,7 +67,12 @@ export class ScopeManager {
 
   /** Subscribes to what the user needs according to `tables`, and drops what they may not read. */
   reconcileScopes(tables: Tables): void {
+    const previousAssignment = this.plan.assignment;
     this.plan = planScopes(this.userId, tables);
+    // The subscriptions restart below, which makes the server check each student's access again.
+    if (previousAssignment?.updatedAt !== this.plan.assignment?.updatedAt)
+      previousAssignment?.scopes.forEach((scope) => this.removeSubscription(getScopeKey(scope)));
+
     const member = tables.memberships.byId.get(this.userId);
     const neededScopes = [
       ...this.plan.coreScopes,
@@ -96,6 +103,19 @@ export class ScopeManager {
     return historyScopes.filter((scope) => this.copy.getEntry(getScopeKey(scope)));
   }
 
+  private handleRefusal(scope: Scope, error: unknown): void {
+    const key = getScopeKey(scope);
+    const isAssignmentScope = this.plan.assignment?.scopes.map(getScopeKey).includes(key);
+    if (isAssignmentScope && isPermissionError(error)) {
+      // The student is archived. The subscription stays stopped until the assignment changes.
+      this.subscriptions.get(key)?.stop();
+      this.copy.clearScope(scope);
+    } else {
+      reportError(error);
+    }
+    void this.fetchMembership();
+  }
+
   /** A refused scope can mean a removal, which the membership listener does not always deliver. */
   private async fetchMembership(): Promise<void> {
     const { server } = this;
@@ -110,11 +130,14 @@ export class ScopeManager {
       this.copy.mergeFetchedDocument('memberships', membership);
   }
 
+  private removeSubscription(scopeKey: string): void {
+    this.subscriptions.get(scopeKey)?.stop();
+    this.subscriptions.delete(scopeKey);
+  }
+
   private updateSubscriptions(scopesByKey: Map<string, Scope>): void {
-    for (const [key, subscription] of this.subscriptions) {
-      if (scopesByKey.has(key)) continue;
-      subscription.stop();
-      this.subscriptions.delete(key);
+    for (const key of this.subscriptions.keys()) {
+      if (!scopesByKey.has(key)) this.removeSubscription(key);
     }
     if (!this.server) return;
     for (const [key, scope] of scopesByKey) {
@@ -126,7 +149,7 @@ export class ScopeManager {
         scope,
         this.server,
         this.copy,
-        () => void this.fetchMembership(),
+        (error) => this.handleRefusal(scope, error),
         onConnectionChange,
       );
       this.subscriptions.set(key, subscription);

@@ -2,6 +2,7 @@ import { compact, uniq } from 'es-toolkit/array';
 
 import { isTaughtBy, listTeacherIds } from '@/lib/access';
 import type { CollectionName } from '@/types/collections';
+import type { EpochMillis } from '@/types/primitives';
 import type { Membership } from '@/types/school';
 
 import type { Tables } from '../tables';
@@ -16,6 +17,13 @@ export interface ScopePlan {
   historyScopes: Scope[];
   /** Ids of the classes and students whose slots are evicted last. */
   priorityOwnerIds: string[];
+  /** Set for staff, who can tell an archived student only by the refusal of their scopes. */
+  assignment?: {
+    /** The elements of `coreScopes` that belong to an assigned student. */
+    scopes: Scope[];
+    /** Changes when one of the students is archived or restored. */
+    updatedAt: EpochMillis;
+  };
 }
 
 const SCHOOL_COLLECTIONS: CollectionName[] = [
@@ -79,19 +87,18 @@ function planStaffScopes(
   tables: Tables,
   semesterId: string | undefined,
 ): ScopePlan {
-  const studentIds = (staffId && tables.staff.byId.get(staffId)?.studentIds) || [];
-  const coreScopes = studentIds.map((id) => createDocumentScope('students', id));
+  const staff = staffId ? tables.staff.byId.get(staffId) : undefined;
+  const studentIds = staff?.studentIds ?? [];
+  const studentScopes = studentIds.flatMap((ownerId) => [
+    createDocumentScope('students', ownerId),
+    ...(semesterId
+      ? createScopes(TIMETABLE_COLLECTIONS, { schoolId, semesterId, ownerType: 'student', ownerId })
+      : []),
+  ]);
+  const coreScopes = [...studentScopes];
   if (semesterId) {
     coreScopes.push(
       ...createScopes(TIMETABLE_COLLECTIONS, { schoolId, semesterId, ownerType: 'class' }),
-      ...studentIds.flatMap((ownerId) =>
-        createScopes(TIMETABLE_COLLECTIONS, {
-          schoolId,
-          semesterId,
-          ownerType: 'student',
-          ownerId,
-        }),
-      ),
     );
   }
   if (semesterId && staffId) {
@@ -105,7 +112,12 @@ function planStaffScopes(
       ],
     });
   }
-  return { coreScopes, historyScopes: [], priorityOwnerIds: studentIds };
+  return {
+    coreScopes,
+    historyScopes: [],
+    priorityOwnerIds: studentIds,
+    assignment: staff && { scopes: studentScopes, updatedAt: staff.updatedAt },
+  };
 }
 
 export function planScopes(userId: string, tables: Tables): ScopePlan {

@@ -1,4 +1,3 @@
-import { reportError } from '../../errorReporting';
 import { isTransientError } from '../../serverError';
 import { getNewestUpdateTime, type SyncedCopy } from '../copy/syncedCopy';
 import { RetryTimer } from '../retryTimer';
@@ -22,7 +21,8 @@ export class ScopeSubscription {
     private readonly scope: Scope,
     private readonly server: SyncServer,
     private readonly copy: SyncedCopy,
-    private readonly onRefusal: () => void,
+    /** The request is retried unless this callback stops the subscription. */
+    private readonly onRefusal: (error: unknown) => void,
     private readonly onConnectionChange?: (isConnected: boolean) => void,
   ) {}
 
@@ -79,11 +79,8 @@ export class ScopeSubscription {
 
   private handleError(error: unknown): void {
     if (this.isStopped) return;
-    if (!isTransientError(error)) {
-      reportError(error);
-      this.onRefusal();
-    }
     clearTimeout(this.cursorTimeout);
     this.retryTimer.scheduleRetry();
+    if (!isTransientError(error)) this.onRefusal(error);
   }
 }

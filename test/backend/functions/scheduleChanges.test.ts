@@ -159,3 +159,9 @@ test('a write without a new edit id sends nothing', async () => {
   const { saveSlots } = await createTimetableFixture();
   await expectRecipients(await saveSlots([{}], { editIds: [] }), []);
 });
+
+test('a save of an archived student’s timetable notifies no one', async () => {
+  const { aide, ownerId, saveSlots } = await createTimetableFixture();
+  await firestore.doc(`students/${ownerId}`).update({ archived: true });
+  await expectRecipients(await saveSlots([{ staffIds: [aide.staffId] }]), []);
+});

@@ -8,7 +8,7 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import { ADMINS, MEMBERS, STUDENT_READERS, TEACHERS, USERS } from './support/baseline';
-import { getClientFirestore, setUpDatabase } from './support/database';
+import { getClientFirestore, seedFields, setUpDatabase } from './support/database';
 import { getOutcome, listReaders } from './support/requests';
 
 setUpDatabase();
@@ -49,6 +49,10 @@ const SYNC_QUERIES: [string, Record<string, string>, string[]][] = [
   ['announcementReads', { announcementId: 'announcement1' }, ADMINS],
 ];
 
+function createFilters(fieldValues: Record<string, string>) {
+  return Object.entries(fieldValues).map(([field, value]) => where(field, '==', value));
+}
+
 function queryAs(userId: string, collectionName: string, constraints: QueryConstraint[]) {
   const reference = collection(getClientFirestore(userId), collectionName);
   return getOutcome(getDocsFromServer(query(reference, ...constraints)));
@@ -59,8 +63,7 @@ function listQueryReaders(collectionName: string, constraints: QueryConstraint[]
 }
 
 describe.each(SYNC_QUERIES)('the sync query of %s by %j', (name, scope, expectedReaders) => {
-  const scopeFilters = Object.entries(scope).map(([field, value]) => where(field, '==', value));
-  const constraints = [...scopeFilters, ...SYNC_ORDER];
+  const constraints = [...createFilters(scope), ...SYNC_ORDER];
 
   test('is allowed for its readers only', async () => {
     expect(await listQueryReaders(name, [CURSOR_FILTER, ...constraints])).toEqual(expectedReaders);
@@ -71,6 +74,14 @@ describe.each(SYNC_QUERIES)('the sync query of %s by %j', (name, scope, expected
     expect(await queryAs(USERS.admin, name, [SCHOOL_FILTER, ...constraints])).toBe('allowed');
   });
 });
+
+test.each(['timetables', 'slots'])(
+  'only teachers query the %s of an archived student',
+  async (name) => {
+    await seedFields('students/student1', { archived: true });
+    expect(await listQueryReaders(name, createFilters(studentScope))).toEqual(TEACHERS);
+  },
+);
 
 test('staff query only the slots that name their own staffId', async () => {
   const filters = [

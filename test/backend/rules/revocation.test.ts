@@ -59,6 +59,7 @@ test('an administrator who becomes a teacher cannot edit their announcement', as
 
 describe.each([
   ['unassigned', 'staff/staff1', { studentIds: [] }],
+  ['assigned to an archived student', 'students/student1', { archived: true }],
   ['unlinked', `memberships/${assignedStaff}`, { staffId: null }],
   ['removed', `memberships/${assignedStaff}`, { status: 'removed' }],
 ])('a staff member who is %s', (_, path, fields) => {

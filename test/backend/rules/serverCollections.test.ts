@@ -10,9 +10,17 @@ describe.each([
   { collection: 'memberships', fields: buildMembership(), readers: MEMBERS },
   { collection: 'formerMembers', fields: buildFormerMember(), readers: MEMBERS },
   { collection: 'inviteCodes', fields: buildInviteCode(), readers: ADMINS },
-  ...['subscriptionCodes', 'redeemAttempts', 'deliveryClaims', 'students/student1/notes'].map(
-    (collection) => ({ collection, fields: { id: USERS.owner, schoolId: 'school1' }, readers: [] }),
-  ),
+  ...[
+    'subscriptionCodes',
+    'redeemAttempts',
+    'deliveryClaims',
+    'suspendedSlotStaff',
+    'students/student1/notes',
+  ].map((collection) => ({
+    collection,
+    fields: { id: USERS.owner, schoolId: 'school1' },
+    readers: [],
+  })),
 ])('$collection', ({ collection, fields, readers }) => {
   const document = toTestDocument(collection, fields);
 

@@ -51,6 +51,8 @@ export class FakeConnection implements SyncServer {
   nextCommitFault: 'lostAcknowledgement' | 'refusal' | null = null;
   /** Models listeners that lag behind requests. */
   isScopePaused = (_scope: Scope) => false;
+  /** Models the security rules. */
+  isScopeRefused = (_scope: Scope) => false;
   readCount = 0;
   private readonly listeners = new Set();
 
@@ -80,6 +82,7 @@ export class FakeConnection implements SyncServer {
 
   async fetchScope(scope: Scope) {
     this.assertOnline();
+    if (this.isScopeRefused(scope)) throw new ServerError('permissionDenied');
     const documents = this.queryDocuments(scope, null);
     this.readCount += documents.length;
     return documents;
@@ -148,6 +151,10 @@ export class FakeConnection implements SyncServer {
     await Promise.resolve();
     if (!this.listeners.has(listener) || this.isScopePaused(listener.scope)) return;
     if (!this.isOnline) return listener.observer.onDisconnect();
+    if (this.isScopeRefused(listener.scope)) {
+      this.listeners.delete(listener);
+      return listener.observer.onError(new ServerError('permissionDenied'));
+    }
     const documents = this.queryDocuments(listener.scope, listener.cursor);
     this.readCount += documents.length;
     listener.observer.onDocuments(documents);
