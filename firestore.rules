@@ -854,6 +854,7 @@ service cloud.firestore {
     }
 
     match /notificationPrefs/{userId} {
+      // Only the server sets `pushToken`, because no two accounts may hold the same one.
       function isValidNotificationPref(data) {
         return hasExactKeys(data, [
             'updatedAt', 'deleted', 'version', 'editIds', 'userId', 'classStart', 'leadMinutes',
@@ -867,8 +868,7 @@ service cloud.firestore {
           && data.leadMinutes in [5, 10, 15]
           && data.changes is bool
           && data.announcements is bool
-          && (data.pushToken == null
-            || isText(data.pushToken, 4096));
+          && data.pushToken == (isCreation() ? null : resource.data.pushToken);
       }
 
       allow get: if isCaller(userId);

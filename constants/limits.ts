@@ -20,6 +20,7 @@ export const LIMITS = {
   inviteValidDays: 90,
   inviteUseCount: 100,
   inviteRecipientCount: 20,
+  pushTokenLength: 4_096,
   failedRedeemCount: 10,
   failedRedeemWindowMinutes: 15,
   /** Length of `editIds` on a versioned document. */

@@ -15,6 +15,7 @@ const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,128}$/));
 const shortText = createRequiredTextSchema();
 const studentIds = v.pipe(v.array(id), v.maxLength(LIMITS.assignedStudentCount));
 const successorId = v.nullable(id);
+const pushToken = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LIMITS.pushTokenLength));
 
 /** The input schema of each callable, built from the field schemas that the forms use. */
 export const CALLABLE_SCHEMAS: {
@@ -47,6 +48,8 @@ export const CALLABLE_SCHEMAS: {
   changeMemberRole: v.object({ userId: id, role: v.picklist(ROLES), successorId }),
   removeMember: v.object({ userId: id, successorId }),
   updateDisplayName: v.object({ displayName: shortText }),
+  registerPushToken: v.object({ token: pushToken }),
+  unregisterPushToken: v.object({ token: pushToken }),
   leaveSchool: v.object({ successorId }),
   deleteAccount: v.object({ schoolName: v.nullable(v.string()), successorId }),
   withdrawAnnouncement: v.object({ announcementId: id }),

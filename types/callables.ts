@@ -34,6 +34,8 @@ export interface Callables {
   changeMemberRole: Callable<{ userId: string; role: Role } & Succession>;
   removeMember: Callable<{ userId: string } & Succession>;
   updateDisplayName: Callable<{ displayName: string }>;
+  registerPushToken: Callable<{ token: string }>;
+  unregisterPushToken: Callable<{ token: string }>;
   leaveSchool: Callable<Succession>;
   /** `schoolName` confirms deletion of the school when the caller is its only member. */
   deleteAccount: Callable<{ schoolName: string | null } & Succession>;

@@ -77,5 +77,6 @@ export interface NotificationPref extends SyncedDocument, Versioned {
   leadMinutes: 5 | 10 | 15;
   changes: boolean;
   announcements: boolean;
+  /** The token of the device that registered last. Only the server writes it. */
   pushToken: string | null;
 }

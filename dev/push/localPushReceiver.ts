@@ -78,5 +78,6 @@ export function createLocalPushReceiver({
     };
   }
 
-  return { register: async () => null, onReceive };
+  // Each poll reads the inbox of the signed-in user, so the device has no token to issue or revoke.
+  return { register: async () => null, unregister: async () => {}, onReceive };
 }

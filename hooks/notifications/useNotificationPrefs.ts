@@ -1,5 +1,6 @@
 import { useCallback, useMemo } from 'react';
 
+import { DEFAULT_NOTIFICATION_PREFS } from '@/constants/notificationPrefs';
 import { useDocument } from '@/hooks/data/useDocuments';
 import { useEdits } from '@/hooks/data/useEdits';
 import { useMember } from '@/hooks/session/useSession';
@@ -8,7 +9,7 @@ import { translate } from '@/locales/translate';
 import type { Fields } from '@/types/collections';
 import type { NotificationPref } from '@/types/school';
 
-export type NotificationPrefFields = Omit<Fields<'notificationPrefs'>, 'userId'>;
+export type NotificationPrefFields = Omit<Fields<'notificationPrefs'>, 'userId' | 'pushToken'>;
 
 interface NotificationPrefsState {
   prefs: NotificationPref;
@@ -16,17 +17,9 @@ interface NotificationPrefsState {
   updatePrefs: (fields: Partial<NotificationPrefFields>) => Promise<boolean>;
 }
 
-const DEFAULT_FIELDS: NotificationPrefFields = {
-  classStart: false,
-  leadMinutes: 10,
-  changes: true,
-  announcements: true,
-  pushToken: null,
-};
-
 function buildDefaultPrefs(userId: string): NotificationPref {
   const metadata = { id: userId, updatedAt: 0, deleted: false, version: 0, editIds: [] };
-  return { ...metadata, ...DEFAULT_FIELDS, userId };
+  return { ...metadata, ...DEFAULT_NOTIFICATION_PREFS, userId };
 }
 
 /** The user's notification preferences, or the defaults while none are stored. */

@@ -10,10 +10,11 @@ import { getFirebaseApp, getFirebaseAuth, getFirebaseFunctions } from '../fireba
 import { RetryTimer } from '../sync/retryTimer';
 import { SyncEngine } from '../sync/syncEngine';
 import { INITIAL_SYNC_STATE, syncStore } from '../sync/syncStore';
+import { removeServerPushToken, unregisterSignedOutUser } from './pushRegistration';
 import { sessionStore, type Account } from './sessionStore';
 import { readStoredAccount, writeStoredAccount } from './storedAccount';
 
-const ABORT_UPLOADS_TIMEOUT_MS = 5_000;
+const SERVER_CLEANUP_TIMEOUT_MS = 5_000;
 
 let lastTransition: Promise<void> = Promise.resolve();
 let connectedEngine: SyncEngine | null = null;
@@ -45,9 +46,12 @@ async function closeSession(): Promise<SyncEngine | null> {
   return engine;
 }
 
-async function abortUploads(): Promise<void> {
-  const { engine } = sessionStore.getState();
-  if (engine) await withTimeout(() => engine.abortUploads(), ABORT_UPLOADS_TIMEOUT_MS);
+/** Makes the requests of a sign-out that need the user's credentials. */
+async function cleanUpServer(): Promise<void> {
+  await Promise.all([
+    sessionStore.getState().engine?.abortUploads().catch(reportError),
+    removeServerPushToken().catch(reportError),
+  ]);
 }
 
 async function connectEngine(): Promise<void> {
@@ -93,6 +97,7 @@ export function applyAuthUser(user: User | null): Promise<void> {
     }
     sessionStore.setState({ isStarting: false, account });
     if (account) void connectEngine();
+    void unregisterSignedOutUser();
     await writeStoredAccount(account);
   });
 }
@@ -101,7 +106,7 @@ export function applyAuthUser(user: User | null): Promise<void> {
 export function endSession(): Promise<void> {
   return runTransition(async () => {
     await writeStoredAccount(null);
-    await abortUploads().catch(reportError);
+    await withTimeout(cleanUpServer, SERVER_CLEANUP_TIMEOUT_MS).catch(reportError);
     const [engine] = await Promise.all([closeSession(), signOut(getFirebaseAuth())]);
     await engine?.eraseAllData();
   });

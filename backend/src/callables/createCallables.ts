@@ -6,6 +6,7 @@ import { withdrawAnnouncement } from './announcements';
 import { type Callable, defineCallable } from './defineCallable';
 import { createInviteCode, emailInviteCode, revokeInviteCode } from './inviteCodes';
 import { changeMemberRole, leaveSchool, removeMember } from './members';
+import { registerPushToken, unregisterPushToken } from './pushTokens';
 import { redeemCode } from './redeemCode';
 import { renewSubscription } from './renewSubscription';
 import { deleteClass, setTeachers } from './roster';
@@ -33,6 +34,8 @@ export function createCallables({ smtp }: BackendOptions): Record<CallableName, 
     changeMemberRole: defineCallable('changeMemberRole', changeMemberRole),
     removeMember: defineCallable('removeMember', removeMember),
     updateDisplayName: defineCallable('updateDisplayName', updateDisplayName),
+    registerPushToken: defineCallable('registerPushToken', registerPushToken),
+    unregisterPushToken: defineCallable('unregisterPushToken', unregisterPushToken),
     leaveSchool: defineCallable('leaveSchool', leaveSchool),
     deleteAccount: defineCallable('deleteAccount', deleteAccount, DELETE_ACCOUNT_OPTIONS),
     withdrawAnnouncement: defineCallable('withdrawAnnouncement', withdrawAnnouncement),

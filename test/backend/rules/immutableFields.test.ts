@@ -33,6 +33,7 @@ const SERVER_FIELD_CASES: StoredValueCase[] = [
   ['staff', 'membershipId', USERS.unassignedStaff],
   ['staff', 'studentIds', ['student1']],
   ['announcement', 'emailStatus', 'failed'],
+  ['notificationPref', 'pushToken', 'token1'],
 ];
 
 /** Returns one case for each sample that has `field`. */

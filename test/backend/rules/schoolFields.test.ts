@@ -109,5 +109,5 @@ describeFields(SAMPLES.notificationPref, {
   leadMinutes: [...getEnumCases([5, 10, 15]), ['another number', 20, 15]],
   changes: BOOLEAN,
   announcements: BOOLEAN,
-  pushToken: getNullableCases(getTextCases(4096)),
+  pushToken: [['a token on creation', 'token1', null]],
 });

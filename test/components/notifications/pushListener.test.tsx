@@ -3,55 +3,38 @@ import { act, screen } from '@testing-library/react-native';
 import { PushListener } from '@/components/notifications/PushListener';
 import { setEnvironment } from '@/services/environment';
 import type { PushReceiver } from '@/services/pushChannel';
-import { buildNotificationPref } from '@/test/support/builders';
+import { registerDevice } from '@/services/session/pushRegistration';
+import { syncStore } from '@/services/sync/syncStore';
 import { startMemberSession } from '@/test/support/memberSession';
 import { renderWithUi } from '@/test/support/renderWithUi';
-import { setDocuments } from '@/test/support/syncStore';
 
-const mockSaveEdit = jest.fn();
+jest.mock('@/services/session/pushRegistration', () => ({ registerDevice: jest.fn() }));
 
-jest.mock('@/hooks/data/useEdits', () => ({ useEdits: () => ({ saveEdit: mockSaveEdit }) }));
-
-async function renderListener(pushToken: string | null) {
+function renderListener() {
   const onReceive = jest.fn<() => void, Parameters<PushReceiver['onReceive']>>(() => jest.fn());
-  const pushChannel = { register: async () => pushToken, onReceive };
+  const pushChannel = { register: jest.fn(), unregister: jest.fn(), onReceive };
   setEnvironment({ settings: { firebase: {} }, services: { pushChannel } });
   renderWithUi(<PushListener />);
-  await act(pushChannel.register);
   return pushChannel;
 }
 
-function setStoredToken(pushToken: string) {
-  setDocuments('notificationPrefs', [buildNotificationPref({ pushToken })]);
-}
-
 beforeEach(() => {
-  mockSaveEdit.mockClear();
+  jest.clearAllMocks();
   startMemberSession();
 });
 
-test('a new token is written over the default preferences', async () => {
-  await renderListener('token1');
-  expect(mockSaveEdit.mock.lastCall[0].change).toMatchObject({
-    base: { changes: true, announcements: true, classStart: false, leadMinutes: 10 },
-    fields: { pushToken: 'token1' },
-  });
-});
+test('the device is registered once it is online', () => {
+  syncStore.setState({ isOffline: true });
+  renderListener();
+  expect(registerDevice).not.toHaveBeenCalled();
 
-test('a channel without a token writes nothing', async () => {
-  await renderListener(null);
-  expect(mockSaveEdit).not.toHaveBeenCalled();
-});
+  act(() => syncStore.setState({ isOffline: false }));
 
-test('a token that another device stores later is not overwritten', async () => {
-  setStoredToken('token1');
-  await renderListener('token1');
-  await act(async () => setStoredToken('token2'));
-  expect(mockSaveEdit).not.toHaveBeenCalled();
+  expect(registerDevice).toHaveBeenCalledWith('teacher1');
 });
 
 test('a timetable message is shown as a pressable notice', async () => {
-  const { onReceive } = await renderListener(null);
+  const { onReceive } = renderListener();
   const target = { kind: 'timetable', timetableId: 'timetable1' } as const;
   await act(async () =>
     onReceive.mock.lastCall?.[0]({
