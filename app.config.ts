@@ -60,6 +60,8 @@ const config: ExpoConfig = {
     appleTeamId: process.env.APPLE_TEAM_ID,
     supportsTablet: true,
     config: { usesNonExemptEncryption: false },
+    // The offline copy holds students' records, so this does not rely on the library's default.
+    infoPlist: { RCTAsyncStorageExcludeFromBackup: true },
     entitlements: { 'com.apple.security.application-groups': [`group.${APPLICATION_ID}`] },
     privacyManifests: {
       NSPrivacyAccessedAPITypes: [
@@ -120,6 +122,7 @@ const config: ExpoConfig = {
     '@bacons/apple-targets',
     ['react-native-android-widget', ANDROID_WIDGETS],
     ['./plugins/withAsyncStorageSize', { sizeInMegabytes: 256 }],
+    './plugins/withoutAttachmentBackup',
     './plugins/withoutDeviceTransfer',
     './plugins/withoutUnusedPermissions',
     // Uploads source maps during a native build, which fails without the token.

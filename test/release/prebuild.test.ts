@@ -86,12 +86,15 @@ describe('the Android project', () => {
     expect(readProjectFile(APP_MANIFEST_PATH)).toContain('android:allowBackup="false"');
   });
 
-  test('excludes the offline copy from device-to-device transfer', () => {
+  test.each([
+    ['the offline copy', 'database'],
+    ['attachments', 'file'],
+  ])('excludes %s from device-to-device transfer', (_description, domain) => {
     const [, resourceName] = readProjectFile(APP_MANIFEST_PATH).match(
       /dataExtractionRules="@(.+?)"/,
     );
     expect(readProjectFile(`android/app/src/main/res/${resourceName}.xml`)).toContain(
-      '<exclude domain="database"',
+      `<exclude domain="${domain}"`,
     );
   });
 
@@ -109,6 +112,18 @@ describe('the iOS project', () => {
       /(\w+UsageDescription)/g,
     );
     expect(usageKeys).toEqual(listDocumentedPermissions('iOS'));
+  });
+
+  test('excludes the attachment directory from backups before React Native starts', () => {
+    expect(readProjectFile('ios/Stepbell/AppDelegate.swift')).toMatch(
+      /didFinishLaunching.+"attachments".+isExcludedFromBackup = true.+startReactNative/s,
+    );
+  });
+
+  test('excludes AsyncStorage from backups', () => {
+    expect(readProjectFile('ios/Stepbell/Info.plist')).toMatch(
+      /<key>RCTAsyncStorageExcludeFromBackup<\/key>\s+<true\/>/,
+    );
   });
 
   test('embeds the widget extension', () => {

@@ -3,7 +3,10 @@ import { Directory, type File, Paths } from 'expo-file-system';
 /** Expo's modules write their output to these subdirectories of the cache directory. */
 const MODULE_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 
-/** In the document directory, because the system may purge the cache before an upload. */
+/**
+ * In the document directory, because the system may purge the cache before an upload.
+ * plugins/withoutAttachmentBackup.js excludes `attachments` from iOS backups.
+ */
 export function getUserDirectory(userId: string): Directory {
   return new Directory(Paths.document, 'attachments', userId);
 }
