@@ -59,6 +59,8 @@ export interface RefusedEdit {
   summary: string;
   text: string;
   reason: FailureReason | 'damaged' | 'fileMissing' | 'roleChanged';
+  /** A more specific cause, found by the device, because the rules give none for a denial. */
+  inferredReason?: 'subscriptionExpired';
   /** The name of the attachment that was removed from the device with the edit. */
   attachmentName?: string;
 }

@@ -105,13 +105,25 @@ export class EditQueue {
     });
   }
 
-  async refuseEdit(edit: Edit, reason: RefusedEdit['reason']): Promise<void> {
+  async refuseEdit(
+    edit: Edit,
+    reason: RefusedEdit['reason'],
+    inferredReason?: RefusedEdit['inferredReason'],
+  ): Promise<void> {
     const chain = this.getEditChain(edit);
     for (const refusedEdit of chain) {
       const { id, sequence, summary } = refusedEdit;
       const text = extractTypedText(listWrites(refusedEdit).map(getChangedFields));
       const attachmentName = findRecordToUpload(refusedEdit)?.attachment.name;
-      await this.refusedEdits.addItem({ id, sequence, summary, text, reason, attachmentName });
+      await this.refusedEdits.addItem({
+        id,
+        sequence,
+        summary,
+        text,
+        reason,
+        inferredReason,
+        attachmentName,
+      });
     }
     await this.removeEdits(chain.map(({ id }) => id));
   }

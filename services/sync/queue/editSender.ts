@@ -1,5 +1,8 @@
+import { isSubscriptionActive } from '@/lib/access';
+import type { School } from '@/types/school';
+
 import { reportError } from '../../errorReporting';
-import { isTransientError, ServerError } from '../../serverError';
+import { isPermissionError, isTransientError, ServerError } from '../../serverError';
 import type { AttachmentUploads } from '../attachments/attachmentUploads';
 import { findRecordToUpload, listQueuedAttachmentIds } from '../attachments/references';
 import type { CopyWriter } from '../copy/copyWriter';
@@ -68,8 +71,20 @@ export class EditSender {
       // After `stop` the request may have run without this user's credentials.
       if (this.isStopped || isTransientError(error) || !(error instanceof ServerError)) throw error;
       reportError(error);
-      await queue.refuseEdit(edit, error.reason);
+      const isExpired = isPermissionError(error) && (await this.isSubscriptionExpired(edit));
+      await queue.refuseEdit(edit, error.reason, isExpired ? 'subscriptionExpired' : undefined);
     }
+  }
+
+  /** Reads the school from the server, because the copy is stale right after a reconnection. */
+  private async isSubscriptionExpired(edit: Edit): Promise<boolean> {
+    const { schoolId } = edit.root.after;
+    if (typeof schoolId !== 'string') return false;
+    // A removed member is refused this request too.
+    const school = await this.dependencies.server
+      .fetchDocument({ collection: 'schools', id: schoolId })
+      .catch(() => null);
+    return school !== null && !isSubscriptionActive(school as unknown as School, Date.now());
   }
 
   /** Stores the result before dequeuing, so the edit never disappears from the screen or the disk. */

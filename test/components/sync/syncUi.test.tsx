@@ -106,6 +106,16 @@ test('a new refusal shows the permission message', () => {
   expect(screen.getByText(/don’t have permission/)).toBeOnTheScreen();
 });
 
+test('a refusal after the subscription expired names that cause', () => {
+  renderMemberScreen();
+  act(() =>
+    syncStore.setState({
+      refusedEdits: [{ ...refusedEdit, inferredReason: 'subscriptionExpired' }],
+    }),
+  );
+  expect(screen.getByText(/subscription has ended/)).toBeOnTheScreen();
+});
+
 test('Copy writes the refused text to the clipboard', async () => {
   syncStore.setState({ refusedEdits: [refusedEdit] });
   renderWithUi(<PendingChangesScreen />);

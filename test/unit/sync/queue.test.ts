@@ -1,3 +1,5 @@
+import { ServerError } from '@/services/serverError';
+import { buildSchool } from '@/test/support/builders';
 import {
   createClient,
   createDatabase,
@@ -126,6 +128,25 @@ describe('a refused edit', () => {
     expect(client.state.refusedEdits).toMatchObject([
       { text: 'Refused text', reason: 'permissionDenied' },
     ]);
+  });
+
+  test.each([
+    ['is active', {}, undefined],
+    ['has the status expired', { subscriptionStatus: 'expired' }, 'subscriptionExpired'],
+    ['is past its end', { subscriptionEndsAt: Date.UTC(2020, 0, 1) }, 'subscriptionExpired'],
+  ])('infers its reason from a subscription that %s', async (_, fields, expectedReason) => {
+    client.connection.isScopePaused = ({ collection }) => collection === 'schools';
+    database.writeDocument('schools', buildSchool(fields));
+    await setOnline(client, true);
+    expect(client.state.refusedEdits[0].inferredReason).toBe(expectedReason);
+  });
+
+  test('keeps its text when the school cannot be read', async () => {
+    jest
+      .spyOn(client.connection, 'fetchDocument')
+      .mockRejectedValue(new ServerError('permissionDenied'));
+    await setOnline(client, true);
+    expect(client.state.refusedEdits).toMatchObject([{ text: 'Refused text' }]);
   });
 
   test('takes later edits of the same document with it', async () => {
