@@ -47,10 +47,14 @@ export class UserStorage {
     await this.removeKeys(names.map((name) => this.getKey(section, name)));
   }
 
-  /** Removes all entries and ignores later writes, so that a pending flush cannot restore data. */
+  /**
+   * Removes the entries and ignores later writes, so that a pending flush cannot restore data.
+   * Keeps each upload's random id and chunk count, from which the next sign-in deletes its chunks.
+   */
   async eraseEntries(): Promise<void> {
     this.isClosed = true;
-    await this.removeKeys(await this.listKeys(this.userPrefix));
+    const keys = await this.listKeys(this.userPrefix);
+    await this.removeKeys(keys.filter((key) => !key.startsWith(this.getKey('upload', ''))));
   }
 
   private getKey(section: StorageSection, name: string): string {

@@ -29,6 +29,12 @@ function hasSameRoot(edit: Edit, other: Edit): boolean {
   return getAddressKey(edit.root) === getAddressKey(other.root);
 }
 
+/** True when `call` unassigns the student whose profile or timetable `root` writes. */
+function unassignsStudentOf({ call }: Edit, { root }: Edit): boolean {
+  const studentId = root.collection === 'timetables' ? root.after.ownerId : root.id;
+  return call !== null && call.input.removedStudentIds.some((id) => id === studentId);
+}
+
 /** The pending edits, in order. Each has its own storage key, so two tabs cannot overwrite one. */
 export class EditQueue {
   edits: readonly Edit[] = [];
@@ -51,12 +57,15 @@ export class EditQueue {
     return Math.max(Date.now(), (this.edits.at(-1)?.sequence ?? 0) + 1);
   }
 
-  /** Returns the first edit that no conflict holds back, once it is stored. */
-  getNextEdit(): Edit | undefined {
+  /** Returns the first edit whose document has no conflict or postponed call, once it is stored. */
+  getNextEdit(postponedCalls: readonly Edit[]): Edit | undefined {
+    const blockedEdits = [...this.conflicts.map((conflict) => conflict.edit), ...postponedCalls];
     const edit = this.edits.find(
-      (candidate) => !this.conflicts.some((conflict) => hasSameRoot(conflict.edit, candidate)),
+      (candidate) => !blockedEdits.some((blockedEdit) => hasSameRoot(blockedEdit, candidate)),
     );
-    return edit && !this.unstoredIds.has(edit.id) ? edit : undefined;
+    if (!edit || this.unstoredIds.has(edit.id)) return undefined;
+    // A staff member must not receive a change that was made after their unassignment.
+    return postponedCalls.some((call) => unassignsStudentOf(call, edit)) ? undefined : edit;
   }
 
   /** Returns `edit` and the later edits whose base version depends on it. */

@@ -33,15 +33,22 @@ export class EditSender {
   async sendQueue(): Promise<void> {
     if (this.isSending) return;
     const { queue, onConnectionChange } = this.dependencies;
+    const postponedCalls: Edit[] = [];
     this.isSending = true;
     try {
       await this.rollBackAbandonedUploads();
-      for (let edit = queue.getNextEdit(); edit && !this.isStopped; edit = queue.getNextEdit()) {
-        await this.sendEdit(edit);
+      while (!this.isStopped) {
+        const edit = queue.getNextEdit(postponedCalls);
+        if (!edit) break;
+        if ((await this.sendOrPostponeEdit(edit)) === 'postponed') {
+          postponedCalls.push(edit);
+          continue;
+        }
         await this.rollBackAbandonedUploads();
         this.retryTimer.resetDelay();
         onConnectionChange(true);
       }
+      if (postponedCalls.length > 0 && !this.isStopped) this.retryTimer.scheduleRetry();
     } catch (error) {
       if (this.isStopped) return;
       if (isTransientError(error)) onConnectionChange(false);
@@ -55,6 +62,17 @@ export class EditSender {
   stop(): void {
     this.isStopped = true;
     this.retryTimer.cancelRetry();
+  }
+
+  /** Cloud Functions can be unreachable while Firestore is not, so a call does not end the pass. */
+  private async sendOrPostponeEdit(edit: Edit): Promise<'sent' | 'postponed'> {
+    try {
+      await this.sendEdit(edit);
+      return 'sent';
+    } catch (error) {
+      if (edit.call && isTransientError(error)) return 'postponed';
+      throw error;
+    }
   }
 
   private async sendEdit(edit: Edit): Promise<void> {

@@ -130,6 +130,26 @@ describe('an interrupted upload', () => {
     expect(countLeftovers()).toEqual({ chunkCount: 0, fileCount: 0 });
   });
 
+  describe('after an offline sign-out', () => {
+    beforeEach(async () => {
+      await expect(client.engine.abortUploads()).rejects.toThrow('unreachable');
+      await client.engine.stop();
+      await client.engine.eraseAllData();
+    });
+
+    test('leaves only its id and chunk count on the device', () => {
+      expect([...client.storage.entries.values()].map((text) => JSON.parse(text))).toEqual([
+        { id: ATTACHMENT.id, acknowledgedChunkCount: 1 },
+      ]);
+    });
+
+    test('is rolled back at the next sign-in', async () => {
+      await client.start();
+      await settleSync();
+      expect(countLeftovers()).toEqual({ chunkCount: 0, fileCount: 0 });
+    });
+  });
+
   test('keeps its file when the session ends without a sign-out', async () => {
     await client.engine.stop();
     await client.engine.eraseCopy();
