@@ -12,12 +12,6 @@ export function FormDateField<Values extends FieldValues, Output>({
   isClearable,
   ...fieldProps
 }: ClearableBoundProps<DateFieldProps, Values, Output>): ReactElement {
-  const { valueProps } = useFieldBinding(control, name);
-  return (
-    <DateField
-      onClear={isClearable ? () => valueProps.onChange(null) : undefined}
-      {...fieldProps}
-      {...valueProps}
-    />
-  );
+  const { valueProps, onClear } = useFieldBinding(control, name, { isClearable });
+  return <DateField onClear={onClear} {...fieldProps} {...valueProps} />;
 }

@@ -13,12 +13,6 @@ export function FormSelectField<Values extends FieldValues, Output>({
   isClearable,
   ...fieldProps
 }: ClearableBoundProps<SelectionFieldProps<OptionValue>, Values, Output>): ReactElement {
-  const { valueProps } = useFieldBinding(control, name);
-  return (
-    <SelectField
-      onClear={isClearable ? () => valueProps.onChange(null) : undefined}
-      {...fieldProps}
-      {...valueProps}
-    />
-  );
+  const { valueProps, onClear } = useFieldBinding(control, name, { isClearable });
+  return <SelectField onClear={onClear} {...fieldProps} {...valueProps} />;
 }

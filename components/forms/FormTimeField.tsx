@@ -12,12 +12,6 @@ export function FormTimeField<Values extends FieldValues, Output>({
   isClearable,
   ...fieldProps
 }: ClearableBoundProps<TimeFieldProps, Values, Output>): ReactElement {
-  const { valueProps } = useFieldBinding(control, name);
-  return (
-    <TimeField
-      onClear={isClearable ? () => valueProps.onChange(null) : undefined}
-      {...fieldProps}
-      {...valueProps}
-    />
-  );
+  const { valueProps, onClear } = useFieldBinding(control, name, { isClearable });
+  return <TimeField onClear={onClear} {...fieldProps} {...valueProps} />;
 }

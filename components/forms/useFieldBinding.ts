@@ -34,11 +34,14 @@ interface FieldBinding {
     focusRef: RefCallBack;
   };
   onBlur: () => void;
+  /** Undefined unless the field `isClearable`. */
+  onClear: (() => void) | undefined;
 }
 
 export function useFieldBinding<Values extends FieldValues, Output>(
   control: Control<Values, unknown, Output>,
   name: FieldPath<Values>,
+  { isClearable }: { isClearable?: boolean } = {},
 ): FieldBinding {
   const {
     field: { value, onChange, ref, onBlur },
@@ -47,5 +50,6 @@ export function useFieldBinding<Values extends FieldValues, Output>(
   return {
     valueProps: { value, onChange, error: fieldState.error?.message, focusRef: ref },
     onBlur,
+    onClear: isClearable ? () => onChange(null) : undefined,
   };
 }
