@@ -20,7 +20,8 @@ export const LIMITS = {
   inviteValidDays: 90,
   inviteUseCount: 100,
   inviteRecipientCount: 20,
-  pushTokenLength: 4_096,
+  /** Below the 1,500 bytes that Firestore can compare in a query. */
+  pushTokenBytes: 1_400,
   failedRedeemCount: 10,
   failedRedeemWindowMinutes: 15,
   /** Length of `editIds` on a versioned document. */

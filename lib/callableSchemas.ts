@@ -15,7 +15,7 @@ const id = v.pipe(v.string(), v.regex(/^[A-Za-z0-9-]{1,128}$/));
 const shortText = createRequiredTextSchema();
 const studentIds = v.pipe(v.array(id), v.maxLength(LIMITS.assignedStudentCount));
 const successorId = v.nullable(id);
-const pushToken = v.pipe(v.string(), v.nonEmpty(), v.maxLength(LIMITS.pushTokenLength));
+const pushToken = v.pipe(v.string(), v.nonEmpty(), v.maxBytes(LIMITS.pushTokenBytes));
 
 /** The input schema of each callable, built from the field schemas that the forms use. */
 export const CALLABLE_SCHEMAS: {

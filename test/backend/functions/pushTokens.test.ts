@@ -60,9 +60,9 @@ test('unregistering keeps the token of the user’s other device', async () => {
 
 test.each([
   [0, 'invalidArgument'],
-  [LIMITS.pushTokenLength, 'accepted'],
-  [LIMITS.pushTokenLength + 1, 'invalidArgument'],
-])('a token of %i characters is %s', async (length, expectedOutcome) => {
+  [LIMITS.pushTokenBytes, 'accepted'],
+  [LIMITS.pushTokenBytes + 1, 'invalidArgument'],
+])('a token of %i bytes is %s', async (length, expectedOutcome) => {
   const call = user.call('registerPushToken', { token: 'x'.repeat(length) });
   expect(await getOutcome(call)).toBe(expectedOutcome);
 });

@@ -18,7 +18,6 @@ import {
   getListCases,
   getMapCases,
   getNullableCases,
-  getTextCases,
   type ValueCase,
 } from './support/valueCases';
 
