@@ -15,6 +15,9 @@ import { renderWithUi } from '@/test/support/renderWithUi';
 import { buildDateAssignment, parsePeriodSpans } from '@/test/support/schedules';
 
 jest.mock('@/hooks/navigation/useRouteParams', () => ({ useRouteParams: () => ({}) }));
+jest.mock('@/hooks/timetables/useSemesterTimetables', () => ({
+  useSemesterTimetables: () => 'loaded',
+}));
 jest.mock('@/hooks/ui/useDiscardGuard', () => ({ useDiscardGuard: () => ({}) }));
 
 const FALL = buildSemester({ name: 'Fall', startDate: '2026-08-31', endDate: '2026-12-18' });
