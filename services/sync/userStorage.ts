@@ -5,6 +5,9 @@ const STORAGE_FORMAT_VERSION = 1;
 
 export const STORAGE_PREFIX = `stepbell:v${STORAGE_FORMAT_VERSION}:`;
 
+/** These entries outlive a sign-out. Each holds a random id and a chunk count, and no user id. */
+const ABANDONED_UPLOAD_PREFIX = `${STORAGE_PREFIX}abandonedUpload:`;
+
 export type StorageSection = 'scope' | 'shard' | 'edit' | 'refused' | 'draft' | 'upload';
 
 /** Returns undefined when `text` is damaged. */
@@ -47,14 +50,29 @@ export class UserStorage {
     await this.removeKeys(names.map((name) => this.getKey(section, name)));
   }
 
-  /**
-   * Removes the entries and ignores later writes, so that a pending flush cannot restore data.
-   * Keeps each upload's random id and chunk count, from which the next sign-in deletes its chunks.
-   */
+  /** Removes all entries and ignores later writes, so that a pending flush cannot restore data. */
   async eraseEntries(): Promise<void> {
     this.isClosed = true;
-    const keys = await this.listKeys(this.userPrefix);
-    await this.removeKeys(keys.filter((key) => !key.startsWith(this.getKey('upload', ''))));
+    try {
+      await this.moveEntries(this.getKey('upload', ''), ABANDONED_UPLOAD_PREFIX);
+    } finally {
+      await this.removeKeys(await this.listKeys(this.userPrefix));
+    }
+  }
+
+  /** Adds the uploads that the last sign-out could not roll back to this user's `upload` section. */
+  claimAbandonedUploads(): Promise<void> {
+    return this.moveEntries(ABANDONED_UPLOAD_PREFIX, this.getKey('upload', ''));
+  }
+
+  private async moveEntries(sourcePrefix: string, targetPrefix: string): Promise<void> {
+    const keys = await this.listKeys(sourcePrefix);
+    if (keys.length === 0) return;
+    for (const [key, value] of await this.storage.multiGet(keys)) {
+      if (value !== null)
+        await this.storage.setItem(targetPrefix + key.slice(sourcePrefix.length), value);
+    }
+    await this.removeKeys(keys);
   }
 
   private getKey(section: StorageSection, name: string): string {

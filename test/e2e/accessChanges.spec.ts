@@ -82,6 +82,7 @@ test.describe('when the subscription expires', () => {
     await reconnectServer(queuePage);
 
     await expectTextUnderNotSaved(queuePage);
+    await expect(queuePage.getByText('has ended, so changes can’t be saved').first()).toBeVisible();
     expect(await queryRecords(sampleSchool, TYPED_TEXT)).toEqual([]);
   });
 });

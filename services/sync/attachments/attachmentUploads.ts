@@ -3,6 +3,7 @@ import * as v from 'valibot';
 
 import { getChunkBytes, getChunkCount } from '@/lib/attachments/chunks';
 
+import { reportError } from '../../errorReporting';
 import { isTransientError } from '../../serverError';
 import { DurableSection, type DurableStorage } from '../durableSection';
 import type { SyncServer } from '../types';
@@ -30,7 +31,7 @@ export class AttachmentUploads {
   private isStopped = false;
 
   constructor(
-    storage: DurableStorage,
+    private readonly storage: DurableStorage,
     private readonly files: AttachmentFiles,
     private readonly onTransferChange: TransferListener,
   ) {
@@ -38,6 +39,7 @@ export class AttachmentUploads {
   }
 
   async loadUploads(): Promise<void> {
+    await this.storage.userStorage.claimAbandonedUploads().catch(reportError);
     const { values } = await this.section.readValues();
     for (const upload of values) this.uploadsById.set(upload.id, upload);
   }
@@ -96,7 +98,7 @@ export class AttachmentUploads {
       // One more chunk may have been written without an acknowledgement.
       for (const index of range(acknowledgedChunkCount + 1)) {
         await server.deleteChunk(id, index).catch((error: unknown) => {
-          // A refusal is final: the chunk is missing, or another tab has committed its record.
+          // A refusal is final: the chunk is missing, another user's, or part of a committed record.
           if (isTransientError(error)) throw error;
         });
       }

@@ -143,6 +143,10 @@ describe('an interrupted upload', () => {
       ]);
     });
 
+    test('leaves no key that names the user', () => {
+      expect([...client.storage.entries.keys()].join()).not.toContain(client.userId);
+    });
+
     test('is rolled back at the next sign-in', async () => {
       await client.start();
       await settleSync();
