@@ -1,11 +1,18 @@
+import { differenceBy, uniq } from 'es-toolkit/array';
 import { type ReactElement, useState } from 'react';
 
+import { Field } from '@/components/fields/Field';
 import { FormTextField } from '@/components/forms/FormTextField';
+import { Chip } from '@/components/ui/Chip';
+import { Row } from '@/components/ui/Layout';
 import { Sheet } from '@/components/ui/Sheet';
+import { SPACING } from '@/constants/theme';
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useStaffEdits } from '@/hooks/staff/useStaffEdits';
+import { useUnlinkedAccounts } from '@/hooks/staff/useUnlinkedAccounts';
 import { useSchemaForm } from '@/hooks/ui/useSchemaForm';
 import { createStaffSchema } from '@/lib/staff/staffSchema';
+import { normalizeText } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Staff } from '@/types/roster';
 
@@ -24,9 +31,14 @@ export function StaffNameSheet({ staff, onCreated, onClose }: StaffNameSheetProp
   const otherNames = useDocuments('staff')
     .filter(({ id }) => id !== base?.id)
     .map(({ name }) => name);
-  const { control, handleSubmit, formState } = useSchemaForm(createStaffSchema(otherNames), {
-    name: base?.name ?? '',
-  });
+  const joinedNames = uniq(useUnlinkedAccounts().map(({ displayName }) => displayName));
+  const suggestedNames = base ? [] : differenceBy(joinedNames, otherNames, normalizeText);
+  const { control, handleSubmit, formState, setValue } = useSchemaForm(
+    createStaffSchema(otherNames),
+    {
+      name: base?.name ?? '',
+    },
+  );
 
   const submitForm = handleSubmit(async ({ name }) => {
     if (base) {
@@ -62,6 +74,20 @@ export function StaffNameSheet({ staff, onCreated, onClose }: StaffNameSheetProp
         enterKeyHint="done"
         onSubmitEditing={() => submitForm()}
       />
+      {suggestedNames.length > 0 && (
+        <Field label={translate('staff.name.suggestions')}>
+          <Row wrap gap={SPACING.small}>
+            {suggestedNames.map((name) => (
+              <Chip
+                key={name}
+                role="button"
+                label={name}
+                onPress={() => setValue('name', name, { shouldValidate: true })}
+              />
+            ))}
+          </Row>
+        </Field>
+      )}
     </Sheet>
   );
 }

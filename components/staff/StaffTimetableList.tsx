@@ -36,7 +36,11 @@ export function StaffTimetableList({ semester }: { semester: Semester }): ReactE
   if (!staff || !isSchoolLoaded)
     return (
       <Screen {...header}>
-        {isSchoolLoaded && staffId === null ? <UnlinkedAccountNotice /> : <LoadingState />}
+        {isSchoolLoaded && staffId === null ? (
+          <UnlinkedAccountNotice isEmptyState />
+        ) : (
+          <LoadingState />
+        )}
       </Screen>
     );
 

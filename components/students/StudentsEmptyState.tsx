@@ -20,7 +20,7 @@ export function StudentsEmptyState({ filter, onChange }: StudentsEmptyStateProps
   const { role, staffId } = useMember();
   const isSchoolLoaded = useIsSchoolLoaded();
   if (!isSchoolLoaded) return <LoadingState />;
-  if (role === 'staff' && staffId === null) return <UnlinkedAccountNotice />;
+  if (role === 'staff' && staffId === null) return <UnlinkedAccountNotice isEmptyState />;
 
   if (filter.query.trim() !== '' || filter.classId !== null) {
     return (

@@ -6,7 +6,7 @@ import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useSaveTimetable } from '@/hooks/timetables/useSaveTimetable';
 import { useTaughtOwners } from '@/hooks/timetables/useTimetableOwners';
 import type { Cell } from '@/lib/schedule/types';
-import { applyCellAssignment } from '@/lib/staff/slotAssignment';
+import { applyCellAssignments, repeatAssignmentDaily } from '@/lib/staff/slotAssignment';
 import { listSlotOptions, type SlotOption } from '@/lib/staff/slotOptions';
 import type { TimetableSave } from '@/lib/timetables/timetableChanges';
 import {
@@ -26,8 +26,8 @@ interface SlotAssignment {
   saveSelection: () => Promise<boolean>;
 }
 
-/** Edits which of the user's own lessons in `cell` name `staff`. */
-export function useSlotAssignment(staff: Staff, cell: Cell): SlotAssignment {
+/** Edits which of the user's own lessons in `cell` name `staff`. `isDaily` saves every weekday. */
+export function useSlotAssignment(staff: Staff, cell: Cell, isDaily: boolean): SlotAssignment {
   const schedule = useSchedule();
   const owners = useTaughtOwners();
   const timetablesById = useDocumentsById('timetables');
@@ -40,18 +40,21 @@ export function useSlotAssignment(staff: Staff, cell: Cell): SlotAssignment {
   const selectedOptions = options.filter(isSelected);
   const selectedValues = selectedOptions.map(({ value }) => value);
   const changedOptions = options.filter((option) => isSelected(option) !== option.isAssigned);
+  const savedOptions = isDaily ? [...changedOptions, ...selectedOptions] : changedOptions;
 
   function buildSave(owner: TimetableOwner): TimetableSave {
     const locations = selectedOptions
       .filter((option) => option.owner === owner)
       .map(({ location }) => location);
+    const assignment = { staffId: staff.id, cell, locations };
+    const assignments = isDaily ? repeatAssignmentDaily(schedule, owner, assignment) : [assignment];
     return {
       base: {
         key: getTimetableKey(owner, cell.semesterId),
         timetable: timetablesById.get(getOwnerTimetableId(owner, cell.semesterId)) ?? null,
         slots: getOwnerSlots(schedule, owner, cell.semesterId),
       },
-      slots: applyCellAssignment(schedule, owner, { staffId: staff.id, cell, locations }),
+      slots: applyCellAssignments(schedule, owner, cell.semesterId, assignments),
       ownerName: owner.name,
     };
   }
@@ -63,6 +66,6 @@ export function useSlotAssignment(staff: Staff, cell: Cell): SlotAssignment {
     toggleOption: (value) =>
       setOverrides({ ...overrides, [value]: !selectedValues.includes(value) }),
     saveSelection: () =>
-      saveTimetables(...uniq(changedOptions.map(({ owner }) => owner)).map(buildSave)),
+      saveTimetables(...uniq(savedOptions.map(({ owner }) => owner)).map(buildSave)),
   };
 }

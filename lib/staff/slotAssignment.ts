@@ -1,6 +1,6 @@
 import { compact, uniq, union, without } from 'es-toolkit/array';
 
-import { LOCATION_TYPES } from '@/constants/enums';
+import { LOCATION_TYPES, WEEKDAYS } from '@/constants/enums';
 import { listAttendedSlots, listOwnSlots } from '@/lib/schedule/placement';
 import { findClassSlotByLocation } from '@/lib/schedule/slots';
 import type { StaffWeek } from '@/lib/schedule/staffWeek';
@@ -52,24 +52,51 @@ function areDraftsRedundant(
   );
 }
 
-/** All slots of the timetable of `owner` after the assignment. No student's placement changes. */
-export function applyCellAssignment(
+function buildCellDrafts(
   index: DocumentIndex,
   owner: TimetableOwner,
   { staffId, cell, locations }: CellAssignment,
 ): SlotDraft[] {
-  const replacedSlots = isSchoolClass(owner)
-    ? index.getCellSlots('class', owner.id, cell)
-    : listOwnSlots(index, owner, cell);
-  const otherSlots = without(getOwnerSlots(index, owner, cell.semesterId), ...replacedSlots);
   const drafts = listAssignableDrafts(index, owner, cell).map((draft) => ({
     ...draft,
     staffIds: locations.includes(draft.location)
       ? union(draft.staffIds, [staffId])
       : without(draft.staffIds, staffId),
   }));
-  if (!isSchoolClass(owner) && areDraftsRedundant(index, owner, cell, drafts)) return otherSlots;
-  return [...otherSlots, ...drafts];
+  return !isSchoolClass(owner) && areDraftsRedundant(index, owner, cell, drafts) ? [] : drafts;
+}
+
+/** All slots of the timetable of `owner` after `assignments`. No student's placement changes. */
+export function applyCellAssignments(
+  index: DocumentIndex,
+  owner: TimetableOwner,
+  semesterId: string,
+  assignments: readonly CellAssignment[],
+): SlotDraft[] {
+  const replacedSlots = assignments.flatMap(({ cell }) =>
+    isSchoolClass(owner)
+      ? index.getCellSlots('class', owner.id, cell)
+      : listOwnSlots(index, owner, cell),
+  );
+  return [
+    ...without(getOwnerSlots(index, owner, semesterId), ...replacedSlots),
+    ...assignments.flatMap((assignment) => buildCellDrafts(index, owner, assignment)),
+  ];
+}
+
+/** `assignment` in the same period of each weekday. A cell's only lesson counts in either location. */
+export function repeatAssignmentDaily(
+  index: DocumentIndex,
+  owner: TimetableOwner,
+  assignment: CellAssignment,
+): CellAssignment[] {
+  return WEEKDAYS.map((weekday) => {
+    const cell = { ...assignment.cell, weekday };
+    const hasOneLesson = listAssignableDrafts(index, owner, cell).length === 1;
+    const isAssigned = assignment.locations.length > 0;
+    const locations = isAssigned && hasOneLesson ? LOCATION_TYPES : assignment.locations;
+    return { ...assignment, cell, locations };
+  });
 }
 
 /** The stored slots that name the staff member of `week`. */

@@ -23,10 +23,18 @@ export const staff = {
         '%{names} have joined but can’t see a schedule yet. Add or open each name here, then choose Link account.',
     },
   },
+  joined: {
+    message: {
+      one: '%{name} has joined. Link their account so they can see their week.',
+      other: '%{count} aides have joined. Link their accounts so they can see their weeks.',
+    },
+    action: 'Link',
+  },
   name: {
     add: 'Add staff member',
     rename: 'Rename',
     label: 'Name',
+    suggestions: 'Already joined',
     required: 'Enter a name.',
     duplicate: 'Someone on the list already has this name. Add a last name or an initial.',
     editSummary: 'Staff member %{name}',
@@ -62,6 +70,7 @@ export const staff = {
     hint: 'Tap a period to assign or unassign a lesson.',
     question: 'Who is %{name} with?',
     wholeClass: '%{name} (whole class)',
+    daily: 'Every day in period %{period}',
     save: 'Save lessons',
     emptyTitle: 'Nothing to assign',
     emptyMessage: 'Your classes and students have no lesson in this period. Add one in Timetables.',

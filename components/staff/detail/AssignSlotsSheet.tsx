@@ -1,7 +1,8 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
 import { OptionSheet } from '@/components/fields/OptionSheet';
+import { SwitchRow } from '@/components/fields/SwitchRow';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Sheet } from '@/components/ui/Sheet';
 import { useSlotAssignment } from '@/hooks/staff/useSlotAssignment';
@@ -22,9 +23,11 @@ interface AssignSlotsSheetProps {
 }
 
 export function AssignSlotsSheet({ staff, cell, onClose }: AssignSlotsSheetProps): ReactElement {
+  const [isDaily, setIsDaily] = useState(false);
   const { options, selectedValues, isDirty, toggleOption, saveSelection } = useSlotAssignment(
     staff,
     cell,
+    isDaily,
   );
   const { showToast } = useToast();
 
@@ -59,6 +62,11 @@ export function AssignSlotsSheet({ staff, cell, onClose }: AssignSlotsSheetProps
       footer={
         <>
           <ReadOnlyAssignments staffId={staff.id} cell={cell} />
+          <SwitchRow
+            label={translate('staff.lessons.daily', { period: cell.period })}
+            value={isDaily}
+            onChange={setIsDaily}
+          />
           <EditFooter label={translate('staff.lessons.save')} onPress={submitSelection} />
         </>
       }

@@ -9,7 +9,9 @@ import { Sheet } from '@/components/ui/Sheet';
 import { useCallable } from '@/hooks/data/useCallable';
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useMembers } from '@/hooks/data/useMembers';
+import { useUnlinkedAccounts } from '@/hooks/staff/useUnlinkedAccounts';
 import { useToast } from '@/hooks/ui/useToast';
+import { normalizeText } from '@/lib/text/search';
 import { translate } from '@/locales/translate';
 import type { Staff } from '@/types/roster';
 import type { Membership } from '@/types/school';
@@ -29,7 +31,12 @@ export function LinkAccountSheet({ staff, onClose }: LinkAccountSheetProps): Rea
   const otherStaff = useDocuments('staff').filter(({ id }) => id !== staff.id);
   const request = useCallable('linkStaffAccount');
   const { showToast } = useToast();
-  const [selectedValue, setSelectedValue] = useState(staff.membershipId ?? NO_ACCOUNT);
+  const sameNameAccount = useUnlinkedAccounts().find(
+    ({ displayName }) => normalizeText(displayName) === normalizeText(staff.name),
+  );
+  const [selectedValue, setSelectedValue] = useState(
+    staff.membershipId ?? sameNameAccount?.userId ?? NO_ACCOUNT,
+  );
   const sheetProps = { title: translate('staff.account.link'), subtitle: staff.name, onClose };
 
   function buildOption({ userId, displayName, staffId }: Membership): Option<string> {

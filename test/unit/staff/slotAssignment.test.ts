@@ -1,5 +1,9 @@
 import { getStaffWeek } from '@/lib/schedule/staffWeek';
-import { applyCellAssignment, listUnassignedStudents } from '@/lib/staff/slotAssignment';
+import {
+  applyCellAssignments,
+  listUnassignedStudents,
+  repeatAssignmentDaily,
+} from '@/lib/staff/slotAssignment';
 import { listSlotOptions } from '@/lib/staff/slotOptions';
 import { buildWeekCells } from '@/lib/staff/weekSummary';
 import { buildSchoolClass, buildStaff, buildStudent } from '@/test/support/builders';
@@ -33,14 +37,12 @@ function buildSchoolSchedule(slots) {
 }
 
 function applyAssignment(slots, owner, locations) {
-  return applyCellAssignment(buildSchoolSchedule(slots), owner, {
-    staffId: 'rosa',
-    cell,
-    locations,
-  });
+  return applyCellAssignments(buildSchoolSchedule(slots), owner, 'semester1', [
+    { staffId: 'rosa', cell, locations },
+  ]);
 }
 
-describe('applyCellAssignment', () => {
+describe('applyCellAssignments', () => {
   it('keeps the other staff and the other slots of a class', () => {
     const slots = [
       { ...speechSlot, staffIds: ['sam'] },
@@ -108,4 +110,41 @@ it('finds a student who has a slot with the staff member but is not assigned', (
 it('names only the accompanied student in the cell of a class lesson', () => {
   const week = getStaffWeek(buildSchoolSchedule([scienceSlot, assignedSlot]), 'rosa', 'semester1');
   expect(buildWeekCells(week)).toMatchObject([{ subject: 'Science', detail: 'Mina' }]);
+});
+
+describe('repeatAssignmentDaily', () => {
+  const tuesdayScienceSlot = buildClassSlot('general', { weekday: 2, location: 'inclusive' });
+  const tuesdaySpeechSlot = buildClassSlot('sunflower', { weekday: 2, location: 'special' });
+
+  function applyDailyAssignment(slots, locations) {
+    const schedule = buildSchoolSchedule(slots);
+    const assignments = repeatAssignmentDaily(schedule, mina, { staffId: 'rosa', cell, locations });
+    return applyCellAssignments(schedule, mina, 'semester1', assignments);
+  }
+
+  it('assigns the only lesson of each weekday, in either location', () => {
+    expect(applyDailyAssignment([scienceSlot, tuesdaySpeechSlot], ['inclusive'])).toMatchObject([
+      { weekday: 1, location: 'inclusive', staffIds: ['rosa'] },
+      { weekday: 2, location: 'special', staffIds: ['rosa'] },
+    ]);
+  });
+
+  it('assigns only the selected location on a weekday with a clash', () => {
+    const slots = [scienceSlot, tuesdayScienceSlot, tuesdaySpeechSlot];
+    expect(applyDailyAssignment(slots, ['inclusive'])).toMatchObject([
+      { weekday: 1, location: 'inclusive', staffIds: ['rosa'] },
+      { weekday: 2, location: 'inclusive', staffIds: ['rosa'] },
+      { weekday: 2, location: 'special', staffIds: [] },
+    ]);
+  });
+
+  it('unassigns every weekday when no location is selected', () => {
+    const tuesdayAssignedSlot = buildInheritedSlot('mina', {
+      weekday: 2,
+      location: 'special',
+      staffIds: ['rosa'],
+    });
+    const slots = [scienceSlot, assignedSlot, tuesdaySpeechSlot, tuesdayAssignedSlot];
+    expect(applyDailyAssignment(slots, [])).toEqual([]);
+  });
 });
