@@ -13,12 +13,14 @@ export interface MultiSelectFieldProps<Value extends OptionValue>
   extends FieldProps, MultipleChoiceProps<Value> {
   placeholder?: string;
   maxCount?: number;
+  /** Shown in the sheet when `options` is empty. */
+  emptyMessage?: string;
 }
 
 export function MultiSelectField<Value extends OptionValue>(
   props: MultiSelectFieldProps<Value>,
 ): ReactElement {
-  const { label, options, value, onChange, maxCount = Infinity } = props;
+  const { label, options, value, onChange, emptyMessage, maxCount = Infinity } = props;
   const [isOpen, setIsOpen] = useState(false);
   const closeSheet = (): void => setIsOpen(false);
   const selectedLabels = options
@@ -42,6 +44,7 @@ export function MultiSelectField<Value extends OptionValue>(
           options={options}
           selectedValues={value}
           isAtLimit={isAtLimit}
+          emptyMessage={emptyMessage}
           onSelect={(toggledValue) => onChange(xor(value, [toggledValue]))}
           onClose={closeSheet}
           footer={<Button label={translate('common.done')} onPress={closeSheet} />}

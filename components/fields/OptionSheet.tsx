@@ -21,6 +21,8 @@ interface OptionSheetProps<Value extends OptionValue> extends Pick<
   onSelect: (value: Value) => void;
   /** Disables the unselected options. */
   isAtLimit?: boolean;
+  /** Shown when `options` is empty. */
+  emptyMessage?: string;
 }
 
 const SEARCHABLE_OPTION_COUNT = 8;
@@ -32,6 +34,7 @@ export function OptionSheet<Value extends OptionValue>({
   selectedValues,
   onSelect,
   isAtLimit,
+  emptyMessage,
   ...sheetProps
 }: OptionSheetProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
@@ -59,7 +62,7 @@ export function OptionSheet<Value extends OptionValue>({
     return (
       <Sheet {...sheetProps}>
         {options.length === 0 ? (
-          <EmptyState icon={Search} title={translate('fields.noOptions')} />
+          <EmptyState icon={Search} title={translate('fields.noOptions')} message={emptyMessage} />
         ) : (
           <View>{options.map(renderOption)}</View>
         )}

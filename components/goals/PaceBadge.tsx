@@ -19,10 +19,13 @@ const PACE_APPEARANCE: Record<Pace, { tone: ToneName; icon: LucideIcon }> = {
 
 /** The pace of an active goal, or the status of any other. */
 export function PaceBadge({ standing }: { standing: GoalStanding }): ReactElement {
-  const { goal, pace, latestEvaluation } = standing;
+  const { goal, pace, attention, latestEvaluation } = standing;
   if (goal.status === 'achieved')
     return <Badge tone="success" icon={Trophy} label={translate('goals.statuses.achieved')} />;
   if (goal.status === 'dropped') return <Badge label={translate('goals.statuses.dropped')} />;
+  // Pace refers to the latest evaluation's date, so an overdue goal can still be `onTrack`.
+  if (attention === 'pastTarget')
+    return <Badge tone="warning" icon={Hourglass} label={translate('goals.overdue')} />;
   if (pace) return <Badge {...PACE_APPEARANCE[pace]} label={translate(`goals.paces.${pace}`)} />;
   return (
     <Badge label={translate(latestEvaluation ? 'goals.notScoredSinceChange' : 'goals.notScored')} />

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 
 import { AchievedPrompt } from '@/components/goals/AchievedPrompt';
 import { AppText } from '@/components/ui/AppText';
@@ -19,6 +19,8 @@ export function GoalsSection({ lesson, plan, log }: LessonState): ReactElement |
   const { promptGoalId, closePrompt, ...evaluationActions } = useEvaluationActions();
   const scoring = useLessonScoring(lesson, log, evaluationActions);
   const [isExpanded, setIsExpanded] = useState(false);
+  // The plan does not link a goal that is created here, so creating one expands the list.
+  const expandGoals = useCallback(() => setIsExpanded(true), []);
   const linkedScores = useStudentScores({ lesson, plan, log });
   const allScores = useStudentScores({ lesson, plan, log, includesUnlinkedGoals: true });
   const studentScores = isExpanded ? allScores : linkedScores;
@@ -48,6 +50,7 @@ export function GoalsSection({ lesson, plan, log }: LessonState): ReactElement |
           studentScores={scores}
           scoring={scoring}
           isLimitedToPlan={plan !== null && !isExpanded}
+          onGoalCreated={expandGoals}
         />
       ))}
       {scoring && unlinkedGoalCount > 0 && (

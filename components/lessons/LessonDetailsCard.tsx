@@ -52,7 +52,7 @@ export function LessonDetailsCard({ lesson }: { lesson: Lesson }): ReactElement 
         <ListRow
           leading={<IconBox icon={Users} tone="fuchsia" />}
           title={students.map(({ name }) => name).join(' · ')}
-          subtitle={translate('lessons.details.students')}
+          subtitle={translate('lessons.details.students', { count: students.length })}
         >
           <ClashWarning lesson={lesson} students={students} />
         </ListRow>

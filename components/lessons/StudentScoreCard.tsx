@@ -4,6 +4,7 @@ import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { NewGoalButton } from '@/components/goals/NewGoalButton';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
 import { Card } from '@/components/ui/Card';
@@ -11,8 +12,8 @@ import { Chip } from '@/components/ui/Chip';
 import { IconButton } from '@/components/ui/IconButton';
 import { Column, Row } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
-import { SPACING } from '@/constants/theme';
-import { useDocument } from '@/hooks/data/useDocuments';
+import { SIZES, SPACING } from '@/constants/theme';
+import { useDocument, useDocumentsBy } from '@/hooks/data/useDocuments';
 import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
 import type { LessonScoring } from '@/hooks/lessons/useLessonScoring';
 import { formatGrade } from '@/lib/format/names';
@@ -29,6 +30,7 @@ interface StudentScoreCardProps {
   scoring: LessonScoring | null;
   /** True when `studentScores` omits the goals that the plan does not link. */
   isLimitedToPlan: boolean;
+  onGoalCreated: () => void;
 }
 
 /** Props are compared by value, so a score renders only the card that it changes. */
@@ -37,18 +39,23 @@ export const StudentScoreCard = memo(function StudentScoreCard({
   studentScores,
   scoring,
   isLimitedToPlan,
+  onGoalCreated,
 }: StudentScoreCardProps): ReactElement | null {
   const { studentId, isAbsent, scores } = studentScores;
   const navigation = useNavigation();
   const student = useDocument('students', studentId);
   const loadStatus = useGoalScopes([studentId]);
+  const goals = useDocumentsBy('goals', 'studentId', studentId);
   if (!student) return null;
   const { name, grade } = student;
+  const hasActiveGoal = goals.some(({ status }) => status === 'active');
+  const needsGoal = loadStatus === 'loaded' && !hasActiveGoal && !isAbsent;
 
   function getEmptyMessage(): string | null {
     if (isAbsent) return translate('lessons.absence.hint');
     if (loadStatus !== 'loading' && scores.length > 0) return null;
-    if (loadStatus === 'loaded' && isLimitedToPlan) return translate('lessons.goals.noneLinked');
+    if (loadStatus === 'loaded' && isLimitedToPlan && hasActiveGoal)
+      return translate('lessons.goals.noneLinked');
     return translate(`lessons.goals.empty.${loadStatus}`);
   }
   const emptyMessage = getEmptyMessage();
@@ -84,7 +91,10 @@ export const StudentScoreCard = memo(function StudentScoreCard({
         )}
       </Row>
       {emptyMessage ? (
-        <AppText style={styles.emptyMessage}>{emptyMessage}</AppText>
+        <Row style={styles.emptyRow}>
+          <AppText flex>{emptyMessage}</AppText>
+          {needsGoal && <NewGoalButton student={student} onCreated={onGoalCreated} />}
+        </Row>
       ) : (
         <View>
           {scores.map((score) => (
@@ -100,5 +110,5 @@ const styles = StyleSheet.create({
   // The last row's touch targets supply the rest of the bottom padding.
   card: { paddingBottom: SPACING.tiny },
   student: { flexGrow: 1, flexBasis: 115, flexDirection: 'row', alignItems: 'center', gap: 10 },
-  emptyMessage: { paddingBottom: SPACING.gap },
+  emptyRow: { minHeight: SIZES.touchTarget },
 });

@@ -17,6 +17,7 @@ import { translate } from '@/locales/translate';
 import type { LessonPlan } from '@/types/teaching';
 
 import { GoalsSection } from './GoalsSection';
+import { LessonClashBanner } from './LessonClashBanner';
 import { LessonDetailsCard } from './LessonDetailsCard';
 import { LessonFooter } from './LessonFooter';
 import { OpenEditorButton } from './OpenEditorButton';
@@ -60,6 +61,7 @@ export function TeacherLessonView({
       footer={<LessonFooter lesson={lesson} log={log} ownPlan={ownPlan} />}
     >
       {plan && !scheduled && !log?.taught && <PlanFlag plan={plan} />}
+      {scheduled && <LessonClashBanner lesson={scheduled} />}
       {log?.taught && <TaughtCard log={log} />}
       {canWrite && !ownPlan && isRecordable(lesson, today) && (
         <OpenEditorButton variant="dashed" lesson={lesson} ownPlan={null} />

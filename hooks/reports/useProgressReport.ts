@@ -13,6 +13,7 @@ import { useMemberName } from '../data/useMembers';
 import { useScopes, type LoadStatus } from '../data/useScopes';
 import { useCurrentSemester } from '../goals/useCurrentSemester';
 import { useGoalStandings } from '../goals/useGoalStandings';
+import { useCalendar } from '../schedule/useCalendar';
 import { useSchoolDate } from '../schedule/useSchoolClock';
 
 interface ProgressReport {
@@ -34,6 +35,8 @@ export function useProgressReport(student: Student): ProgressReport {
   const records = useDocumentsBy('records', 'studentId', student.id);
   const getMemberName = useMemberName();
   const semester = useCurrentSemester();
+  const { semesters } = useCalendar();
+  const previousSemester = semester && semesters[semesters.indexOf(semester) - 1];
   const rangeOptions = useMemo(() => {
     const datedDocuments = [...standings.flatMap(({ evaluations }) => evaluations), ...records];
     const fullRange = getEnclosingRange(
@@ -44,8 +47,8 @@ export function useProgressReport(student: Student): ProgressReport {
       startDate: semester.startDate,
       endDate: clampDate(today, semester),
     };
-    return listRangeOptions(today, semesterRange, fullRange);
-  }, [today, semester, standings, records]);
+    return listRangeOptions(today, semesterRange, fullRange, previousSemester);
+  }, [today, semester, previousSemester, standings, records]);
 
   return {
     loadStatus,

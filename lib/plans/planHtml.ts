@@ -86,7 +86,7 @@ export function renderPlanBody({ lesson, plan }: PrintedLesson, references: Plan
         <p>${renderMultilineText(plan[name])}</p>`,
   );
   return html`${[
-    renderNames(translate('lessons.details.students'), students),
+    renderNames(translate('lessons.details.students', { count: students.length }), students),
     renderNames(translate('lessons.details.staff'), lesson.scheduled?.staff ?? []),
     sections,
     renderGoalTable(goals, students),

@@ -1,6 +1,7 @@
 export const goals = {
   title: 'Goal',
   newGoal: 'New goal',
+  newGoalFor: 'New goal for %{name}',
   editGoal: 'Edit goal',
   defaultLevels: {
     0: 'Not yet',
@@ -26,6 +27,7 @@ export const goals = {
   rate: 'Achievement rate',
   rateWithValue: 'Achievement rate %{rate}%',
   noRate: 'No achievement rate yet',
+  overdue: 'Overdue',
   notScored: 'Not scored yet',
   notScoredSinceChange: 'Not scored since the change',
   lastScored: { one: 'Last scored 1 day ago', other: 'Last scored %{count} days ago' },
@@ -87,7 +89,12 @@ export const goals = {
   chart: {
     title: 'Progress',
     range: 'Date range',
-    ranges: { fourWeeks: '4 weeks', semester: 'Semester', all: 'All' },
+    ranges: {
+      fourWeeks: '4 weeks',
+      semester: 'Semester',
+      previousSemester: 'Last semester',
+      all: 'All',
+    },
     legend: { evaluation: 'Evaluation', aim: 'Aim line', baseline: 'Baseline', target: 'Target' },
     emptyRange: 'No evaluations in these dates.',
     description: 'Progress chart, %{range}.',

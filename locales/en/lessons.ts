@@ -7,10 +7,14 @@ export const lessons = {
     action: 'Go back',
     message: 'It may have been moved, or there is no school on this day.',
   },
+  clash: {
+    one: '%{names} has another lesson in this period',
+    other: '%{names} have another lesson in this period',
+  },
   details: {
     title: 'Time, place and people',
     teachers: { one: 'Teacher', other: 'Teachers' },
-    students: 'Students',
+    students: { one: 'Student', other: 'Students' },
     staff: 'Support staff',
   },
   goals: {

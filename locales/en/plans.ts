@@ -56,6 +56,7 @@ export const plans = {
     subject: 'Subject',
     students: 'Students',
     studentsPlaceholder: 'Choose students',
+    studentsEmpty: 'Add your students in the Students tab. You can choose them later.',
     placeholders: {
       activities: 'What will you do, step by step?',
       materials: 'What do you need at hand?',
@@ -70,8 +71,6 @@ export const plans = {
     goalLimit: 'A plan can have up to %{limit} goals.',
     lessonOccupied: 'You already have a plan for this lesson. Choose another date or period.',
     noStudents: 'Choose students to see their goals.',
-    newGoal: 'New goal',
-    newGoalFor: 'New goal for %{name}',
     selectAll: 'Select all',
   },
   lastTime: {

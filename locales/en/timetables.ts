@@ -120,6 +120,7 @@ export const timetables = {
     teacher: 'Teacher',
     teacherPlaceholder: 'The usual teacher',
     staff: 'Support staff',
+    staffEmpty: 'Add your aides in the School tab, under Support staff. You can assign them later.',
     note: 'Note',
     noteHint: 'Teachers and support staff can read this.',
     notHeld: 'This day’s bell schedule skips this period',
@@ -144,7 +145,7 @@ export const timetables = {
     hint: 'Replaces this week; you can undo it. Another class’s or student’s notes and staff aren’t copied.',
     copied: { one: 'Copied 1 lesson from %{name}', other: 'Copied %{count} lessons from %{name}' },
     emptyTitle: 'No timetables found',
-    emptyMessage: 'Try another name or semester.',
+    emptyMessage: 'Only timetables that already have lessons are listed.',
   },
   staffClash: {
     title: { one: 'Staff clash', other: '%{count} staff clashes' },

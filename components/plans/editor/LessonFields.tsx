@@ -42,6 +42,7 @@ export function LessonFields({ form }: { form: PlanFormHandle }): ReactElement {
         label={translate('plans.editor.students')}
         placeholder={translate('plans.editor.studentsPlaceholder')}
         options={studentOptions}
+        emptyMessage={translate('plans.editor.studentsEmpty')}
         maxCount={LIMITS.planStudentCount}
         onChange={changeStudents}
       />

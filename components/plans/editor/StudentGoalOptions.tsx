@@ -1,18 +1,15 @@
 import { sortBy } from 'es-toolkit/array';
-import Plus from 'lucide-react-native/icons/plus';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { OptionRow } from '@/components/fields/OptionRow';
-import { NewGoalSheet } from '@/components/goals/NewGoalSheet';
+import { NewGoalButton } from '@/components/goals/NewGoalButton';
 import { AppText } from '@/components/ui/AppText';
 import { Avatar } from '@/components/ui/Avatar';
-import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { useDocumentsBy } from '@/hooks/data/useDocuments';
-import { useWriteAccess } from '@/hooks/data/useWriteAccess';
 import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
@@ -29,8 +26,6 @@ export function StudentGoalOptions({
   selectedGoalIds,
   onToggle,
 }: StudentGoalOptionsProps): ReactElement {
-  const { canWrite } = useWriteAccess(student);
-  const [isNewGoalSheetOpen, setIsNewGoalSheetOpen] = useState(false);
   const loadStatus = useGoalScopes([student.id]);
   const goals = sortBy(useDocumentsBy('goals', 'studentId', student.id), [
     'createdAt',
@@ -43,15 +38,7 @@ export function StudentGoalOptions({
         <AppText variant="cardTitle" flex>
           {student.name}
         </AppText>
-        {canWrite && (
-          <Button
-            variant="text"
-            icon={Plus}
-            label={translate('plans.editor.newGoal')}
-            aria-label={translate('plans.editor.newGoalFor', { name: student.name })}
-            onPress={() => setIsNewGoalSheetOpen(true)}
-          />
-        )}
+        <NewGoalButton student={student} onCreated={onToggle} />
       </Row>
       {goals.length === 0 && <AppText>{translate(`lessons.goals.empty.${loadStatus}`)}</AppText>}
       <View>
@@ -65,13 +52,6 @@ export function StudentGoalOptions({
           />
         ))}
       </View>
-      {isNewGoalSheetOpen && (
-        <NewGoalSheet
-          student={student}
-          onCreated={onToggle}
-          onClose={() => setIsNewGoalSheetOpen(false)}
-        />
-      )}
     </Card>
   );
 }

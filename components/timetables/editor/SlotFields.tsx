@@ -59,6 +59,7 @@ export function SlotFields(props: SlotFieldsProps): ReactElement {
         label={translate('timetables.slot.staff')}
         placeholder={translate('common.none')}
         options={staffOptions}
+        emptyMessage={translate('timetables.slot.staffEmpty')}
         maxCount={LIMITS.slotStaffCount}
       />
       <FormTextField

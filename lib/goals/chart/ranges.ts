@@ -5,7 +5,7 @@ import { translate } from '@/locales/translate';
 import type { IsoDate } from '@/types/primitives';
 import type { Goal, GoalEvaluation } from '@/types/teaching';
 
-export type RangeName = 'fourWeeks' | 'semester' | 'all';
+export type RangeName = 'fourWeeks' | 'semester' | 'previousSemester' | 'all';
 
 export interface RangeOption {
   value: RangeName;
@@ -42,11 +42,12 @@ export function getFullRange(
   return getEnclosingRange(goal.targetDate, goal.status === 'active' ? [today, ...dates] : dates);
 }
 
-/** Omits the semester option when `semesterRange` is null. */
+/** Omits each semester option whose range is null. */
 export function listRangeOptions(
   today: IsoDate,
   semesterRange: DateRange | null,
   fullRange: DateRange,
+  previousSemesterRange: DateRange | null = null,
 ): RangeOption[] {
   const createOption = (value: RangeName, { startDate, endDate }: DateRange): RangeOption => ({
     value,
@@ -56,6 +57,7 @@ export function listRangeOptions(
   return compact([
     createOption('fourWeeks', getFourWeekRange(today)),
     semesterRange && createOption('semester', semesterRange),
+    previousSemesterRange && createOption('previousSemester', previousSemesterRange),
     createOption('all', fullRange),
   ]);
 }
