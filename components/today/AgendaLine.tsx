@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingVertical: SPACING.tiny,
   },
-  inset: { paddingHorizontal: 14 },
+  inset: { paddingHorizontal: 14, paddingVertical: SPACING.small },
 });

@@ -52,6 +52,9 @@ export function NoLessonsState({ status, filterStudent }: NoLessonsStateProps): 
     );
   }
 
+  const hasEarlierSemester = schedule.semesters[0]?.id !== semesterId;
+  const hasStudents = schedule.getTeacherStudents(member.userId).length > 0;
+  const canCopy = canWrite && hasEarlierSemester && hasStudents;
   const createAction = {
     label: translate('today.empty.create'),
     icon: Plus,
@@ -61,7 +64,7 @@ export function NoLessonsState({ status, filterStudent }: NoLessonsStateProps): 
     <EmptyState
       icon={CalendarDays}
       title={translate('today.empty.noTimetable')}
-      message={getNoTimetableHint(member)}
+      message={canCopy ? translate('today.empty.noTimetableCopyHint') : getNoTimetableHint(member)}
       action={canWrite ? createAction : undefined}
     />
   );

@@ -25,6 +25,7 @@ export function NoSchoolState({ date, status, onSelectDate }: NoSchoolStateProps
   const navigation = useNavigation();
   const nextSchoolDay = findNextActiveSchoolDay(useCalendar(), date);
   const canEditSemesters = useWriteAccess('admin').canWrite;
+  const canEditTimetables = useWriteAccess().canWrite;
   const isTimeOff = status.kind === 'dayOff' || status.kind === 'weekend';
 
   function getAction(): LabeledAction | undefined {
@@ -34,10 +35,18 @@ export function NoSchoolState({ date, status, onSelectDate }: NoSchoolStateProps
         onPress: () => onSelectDate(nextSchoolDay),
       };
     }
-    if (status.kind !== 'inactiveSemester' || !canEditSemesters) return undefined;
+    if (status.kind === 'inactiveSemester' && canEditSemesters) {
+      return {
+        label: translate('today.empty.openSemesters'),
+        onPress: () => navigation.navigate('Semesters'),
+      };
+    }
+    const isAwaitingSemester =
+      status.kind === 'betweenSemesters' || status.kind === 'inactiveSemester';
+    if (!isAwaitingSemester || !canEditTimetables) return undefined;
     return {
-      label: translate('today.empty.openSemesters'),
-      onPress: () => navigation.navigate('Semesters'),
+      label: translate('today.empty.prepareTimetables'),
+      onPress: () => navigation.navigate('Tabs', { screen: 'Timetables' }),
     };
   }
 

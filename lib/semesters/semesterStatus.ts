@@ -16,8 +16,21 @@ export function findDefaultSemester({ activeSemester, semesters }: Calendar): Se
 }
 
 /** The earliest semester that has not ended by `today`. */
-export function findUnfinishedSemester(calendar: Calendar, today: IsoDate): Semester | undefined {
-  return calendar.semesters.find(({ endDate }) => endDate >= today);
+export function findUnfinishedSemester(
+  { semesters }: { semesters: readonly Semester[] },
+  today: IsoDate,
+): Semester | undefined {
+  return semesters.find(({ endDate }) => endDate >= today);
+}
+
+/** The semester that Timetables opens: the active one until it ends, and then its successor. */
+export function findTimetableSemester(
+  semesters: readonly Semester[],
+  today: IsoDate,
+): Semester | undefined {
+  const activeSemester = semesters.find(({ active }) => active);
+  if (activeSemester && activeSemester.endDate >= today) return activeSemester;
+  return findUnfinishedSemester({ semesters }, today) ?? activeSemester ?? semesters.at(-1);
 }
 
 /** The latest semester that has periods. */

@@ -3,9 +3,7 @@ import type { InviteCode, Membership } from '@/types/school';
 
 import { findDefaultSemester } from './semesterStatus';
 
-export const SETUP_STEPS = ['semester', 'periods', 'invite'] as const;
-
-export type SetupStep = (typeof SETUP_STEPS)[number];
+type SetupStep = 'semester' | 'periods' | 'invite';
 
 /** Maps each set-up step to whether it is complete. */
 export function getSetupProgress(

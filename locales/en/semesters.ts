@@ -70,6 +70,8 @@ export const semesters = {
     activate: 'Start %{name} so that teachers see its timetables.',
     create: 'Set up the next semester so that teachers can make its timetables.',
     action: 'Start next',
+    endingTitle: '%{name} ends %{date}',
+    addAction: 'Add next',
   },
   calendar: {
     title: 'Calendar',
@@ -114,8 +116,6 @@ export const semesters = {
   },
   checklist: {
     title: 'Set up your school',
-    progress: '%{doneCount} of %{stepCount} done',
-    done: 'Done',
     semester: 'Start a semester',
     semesterHint: 'Its name, first day and last day',
     activateHint: 'Make %{name} active',

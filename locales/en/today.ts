@@ -14,6 +14,16 @@ export const today = {
   break: 'Break · %{duration}',
   minutesLeft: '%{duration} left',
   periodProgress: 'Time gone in this period',
+  checklist: { progress: '%{doneCount} of %{stepCount} done', done: 'Done' },
+  firstSteps: {
+    title: 'Get ready to teach',
+    timetable: 'Fill in a week',
+    timetableHint: 'Start with your special class',
+    students: 'Add your students',
+    studentsHint: 'Each gets their classes’ lessons',
+    goal: 'Write a first goal',
+    goalHint: 'Then score it in one tap',
+  },
   filter: {
     action: 'Filter',
     title: 'Show one student’s day',
@@ -37,6 +47,7 @@ export const today = {
   empty: {
     noTimetable: 'No timetable yet',
     noTimetableHint: 'Make a timetable for a class or a student, and your day appears here.',
+    noTimetableCopyHint: 'Copy your timetables from an earlier semester, or start fresh.',
     noTimetableStaffHint: 'Your day appears here once a teacher adds you to a lesson.',
     noTimetableUnlinkedHint: 'Your day appears here once your account is linked.',
     create: 'Create',
@@ -55,5 +66,6 @@ export const today = {
     inactiveSemester: '%{name} isn’t active',
     inactiveSemesterHint: 'Its lessons appear here once an administrator makes it active.',
     openSemesters: 'Open semesters',
+    prepareTimetables: 'Prepare timetables',
   },
 } as const;

@@ -3,29 +3,47 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CalendarOff from 'lucide-react-native/icons/calendar-off';
 import type { ReactElement } from 'react';
 
+import { SetUpState } from '@/components/timetables/SetUpState';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useCalendar } from '@/hooks/schedule/useCalendar';
+import { findNextSchoolDay } from '@/lib/calendar/schoolDays';
+import { formatDate } from '@/lib/format/dates';
 import type { PlannerDay } from '@/lib/plans/planner';
 import { describeNoSchool } from '@/lib/today/noSchool';
 import { translate } from '@/locales/translate';
 import type { Student } from '@/types/roster';
 
-interface EmptyWeekStateProps {
+import type { WeekSelectionProps } from '../WeekNavigator';
+
+interface EmptyWeekStateProps extends WeekSelectionProps {
   days: readonly PlannerDay[];
   student: Student | null;
   onClearFilter: () => void;
 }
 
 export function EmptyWeekState({
+  date,
+  onDateChange,
   days,
   student,
   onClearFilter,
 }: EmptyWeekStateProps): ReactElement {
   const navigation = useNavigation();
+  const calendar = useCalendar();
   const statuses = days.map((day) => day.status);
   const weekStatus = statuses.find(({ kind }) => kind === 'schoolDay') ?? statuses[0];
 
-  if (weekStatus && weekStatus.kind !== 'schoolDay')
-    return <EmptyState icon={CalendarOff} {...describeNoSchool(weekStatus)} />;
+  if (weekStatus?.kind === 'noSemesters') return <SetUpState />;
+  if (weekStatus && weekStatus.kind !== 'schoolDay') {
+    const nextSchoolDay = findNextSchoolDay(calendar, date);
+    const action = nextSchoolDay
+      ? {
+          label: translate('today.showDate', { date: formatDate(nextSchoolDay, 'withWeekday') }),
+          onPress: () => onDateChange(nextSchoolDay),
+        }
+      : undefined;
+    return <EmptyState icon={CalendarOff} {...describeNoSchool(weekStatus)} action={action} />;
+  }
   if (student) {
     return (
       <EmptyState

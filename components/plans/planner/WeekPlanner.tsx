@@ -63,7 +63,13 @@ export function WeekPlanner({ date, onDateChange }: WeekSelectionProps): ReactEl
       </Card>
       <StudentFilterChips days={days} student={student} onChange={setStudent} />
       {entries.length === 0 ? (
-        <EmptyWeekState days={days} student={student} onClearFilter={() => setStudent(null)} />
+        <EmptyWeekState
+          date={date}
+          onDateChange={onDateChange}
+          days={days}
+          student={student}
+          onClearFilter={() => setStudent(null)}
+        />
       ) : (
         listedDays.map((day) => (
           <View

@@ -109,11 +109,13 @@ export function TimetableList({ semester, onSemesterChange }: TimetableListProps
           onSemesterChange={onSemesterChange}
           onCopySemester={onCopySemester}
         />
-        <SearchField
-          label={translate(`timetables.list.${ownerType}.search`)}
-          value={searchText}
-          onChange={setSearchText}
-        />
+        {owners.length > 0 && (
+          <SearchField
+            label={translate(`timetables.list.${ownerType}.search`)}
+            value={searchText}
+            onChange={setSearchText}
+          />
+        )}
       </ListScreen>
       {sheetName === 'semester' && (
         <OptionSheet

@@ -51,8 +51,6 @@ function expectTextWithoutErrors(expectedText) {
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: CURRENT_TIME });
-  // Never idle, so that nothing is prefetched and each screen loads its own chunk.
-  globalThis.requestIdleCallback = jest.fn();
   await endSampleSession();
 
   recordError.mockClear();

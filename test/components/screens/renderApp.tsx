@@ -13,6 +13,7 @@ import { SyncEngine } from '@/services/sync/syncEngine';
 import { INITIAL_SYNC_STATE, syncStore } from '@/services/sync/syncStore';
 import { FakeConnection, FakeDatabase } from '@/test/support/sync/fakeServer';
 import { FakeStorage } from '@/test/support/sync/fakeStorage';
+import type { CollectionName, SchoolData } from '@/types/collections';
 
 /** 09:50 in Chicago, during the sample school's second period. */
 export const CURRENT_TIME = Date.parse('2026-10-14T14:50:00Z');
@@ -25,9 +26,9 @@ export const SAMPLE_SCHOOL = buildSampleSchool({
   serverTime: CURRENT_TIME,
 });
 
-function createSampleDatabase() {
+function createDatabase(data: Partial<SchoolData<CollectionName>>) {
   const database = new FakeDatabase();
-  for (const [collection, documents] of Object.entries(SAMPLE_SCHOOL.data)) {
+  for (const [collection, documents] of Object.entries(data)) {
     for (const document of documents) database.writeDocument(collection, document);
   }
   return database;
@@ -38,7 +39,10 @@ export function advanceTimers() {
 }
 
 /** Runs the real sync engine, so the device holds only the data that the account's role syncs. */
-export async function startSampleSession(account: Account) {
+export async function startSampleSession(
+  account: Account,
+  data: Partial<SchoolData<CollectionName>> = SAMPLE_SCHOOL.data,
+) {
   const engine = new SyncEngine({
     userId: account.userId,
     storage: new FakeStorage(),
@@ -47,7 +51,7 @@ export async function startSampleSession(account: Account) {
     createId,
   });
   await engine.start();
-  engine.connectServer(new FakeConnection(createSampleDatabase()));
+  engine.connectServer(new FakeConnection(createDatabase(data)));
   sessionStore.setState({ isStarting: false, account, engine });
   await jest.advanceTimersByTimeAsync(SETTLE_TIME_MS);
 }
@@ -60,6 +64,8 @@ export async function endSampleSession() {
 
 /** Renders the whole app, as if a link to `path` had launched it. */
 export async function renderApp(path = '/') {
+  // Never idle, so that nothing is prefetched and each screen loads its own chunk.
+  globalThis.requestIdleCallback = jest.fn();
   setEnvironment({ settings: { firebase: DEV_FIREBASE_OPTIONS }, services: {} });
   setPendingPath(path);
   render(

@@ -2,7 +2,13 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { TodayScreen } from '@/app/today/TodayScreen';
-import { buildMembership, buildSchool, buildSemester, buildStudent } from '@/test/support/builders';
+import {
+  buildGoal,
+  buildMembership,
+  buildSchool,
+  buildSemester,
+  buildStudent,
+} from '@/test/support/builders';
 import { startMemberSession } from '@/test/support/memberSession';
 import { GRIFFITHS_SCHOOL } from '@/test/support/publishedSchools';
 import { renderWithUi } from '@/test/support/renderWithUi';
@@ -169,4 +175,74 @@ test('a student with a clash is flagged in both lessons', () => {
     ],
   });
   expect(screen.getAllByText('Clash: Mina is in two places')).toHaveLength(2);
+});
+
+describe('the checklist of a new teacher', () => {
+  const memberships = [buildMembership({ joinedAt: Date.parse('2025-08-20T09:00:00+09:00') })];
+
+  test('appears before the semester starts', () => {
+    renderToday('2025-08-20T09:10:00+09:00', { memberships, students: [], slots: [] });
+    expect(screen.getByText('0 of 3 done')).toBeVisible();
+  });
+
+  test('counts a timetable and students as done', () => {
+    renderToday('2025-08-20T09:10:00+09:00', { memberships });
+    expect(screen.getByText('2 of 3 done')).toBeVisible();
+  });
+
+  test('disappears with the first goal', () => {
+    const goals = [buildGoal({ studentId: 'mina' })];
+    renderToday('2025-08-20T09:10:00+09:00', { memberships, goals });
+    expect(screen.queryByText('Get ready to teach')).toBeNull();
+  });
+
+  test('expires 30 days after joining', () => {
+    renderToday('2025-09-19T09:10:00+09:00', { memberships });
+    expect(screen.queryByText('Get ready to teach')).toBeNull();
+  });
+});
+
+describe('at the end of a semester', () => {
+  const memberships = [buildMembership({ role: 'admin' })];
+
+  test('an administrator is asked for the next semester 14 days ahead', () => {
+    renderToday('2025-12-05T09:10:00+09:00', { memberships, semesters: [FALL] });
+    expect(screen.getByText('Fall ends Dec 19')).toBeVisible();
+  });
+
+  test('an administrator is not asked 15 days ahead', () => {
+    renderToday('2025-12-04T09:10:00+09:00', { memberships, semesters: [FALL] });
+    expect(screen.queryByText('Fall ends Dec 19')).toBeNull();
+  });
+
+  test('an administrator is not asked when the next semester exists', () => {
+    renderToday('2025-12-19T09:10:00+09:00', { memberships });
+    expect(screen.queryByText('Fall ends Dec 19')).toBeNull();
+  });
+
+  test('a teacher is offered the next timetables during the break', () => {
+    renderToday('2025-12-29T09:10:00+09:00');
+    expect(screen.getByRole('button', { name: 'Prepare timetables' })).toBeVisible();
+  });
+
+  test('a teacher with an empty new semester is told about copying', () => {
+    renderToday('2026-01-12T09:10:00+09:00', {
+      semesters: [
+        { ...FALL, active: false },
+        { ...SPRING, active: true },
+      ],
+      periodTimes: buildPeriodTimes('09:00-09:40', 'spring'),
+    });
+    expect(screen.getByText(/Copy your timetables/)).toBeVisible();
+  });
+});
+
+test('an administrator is told about an unlinked staff account', () => {
+  renderToday('2025-09-08T09:10:00+09:00', {
+    memberships: [
+      buildMembership({ role: 'admin' }),
+      buildMembership({ userId: 'aide1', displayName: 'Rosa Diaz', role: 'staff' }),
+    ],
+  });
+  expect(screen.getByText(/Rosa Diaz has joined/)).toBeVisible();
 });

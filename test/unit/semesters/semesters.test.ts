@@ -3,6 +3,7 @@ import { getTimeZoneOptions } from '@/lib/semesters/schoolForm';
 import { createSemesterSchema } from '@/lib/semesters/semesterForm';
 import {
   findCopySource,
+  findTimetableSemester,
   findUnfinishedSemester,
   getSemesterStatus,
 } from '@/lib/semesters/semesterStatus';
@@ -119,4 +120,12 @@ test('the time zone options start with the current zone', () => {
     value: 'America/New_York',
     label: 'America / New York',
   });
+});
+
+test.each([
+  ['the active semester on its last day', '2026-12-18', FALL],
+  ['the next semester once the active one has ended', '2026-12-19', SPRING],
+  ['the active semester once every semester has ended', '2027-06-01', FALL],
+])('findTimetableSemester returns %s', (_description, today, expectedSemester) => {
+  expect(findTimetableSemester([FALL, SPRING], today)).toBe(expectedSemester);
 });
