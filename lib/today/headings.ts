@@ -26,5 +26,7 @@ export function formatBellScheduleNames(names: readonly string[]): string {
 /** Example: "Tuesday · Regular bells". A date without lessons is written out instead. */
 export function formatDayHeading({ date, status, bellScheduleNames }: UserDay): string {
   if (status.kind !== 'schoolDay') return formatDate(date, 'long');
-  return `${formatDate(date, 'weekdayLong')} · ${formatBellScheduleNames(bellScheduleNames)}`;
+  const weekday = formatDate(date, 'weekdayLong');
+  const scheduleLabel = formatBellScheduleNames(bellScheduleNames);
+  return scheduleLabel.startsWith(weekday) ? scheduleLabel : `${weekday} · ${scheduleLabel}`;
 }

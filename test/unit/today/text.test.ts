@@ -45,6 +45,7 @@ test.each([
 test.each([
   ['Minimum day', 'Monday · Minimum day bells'],
   ['Assembly schedule', 'Monday · Assembly schedule'],
+  ['Monday', 'Monday bells'],
 ])('formatDayHeading names the bell schedule %s', (name, expectedHeading) => {
   const schedule = buildSchedule({ bellSchedules: [buildBellSchedule({ name, weekdays: [1] })] });
   expect(formatDayHeading(getUserDay(schedule, buildMembership(), MONDAY))).toBe(expectedHeading);
