@@ -20,21 +20,27 @@ export interface RoleRoutes {
   stackRoutes: MemberRoute<StackRouteName>[];
 }
 
-/** Tabs appear in this order. */
-const ALL_ROUTES: readonly MemberRoute[] = [
-  ...todayRoutes,
-  ...timetableRoutes,
-  ...compareRoutes,
-  ...planRoutes,
-  ...goalRoutes,
-  ...studentRoutes,
-  ...schoolRoutes,
-  ...staffRoutes,
-  ...calendarRoutes,
-  ...announcementRoutes,
-  ...memberRoutes,
-  ...notificationRoutes,
-];
+/** Each tab's own route and the routes of its screens. Tabs appear in this order. */
+const ROUTES_BY_TAB: Record<TabName, readonly MemberRoute[]> = {
+  Today: todayRoutes,
+  Timetables: [...timetableRoutes, ...compareRoutes],
+  Plans: planRoutes,
+  Students: [...goalRoutes, ...studentRoutes],
+  School: [
+    ...schoolRoutes,
+    ...staffRoutes,
+    ...calendarRoutes,
+    ...announcementRoutes,
+    ...memberRoutes,
+    ...notificationRoutes,
+  ],
+};
+
+const ALL_ROUTES = Object.values(ROUTES_BY_TAB).flat();
+
+export function isRouteOfTab(routeName: string | undefined, tabName: TabName): boolean {
+  return ROUTES_BY_TAB[tabName].some(({ name }) => name === routeName);
+}
 
 function isTabRoute(route: MemberRoute): route is MemberRoute<TabName> {
   return route.name in TAB_ICONS;

@@ -34,6 +34,15 @@ test('the side rail opens a tab from a pushed screen', async ({ emptySchool, ope
   await expect(page.getByRole('tab', { name: 'School', selected: true })).toBeVisible();
 });
 
+test('the side rail selects the tab of a deep-linked screen', async ({ emptySchool, openApp }) => {
+  const viewport = { width: 1280, height: 800 };
+
+  const page = await openApp(emptySchool.accounts.teacher, '/account', { viewport });
+
+  await expect(page.getByText('Change your name')).toBeVisible();
+  await expect(page.getByRole('tab', { name: 'School', selected: true })).toBeVisible();
+});
+
 test('a suspended tab shows current data when it is refocused', async ({
   emptySchool,
   openApp,
