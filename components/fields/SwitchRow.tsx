@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Platform, Switch } from 'react-native';
+import { Platform, Switch, type ViewStyle } from 'react-native';
 
 import { ListRow } from '@/components/ui/ListRow';
-import { SPACING } from '@/constants/theme';
+import { RADII, SPACING } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 import { Field, type FieldProps } from './Field';
@@ -12,6 +12,18 @@ export interface SwitchRowProps extends Pick<FieldProps, 'label' | 'hint' | 'err
   onChange: (value: boolean) => void;
   leading?: ReactNode;
   disabled?: boolean;
+}
+
+/** react-native-web draws a track that is thinner than the thumb, and never dims the switch. */
+function getWebStyle(trackColor: string, disabled = false): ViewStyle {
+  return {
+    height: 24,
+    margin: 3,
+    borderRadius: RADII.pill,
+    backgroundColor: trackColor,
+    boxShadow: `0 0 0 3px ${trackColor}`,
+    opacity: disabled ? 0.4 : 1,
+  };
 }
 
 export function SwitchRow({
@@ -25,9 +37,12 @@ export function SwitchRow({
   disabled,
 }: SwitchRowProps): ReactElement {
   const { colors } = useTheme();
-  // react-native-web draws a smaller switch, never dims it, and colors the active thumb separately.
+  const trackColors = { false: colors.borderStrong, true: colors.primaryFill };
   const webProps = Platform.select({
-    web: { activeThumbColor: colors.onPrimary, style: { height: 26, opacity: disabled ? 0.4 : 1 } },
+    web: {
+      activeThumbColor: colors.onPrimary,
+      style: getWebStyle(value ? trackColors.true : trackColors.false, disabled),
+    },
   });
   return (
     <Field label={label} isLabelHidden error={error} focusRef={focusRef}>
@@ -45,7 +60,7 @@ export function SwitchRow({
             disabled={disabled}
             hitSlop={SPACING.gap}
             thumbColor={colors.onPrimary}
-            trackColor={{ false: colors.borderStrong, true: colors.primaryFill }}
+            trackColor={trackColors}
           />
         }
       />
