@@ -162,6 +162,7 @@ export const MAX_FONT_SCALES = {
 export const SIZES = {
   touchTarget: 44,
   inputHeight: 50,
+  narrowBreakpoint: 360,
   wideBreakpoint: 900,
   contentWidth: 720,
   wideContentWidth: 1200,

@@ -50,7 +50,7 @@ export function CompareScreen(): ReactElement {
   return (
     <Screen
       wide
-      gutter={isWide ? undefined : GRID_GUTTER}
+      gutter={GRID_GUTTER}
       title={translate('compare.title')}
       subtitle={comparison && `${comparison.student.name} · ${comparison.semester.name}`}
       headerActions={comparison && headerActions}

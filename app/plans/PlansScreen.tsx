@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { CaseloadOverview } from '@/components/goals/CaseloadOverview';
 import { WeekPlanner } from '@/components/plans/planner/WeekPlanner';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { getBodyStyle } from '@/components/ui/screenLayout';
+import { useBodyStyle } from '@/components/ui/screenLayout';
 import { ScrollBody } from '@/components/ui/ScrollBody';
 import { SegmentedTabs } from '@/components/ui/SegmentedTabs';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
@@ -21,6 +21,7 @@ import type { TabParamList } from '@/types/routes';
 const VIEWS = ['planner', 'goals'] as const;
 
 export function PlansScreen(): ReactElement {
+  const bodyStyle = useBodyStyle();
   const navigation = useNavigation();
   const { setParams } = useNavigation<NavigationProp<TabParamList, 'Plans'>>();
   const params = useRouteParams<'Plans'>();
@@ -58,7 +59,7 @@ export function PlansScreen(): ReactElement {
       {view === 'goals' ? (
         <CaseloadOverview />
       ) : (
-        <ScrollBody contentStyle={getBodyStyle({})}>
+        <ScrollBody contentStyle={bodyStyle}>
           <WeekPlanner
             date={date}
             onDateChange={(selectedDate) => setParams({ date: selectedDate })}

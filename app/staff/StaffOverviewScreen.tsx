@@ -11,7 +11,7 @@ import { StaffNameSheet } from '@/components/staff/StaffNameSheet';
 import { GRID_GUTTER } from '@/components/timetables/gridMetrics';
 import { LoadingState } from '@/components/ui/LoadingState';
 import { ScreenFrame } from '@/components/ui/ScreenFrame';
-import { getBodyStyle } from '@/components/ui/screenLayout';
+import { useBodyStyle } from '@/components/ui/screenLayout';
 import { useDocuments } from '@/hooks/data/useDocuments';
 import { useIsSchoolLoaded } from '@/hooks/data/useScopes';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
@@ -40,6 +40,8 @@ export function StaffOverviewScreen(): ReactElement {
     canWrite && !isDayView
       ? { label: translate('staff.name.add'), onPress: () => setIsAdding(true) }
       : undefined;
+  const listStyle = useBodyStyle({ wide: true, fab });
+  const gridStyle = useBodyStyle({ wide: true, gutter: GRID_GUTTER, fab });
   const exportAction = hasGrid && {
     icon: Share,
     label: translate('exporting.title'),
@@ -48,19 +50,11 @@ export function StaffOverviewScreen(): ReactElement {
 
   function renderBody(): ReactElement {
     if (!isSchoolLoaded) return <LoadingState />;
-    if (!hasGrid)
-      return <StaffSetUpList staffMembers={staffMembers} contentStyle={getBodyStyle({ fab })} />;
+    if (!hasGrid) return <StaffSetUpList staffMembers={staffMembers} contentStyle={listStyle} />;
     const listProps = { staffMembers, semesterId: semester.id };
     if (weekday)
-      return (
-        <DayCoverageList {...listProps} weekday={weekday} contentStyle={getBodyStyle({ fab })} />
-      );
-    return (
-      <StaffWeekList
-        {...listProps}
-        contentStyle={getBodyStyle({ wide: true, gutter: GRID_GUTTER, fab })}
-      />
-    );
+      return <DayCoverageList {...listProps} weekday={weekday} contentStyle={listStyle} />;
+    return <StaffWeekList {...listProps} contentStyle={gridStyle} />;
   }
 
   return (

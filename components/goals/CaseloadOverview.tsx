@@ -6,7 +6,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { getBodyStyle } from '@/components/ui/screenLayout';
+import { useBodyStyle } from '@/components/ui/screenLayout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
 import { useDocumentsById } from '@/hooks/data/useDocuments';
@@ -24,6 +24,7 @@ import { GoalsUnavailable } from './GoalsUnavailable';
 
 /** The goals of all the user's students. It scrolls, so it belongs directly in a `ScreenFrame`. */
 export function CaseloadOverview(): ReactElement {
+  const bodyStyle = useBodyStyle();
   const { canWrite } = useWriteAccess();
   const students = useOwnStudents();
   const studentsById = useDocumentsById('students');
@@ -40,7 +41,7 @@ export function CaseloadOverview(): ReactElement {
         initialNumToRender={9}
         windowSize={5}
         stickySectionHeadersEnabled={false}
-        contentContainerStyle={getBodyStyle({})}
+        contentContainerStyle={bodyStyle}
         ListHeaderComponent={
           standings.length > 0 ? <CaseloadSummary standings={standings} /> : null
         }

@@ -9,7 +9,7 @@ import { Column } from '@/components/ui/Layout';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
 import { LoadingState } from '@/components/ui/LoadingState';
-import { getBodyStyle } from '@/components/ui/screenLayout';
+import { useBodyStyle } from '@/components/ui/screenLayout';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { listGoalHistory, type HistoryEntry } from '@/lib/goals/history';
@@ -37,6 +37,7 @@ export function GoalHistoryList({
   onEditEntry,
   children,
 }: GoalHistoryListProps): ReactElement {
+  const bodyStyle = useBodyStyle();
   const styles = useStyles();
   const entries = useMemo(() => listGoalHistory(goal, evaluations), [goal, evaluations]);
   return (
@@ -45,7 +46,7 @@ export function GoalHistoryList({
       initialNumToRender={5}
       maxToRenderPerBatch={5}
       windowSize={3}
-      contentContainerStyle={getBodyStyle({})}
+      contentContainerStyle={bodyStyle}
       ListHeaderComponent={<Column style={styles.header}>{children}</Column>}
       ListEmptyComponent={
         isLoading ? (

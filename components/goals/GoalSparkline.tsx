@@ -32,7 +32,7 @@ export function GoalSparkline({ standing }: { standing: GoalStanding }): ReactEl
   );
   return (
     <Svg aria-hidden width={WIDTH} height={HEIGHT}>
-      <Rect width={WIDTH} height={HEIGHT} rx={RADII.input} fill={colors.page} />
+      <Rect width={WIDTH} height={HEIGHT} rx={RADII.input} fill={colors.fill} />
       <Path
         d={buildLinePath(points)}
         fill="none"

@@ -10,12 +10,15 @@ import { Card } from '@/components/ui/Card';
 import { Column, Row } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { describeDeadline } from '@/lib/goals/descriptions';
 import type { GoalStanding } from '@/lib/goals/standing';
 import { translate } from '@/locales/translate';
 
 import { PaceBadge } from './PaceBadge';
 import { RateRing } from './RateRing';
+
+const NARROW_RING_SIZE = 56;
 
 const TREND_APPEARANCE = {
   improving: { tone: 'brand', icon: TrendingUp },
@@ -28,12 +31,13 @@ export const GoalSummaryCard = memo(function GoalSummaryCard({
 }: {
   standing: GoalStanding;
 }): ReactElement {
+  const isNarrow = useIsNarrow();
   const today = useSchoolDate();
   const { goal, trend } = standing;
   return (
     <Card>
-      <Row gap={SPACING.card}>
-        <RateRing standing={standing} />
+      <Row gap={isNarrow ? SPACING.gap : SPACING.card}>
+        <RateRing standing={standing} size={isNarrow ? NARROW_RING_SIZE : undefined} />
         <Column flex gap={2}>
           <AppText variant="cardTitle">{goal.text}</AppText>
           <AppText variant="caption">{describeDeadline(standing, today)}</AppText>

@@ -16,6 +16,7 @@ import { SIZES, SPACING } from '@/constants/theme';
 import { useDocument, useDocumentsBy } from '@/hooks/data/useDocuments';
 import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
 import type { LessonScoring } from '@/hooks/lessons/useLessonScoring';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { formatGrade } from '@/lib/format/names';
 import type { DatedLesson } from '@/lib/lessons/datedLesson';
 import type { StudentScores } from '@/lib/lessons/scoring';
@@ -43,6 +44,7 @@ export const StudentScoreCard = memo(function StudentScoreCard({
 }: StudentScoreCardProps): ReactElement | null {
   const { studentId, isAbsent, scores } = studentScores;
   const navigation = useNavigation();
+  const isNarrow = useIsNarrow();
   const student = useDocument('students', studentId);
   const loadStatus = useGoalScopes([studentId]);
   const goals = useDocumentsBy('goals', 'studentId', studentId);
@@ -59,6 +61,8 @@ export const StudentScoreCard = memo(function StudentScoreCard({
     return translate(`lessons.goals.empty.${loadStatus}`);
   }
   const emptyMessage = getEmptyMessage();
+  // A narrow row fits the name and either the avatar or the controls.
+  const showsAvatar = !isNarrow || !scoring;
 
   return (
     <Card role="group" aria-label={name} gap={10} style={styles.card}>
@@ -67,7 +71,7 @@ export const StudentScoreCard = memo(function StudentScoreCard({
           onPress={() => navigation.navigate('StudentProfile', { studentId, tab: 'goals' })}
           style={styles.student}
         >
-          <Avatar name={name} />
+          {showsAvatar && <Avatar name={name} />}
           <Column flex gap={0}>
             <AppText variant="cardTitle">{name}</AppText>
             <AppText variant="caption">{formatGrade(grade)}</AppText>

@@ -6,7 +6,7 @@ import { Banner } from '@/components/ui/Banner';
 import type { LabeledAction } from '@/components/ui/Button';
 import { Fab } from '@/components/ui/Fab';
 import { Column } from '@/components/ui/Layout';
-import { getBodyStyle } from '@/components/ui/screenLayout';
+import { useBodyStyle } from '@/components/ui/screenLayout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
 import { useMemberName } from '@/hooks/data/useMembers';
@@ -53,6 +53,7 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
     label: translate('records.add'),
     onPress: () => navigation.navigate('RecordEditor', { studentId: student.id }),
   };
+  const bodyStyle = useBodyStyle({ fab: addAction });
 
   function printTimeline(): Promise<void> {
     return printDocument(
@@ -94,7 +95,7 @@ export function StudentRecordsTab({ student }: { student: Student }): ReactEleme
         initialNumToRender={INITIAL_ITEM_COUNT}
         windowSize={3}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={getBodyStyle({ fab: addAction })}
+        contentContainerStyle={bodyStyle}
       />
       {canWrite && <Fab {...addAction} />}
     </>

@@ -3,7 +3,7 @@ import { ScrollView } from 'react-native';
 
 import { StudentGoalsTab } from '@/components/goals/StudentGoalsTab';
 import { StudentRecordsTab } from '@/components/records/StudentRecordsTab';
-import { getBodyStyle } from '@/components/ui/screenLayout';
+import { useBodyStyle } from '@/components/ui/screenLayout';
 import { SPACING } from '@/constants/theme';
 import type { Student } from '@/types/roster';
 
@@ -17,12 +17,13 @@ interface ProfileTabContentProps {
 }
 
 export function ProfileTabContent({ student, tab }: ProfileTabContentProps): ReactElement {
+  const bodyStyle = useBodyStyle();
   // The records are a virtualized list, which must not be nested in a scroll view.
   if (tab === 'records') return <StudentRecordsTab student={student} />;
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[getBodyStyle({}), { gap: SPACING.gap }]}
+      contentContainerStyle={[bodyStyle, { gap: SPACING.gap }]}
     >
       {tab === 'timetable' && <StudentTimetableTab student={student} />}
       {tab === 'goals' && <StudentGoalsTab student={student} />}

@@ -1,14 +1,14 @@
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useMemo, useState } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { GridLegend } from '@/components/timetables/GridLegend';
 import { GRID_GUTTER } from '@/components/timetables/gridMetrics';
 import { WeekGrid } from '@/components/timetables/WeekGrid';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { SPACING } from '@/constants/theme';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
+import { useGutter } from '@/hooks/ui/useGutter';
 import { useIsWide } from '@/hooks/ui/useIsWide';
 import { getPlacement, getStudentWeek } from '@/lib/schedule/placement';
 import type { CellPosition } from '@/lib/timetables/cellPosition';
@@ -30,7 +30,8 @@ const MIN_WINDOW_WIDTH_FOR_GUTTER = 375;
 export function StudentWeek({ student, semester }: StudentWeekProps): ReactElement {
   const schedule = useSchedule();
   const isWide = useIsWide();
-  const isNarrow = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_GUTTER;
+  const gutter = useGutter();
+  const extendsIntoGutter = useWindowDimensions().width < MIN_WINDOW_WIDTH_FOR_GUTTER;
   const [selectedPosition, setSelectedPosition] = useState<CellPosition | null>(null);
   const semesterId = semester.id;
   const cells = useMemo(
@@ -50,7 +51,7 @@ export function StudentWeek({ student, semester }: StudentWeekProps): ReactEleme
   return (
     <>
       <SectionLabel label={translate('students.profile.week', { semester: semester.name })} />
-      <View style={isNarrow && styles.narrowGrid}>
+      <View style={extendsIntoGutter && { marginHorizontal: GRID_GUTTER - gutter }}>
         <WeekGrid
           label={translate('students.profile.weekLabel', { name: student.name })}
           showsTimes={isWide}
@@ -69,7 +70,3 @@ export function StudentWeek({ student, semester }: StudentWeekProps): ReactEleme
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  narrowGrid: { marginHorizontal: GRID_GUTTER - SPACING.gutter },
-});

@@ -56,7 +56,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingVertical: SPACING.tiny,
     borderRadius: RADII.input,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.primaryFill, backgroundColor: colors.primaryFill },

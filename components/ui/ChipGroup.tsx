@@ -4,6 +4,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { SPACING } from '@/constants/theme';
+import { useGutter } from '@/hooks/ui/useGutter';
+import { useIsWide } from '@/hooks/ui/useIsWide';
 
 import { Chip } from './Chip';
 import { Row } from './Layout';
@@ -12,7 +14,7 @@ import type { MultipleChoiceProps, OptionValue, SingleChoiceProps } from './opti
 interface ChipRowProps {
   /** The accessible name of the group. */
   label: string;
-  /** Scrolls horizontally instead of wrapping. */
+  /** Below the wide breakpoint, scrolls horizontally through the gutters instead of wrapping. */
   isScrollable?: boolean;
 }
 
@@ -62,24 +64,28 @@ export function MultiChipGroup<Value extends OptionValue>({
   );
 }
 
-function ChipRow({
+export function ChipRow({
   label,
   role,
   isScrollable,
   children,
 }: ChipRowProps & { role: 'group' | 'radiogroup'; children: ReactNode }): ReactElement {
+  const gutter = useGutter();
+  const isWide = useIsWide();
+  const wraps = !isScrollable || isWide;
   const row = (
-    <Row role={role} aria-label={label} gap={SPACING.small} wrap={!isScrollable}>
+    <Row role={role} aria-label={label} gap={SPACING.small} wrap={wraps}>
       {children}
     </Row>
   );
-  if (!isScrollable) return row;
+  if (wraps) return row;
   return (
-    <View>
+    <View style={{ marginHorizontal: -gutter }}>
       <ScrollView
         horizontal
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
+        contentContainerStyle={{ paddingHorizontal: gutter }}
       >
         {row}
       </ScrollView>

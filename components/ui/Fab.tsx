@@ -1,25 +1,30 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { RADII, SPACING } from '@/constants/theme';
 
 import { Button, type LabeledAction } from './Button';
+import { type ScreenLayoutOptions, useColumnStyle } from './screenLayout';
 
-/** Bottom padding that lets content scroll clear of the button. */
-export const FAB_CLEARANCE = 92;
+type FabProps = LabeledAction & Pick<ScreenLayoutOptions, 'wide'>;
 
-export function Fab({ label, onPress, icon = Plus }: LabeledAction): ReactElement {
-  return <Button label={label} onPress={onPress} icon={icon} style={styles.fab} />;
+/** A floating action button, aligned with the right edge of the content column. */
+export function Fab({ label, onPress, icon = Plus, wide }: FabProps): ReactElement {
+  const columnStyle = useColumnStyle({ wide });
+  return (
+    <View style={[columnStyle, styles.container]}>
+      <Button label={label} onPress={onPress} icon={icon} style={styles.button} />
+    </View>
+  );
 }
 
 const styles = StyleSheet.create({
-  fab: {
+  container: {
     position: 'absolute',
-    right: SPACING.gutter,
     bottom: SPACING.card,
-    maxWidth: '85%',
-    paddingHorizontal: SPACING.gutter,
-    borderRadius: RADII.pill,
+    alignItems: 'flex-end',
+    pointerEvents: 'box-none',
   },
+  button: { maxWidth: '100%', paddingHorizontal: SPACING.gutter, borderRadius: RADII.pill },
 });

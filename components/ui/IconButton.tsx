@@ -61,7 +61,7 @@ export function IconButton({
 const useStyles = createStyles(({ colors }) => ({
   base: { alignItems: 'center', justifyContent: 'center', borderRadius: RADII.iconBox },
   plain: {},
-  outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.border },
+  outlined: { backgroundColor: colors.card, borderWidth: 1, borderColor: colors.borderStrong },
   tinted: { backgroundColor: colors.primaryTint },
   header: { backgroundColor: colors.headerControl },
   badge: {

@@ -5,7 +5,7 @@ import { SPACING } from '@/constants/theme';
 
 import { Column } from './Layout';
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
-import { getBodyStyle } from './screenLayout';
+import { useBodyStyle } from './screenLayout';
 
 interface ListScreenProps<Item> extends ScreenFrameProps {
   data: readonly Item[];
@@ -29,6 +29,7 @@ export function ListScreen<Item>({
   children,
   ...frameProps
 }: ListScreenProps<Item>): ReactElement {
+  const bodyStyle = useBodyStyle(frameProps);
   return (
     <ScreenFrame {...frameProps}>
       <FlatList
@@ -41,7 +42,7 @@ export function ListScreen<Item>({
         initialNumToRender={initialNumToRender}
         windowSize={windowSize}
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={getBodyStyle(frameProps)}
+        contentContainerStyle={bodyStyle}
       />
     </ScreenFrame>
   );

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ScreenFrame, type ScreenFrameProps } from './ScreenFrame';
-import { getBodyStyle } from './screenLayout';
+import { useBodyStyle } from './screenLayout';
 import { ScrollBody, type ScrollOptions } from './ScrollBody';
 
 export function Screen({
@@ -9,9 +9,10 @@ export function Screen({
   scrollRef,
   ...frameProps
 }: ScreenFrameProps & ScrollOptions): ReactElement {
+  const bodyStyle = useBodyStyle(frameProps);
   return (
     <ScreenFrame {...frameProps}>
-      <ScrollBody scrollRef={scrollRef} contentStyle={getBodyStyle(frameProps)}>
+      <ScrollBody scrollRef={scrollRef} contentStyle={bodyStyle}>
         {children}
       </ScrollBody>
     </ScreenFrame>

@@ -12,7 +12,7 @@ import { useSidePadding } from '@/hooks/ui/useSidePadding';
 import { Fab } from './Fab';
 import { Column } from './Layout';
 import { type HeaderOptions, ScreenHeader } from './ScreenHeader';
-import { getColumnStyle, type ScreenLayoutOptions } from './screenLayout';
+import { type ScreenLayoutOptions, useColumnStyle } from './screenLayout';
 
 export interface ScreenFrameProps extends HeaderOptions, ScreenLayoutOptions {
   /** The action bar, pinned above the keyboard and the safe area. */
@@ -37,7 +37,7 @@ export function ScreenFrame({
   const isTabScreen = useContext(BottomTabBarHeightContext) !== undefined;
   // The bottom tab bar already covers the bottom inset.
   const bottomInset = isTabScreen && !isWide ? 0 : insets.bottom;
-  const columnStyle = getColumnStyle({ wide });
+  const columnStyle = useColumnStyle({ wide });
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -50,14 +50,14 @@ export function ScreenFrame({
         columnStyle={columnStyle}
       />
       <View style={[styles.body, sidePadding]}>
-        <Column gap={SPACING.small} style={columnStyle}>
+        <Column style={columnStyle}>
           {/* The empty first child produces a top gap only while a notice is rendered. */}
           <View />
           {notices}
         </Column>
         <View style={[styles.body, !footer && { marginBottom: bottomInset }]}>
           {children}
-          {fab && <Fab {...fab} />}
+          {fab && <Fab {...fab} wide={wide} />}
         </View>
       </View>
       {footer ? (

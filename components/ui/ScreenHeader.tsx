@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { MAX_FONT_SCALES, RADII, SIZES, SPACING } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { useSidePadding } from '@/hooks/ui/useSidePadding';
 
 import { AppText } from './AppText';
@@ -32,6 +33,10 @@ interface ScreenHeaderProps extends HeaderOptions {
 /** The character count above which a `display` title wraps beside one action at a width of 390. */
 const LONG_TITLE_LENGTH = 20;
 
+export function getTitleRowTop(topInset: number): number {
+  return Math.max(topInset + SPACING.small, SPACING.gutter);
+}
+
 export function ScreenHeader({
   title,
   eyebrow,
@@ -43,7 +48,9 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const insets = useSafeAreaInsets();
   const sidePadding = useSidePadding();
-  const paddingTop = Math.max(insets.top + SPACING.small, SPACING.gutter);
+  const isNarrow = useIsNarrow();
+  const hasDisplayTitle = !hasBackButton && !isNarrow;
+  const paddingTop = getTitleRowTop(insets.top);
   return (
     <BrandGradient style={[styles.header, sidePadding, { paddingTop }]}>
       <Column gap={14} style={columnStyle}>
@@ -53,11 +60,11 @@ export function ScreenHeader({
             {eyebrow ? <HeaderCaption text={eyebrow} /> : null}
             <AppText
               role="heading"
-              variant={hasBackButton ? 'title' : 'display'}
+              variant={hasDisplayTitle ? 'display' : 'title'}
               color="onPrimary"
               numberOfLines={2}
               maxFontSizeMultiplier={MAX_FONT_SCALES.header}
-              style={!hasBackButton && title.length > LONG_TITLE_LENGTH && styles.longTitle}
+              style={hasDisplayTitle && title.length > LONG_TITLE_LENGTH && styles.longTitle}
             >
               {title}
             </AppText>
@@ -67,7 +74,11 @@ export function ScreenHeader({
             <IconButton key={action.label} {...action} variant="header" />
           ))}
         </Row>
-        {headerContent}
+        {headerContent ? (
+          <Column gap={14} style={styles.content}>
+            {headerContent}
+          </Column>
+        ) : null}
       </Column>
     </BrandGradient>
   );
@@ -93,6 +104,7 @@ const styles = StyleSheet.create({
     borderBottomLeftRadius: RADII.sheet,
     borderBottomRightRadius: RADII.sheet,
   },
+  content: { maxWidth: SIZES.contentWidth },
   longTitle: { fontSize: 23, lineHeight: 30 },
   titleRow: { minHeight: SIZES.touchTarget },
 });

@@ -39,7 +39,7 @@ export const plans = {
   },
   search: {
     title: 'Search plans',
-    label: 'Subject, activity, student or goal',
+    label: 'Subject, activity, student, goal',
     resultCount: { one: '1 plan', other: '%{count} plans' },
     noMatchTitle: 'No plans match',
     noMatchMessage: 'Try fewer words, or a student’s first name.',

@@ -71,4 +71,4 @@ export function EditorFooter({ editor }: { editor: TimetableEditor }): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ saveButton: { flex: 1 } });
+const styles = StyleSheet.create({ saveButton: { flex: 1, maxWidth: 320, marginLeft: 'auto' } });

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 
 import { FormTextField } from '@/components/forms/FormTextField';
 import { Chip } from '@/components/ui/Chip';
-import { Column, Row } from '@/components/ui/Layout';
+import { ChipRow } from '@/components/ui/ChipGroup';
+import { Column } from '@/components/ui/Layout';
 import { SPACING } from '@/constants/theme';
 import type { SlotContent } from '@/lib/timetables/slotDrafts';
 import { listSuggestions } from '@/lib/timetables/suggestions';
@@ -39,27 +39,17 @@ export function SuggestedTextField({
         onSubmitEditing={() => onSubmit()}
       />
       {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-        >
-          <Row
-            role="group"
-            aria-label={translate(`timetables.slot.recent.${name}`)}
-            gap={SPACING.small}
-          >
-            {suggestions.map((suggestion) => (
-              <Chip
-                key={suggestion}
-                role="button"
-                label={suggestion}
-                isSelected={suggestion === field.value}
-                onPress={() => field.onChange(suggestion)}
-              />
-            ))}
-          </Row>
-        </ScrollView>
+        <ChipRow isScrollable role="group" label={translate(`timetables.slot.recent.${name}`)}>
+          {suggestions.map((suggestion) => (
+            <Chip
+              key={suggestion}
+              role="button"
+              label={suggestion}
+              isSelected={suggestion === field.value}
+              onPress={() => field.onChange(suggestion)}
+            />
+          ))}
+        </ChipRow>
       )}
     </Column>
   );
