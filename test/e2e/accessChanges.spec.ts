@@ -51,8 +51,10 @@ function updateTeacher({ accounts }: SampleSchool, fields) {
 }
 
 async function expectTextUnderNotSaved(page: Page) {
-  const banner = page.getByRole('alert').filter({ hasText: 'Not saved: 1 change' });
-  await banner.getByRole('button', { name: 'View' }).tap();
+  const alerts = page.getByRole('alert');
+  await expect(alerts.filter({ hasText: 'Not saved: 1 change' })).toBeVisible();
+  // The last alert is the toast while it covers the banner.
+  await alerts.getByRole('button', { name: 'View' }).last().tap();
   await expect(page.getByRole('heading', { name: 'Pending changes' })).toBeVisible();
   await expect(page.getByText(TYPED_TEXT, { exact: true })).toBeVisible();
 }

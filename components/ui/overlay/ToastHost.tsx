@@ -9,9 +9,10 @@ import { FadeUp } from '@/components/ui/FadeUp';
 import { IconBox } from '@/components/ui/IconBox';
 import { IconButton } from '@/components/ui/IconButton';
 import { Row } from '@/components/ui/Layout';
+import { getTitleRowTop } from '@/components/ui/ScreenHeader';
 import { STATUS_APPEARANCE } from '@/components/ui/statusAppearance';
 import { Touchable } from '@/components/ui/Touchable';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { type Toast, useCurrentToast, useToast } from '@/hooks/ui/useToast';
 import { translate } from '@/locales/translate';
@@ -44,6 +45,8 @@ export function ToastHost(): ReactElement | null {
   }
 
   const { title, message, tone = 'success', action, onPress } = toast;
+  // Below the header's title row, so that the title, Back and the header's actions stay usable.
+  const top = getTitleRowTop(insets.top) + SIZES.touchTarget + SPACING.gap;
   const text = (
     <>
       {title ? (
@@ -60,11 +63,11 @@ export function ToastHost(): ReactElement | null {
     <View
       style={[
         styles.container,
-        { top: insets.top + SPACING.small },
+        { top },
         isInteractive(toast) ? styles.interactive : styles.passive,
       ]}
     >
-      <FadeUp style={styles.toast}>
+      <FadeUp style={[styles.toast, isInteractive(toast) && styles.fullWidth]}>
         <Row role="alert" gap={SPACING.tiny}>
           <IconBox {...STATUS_APPEARANCE[tone]} size={36} />
           {onPress ? (
@@ -87,18 +90,25 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  container: { position: 'absolute', left: SPACING.gap, right: SPACING.gap, alignItems: 'center' },
+  container: {
+    position: 'absolute',
+    left: SPACING.gap,
+    right: SPACING.gap,
+    flexDirection: 'row',
+    justifyContent: 'center',
+  },
   interactive: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   toast: {
-    width: '100%',
+    flexShrink: 1,
     maxWidth: 440,
     padding: 10,
     borderRadius: RADII.card,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: colors.borderStrong,
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  text: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.small },
+  fullWidth: { flexGrow: 1 },
+  text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: 6 },
 }));

@@ -106,6 +106,12 @@ test('a new refusal shows the permission message', () => {
   expect(screen.getByText(/don’t have permission/)).toBeOnTheScreen();
 });
 
+test('both the toast and the banner of a new refusal offer View', () => {
+  renderMemberScreen();
+  act(() => syncStore.setState({ refusedEdits: [refusedEdit] }));
+  expect(screen.getAllByRole('button', { name: 'View' })).toHaveLength(2);
+});
+
 test('a refusal after the subscription expired names that cause', () => {
   renderMemberScreen();
   act(() =>
