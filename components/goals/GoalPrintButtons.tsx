@@ -46,4 +46,4 @@ export function GoalPrintButtons({ student, standings }: GoalPrintButtonsProps):
   );
 }
 
-const styles = StyleSheet.create({ button: { flexGrow: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, paddingHorizontal: SPACING.small } });

@@ -2,7 +2,7 @@ import { isEqual } from 'es-toolkit/predicate';
 import { useNavigation } from '@react-navigation/native';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { NewGoalButton } from '@/components/goals/NewGoalButton';
 import { AppText } from '@/components/ui/AppText';
@@ -100,11 +100,11 @@ export const StudentScoreCard = memo(function StudentScoreCard({
           {needsGoal && <NewGoalButton student={student} onCreated={onGoalCreated} />}
         </Row>
       ) : (
-        <View>
+        <Column gap={SPACING.tiny}>
           {scores.map((score) => (
             <GoalScoreRow key={score.goal.id} lesson={lesson} score={score} scoring={scoring} />
           ))}
-        </View>
+        </Column>
       )}
     </Card>
   );

@@ -5,6 +5,7 @@ import Svg, { Path } from 'react-native-svg';
 
 import { WEEKDAYS } from '@/constants/enums';
 import type { Theme } from '@/constants/theme';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getSubjectTone } from '@/lib/subjectTone';
 import { getCellKey } from '@/lib/timetables/cellPosition';
@@ -17,6 +18,7 @@ interface WeekThumbnailProps {
 
 const WIDTH = 65;
 const HEIGHT = 57;
+const NARROW_WIDTH = 44;
 const GAP = 1.5;
 const RADIUS = 2;
 const OWN_ALPHA_HEX = '99';
@@ -44,6 +46,7 @@ function buildRoundedRectangle(left: number, top: number, width: number, height:
 /** Draws one path per color, so that a list of thumbnails stays cheap. */
 export function WeekThumbnail({ periods, cells }: WeekThumbnailProps): ReactElement {
   const theme = useTheme();
+  const isNarrow = useIsNarrow();
   const cellsByKey = keyBy(cells, getCellKey);
   const columnWidth = WIDTH / WEEKDAYS.length;
   const rowHeight = HEIGHT / periods.length;
@@ -58,7 +61,11 @@ export function WeekThumbnail({ periods, cells }: WeekThumbnailProps): ReactElem
 
   return (
     <View aria-hidden>
-      <Svg width={WIDTH} height={HEIGHT}>
+      <Svg
+        width={isNarrow ? NARROW_WIDTH : WIDTH}
+        height={HEIGHT}
+        viewBox={`0 0 ${WIDTH} ${HEIGHT}`}
+      >
         {Object.entries(groupBy(rectangles, ({ color }) => color)).map(([color, group]) => (
           <Path key={color} d={group.map(({ path }) => path).join('')} fill={color} />
         ))}

@@ -54,7 +54,7 @@ export function ScreenHeader({
   return (
     <BrandGradient style={[styles.header, sidePadding, { paddingTop }]}>
       <Column gap={14} style={columnStyle}>
-        <Row gap={10} style={styles.titleRow}>
+        <Row gap={isNarrow ? 6 : 10} style={styles.titleRow}>
           {hasBackButton && <BackButton />}
           <Column flex gap={1}>
             {eyebrow ? <HeaderCaption text={eyebrow} /> : null}
@@ -85,9 +85,10 @@ export function ScreenHeader({
 }
 
 function HeaderCaption({ text }: { text: string }): ReactElement {
+  const isNarrow = useIsNarrow();
   return (
     <AppText
-      variant="caption"
+      variant={isNarrow ? 'small' : 'caption'}
       weight="semibold"
       color="onPrimaryMuted"
       numberOfLines={2}

@@ -7,6 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { FONTS } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { useTheme } from '@/hooks/ui/useTheme';
 import { getSubjectTone } from '@/lib/subjectTone';
 import type { GridCell } from '@/lib/timetables/gridCells';
@@ -22,6 +23,8 @@ const LESSON_RADIUS = 7;
 export function DayColumn({ cells, showsDetail }: DayColumnProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
+  // A narrow column fits the subject only on a line of its own.
+  const isNarrow = useIsNarrow();
   return (
     <View style={[styles.column, cells.length === 0 && styles.empty]}>
       {cells.map(({ period, subject, detail, hasClash }, index) => {
@@ -41,11 +44,13 @@ export function DayColumn({ cells, showsDetail }: DayColumnProps): ReactElement 
               flex
               variant="small"
               color="heading"
-              numberOfLines={1}
+              numberOfLines={isNarrow ? 2 : 1}
               maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
               style={styles.text}
             >
-              <Text style={styles.secondaryText}>{period}</Text> {subject}
+              <Text style={styles.secondaryText}>{period}</Text>
+              {isNarrow ? '\n' : ' '}
+              {subject}
               {showsDetail && detail ? <Text style={styles.secondaryText}> · {detail}</Text> : null}
             </AppText>
           </View>
