@@ -90,6 +90,11 @@ test.each(SERVER_FIELD_CASES)(
 test('an edit of a school preserves the server-only subscriptionStatus', () =>
   expectInvalidFields(SAMPLES.school, { subscriptionStatus: 'expired' }));
 
+test('an edit of a notificationPref cannot set a pushToken', async () => {
+  await seedDocument(SAMPLES.notificationPref);
+  await expectInvalidFields(SAMPLES.notificationPref, { pushToken: 'token1' });
+});
+
 test('an edit of a school preserves createdAt to the millisecond', async () => {
   await seedDocument({ ...SAMPLES.school, createdAt: new Timestamp(1, 500_000) });
   await expectInvalidFields(SAMPLES.school, { createdAt: 1001 }, { createdAt: 1000 });
