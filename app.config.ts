@@ -53,6 +53,7 @@ const config: ExpoConfig = {
   version: '1.0.0',
   platforms: ['ios', 'android', 'web'],
   userInterfaceStyle: 'automatic',
+  experiments: { reactCompiler: true },
   icon: './assets/images/icon.png',
   ios: {
     bundleIdentifier: APPLICATION_ID,

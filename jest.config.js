@@ -26,7 +26,7 @@ function createNodeProject(name) {
 }
 
 function createPlatformProject(platform) {
-  const caller = { name: 'metro', bundler: 'jest', platform };
+  const caller = { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true };
   const transformer = ['babel-jest', { ...BABEL_OPTIONS, caller }];
   return {
     displayName: platform,

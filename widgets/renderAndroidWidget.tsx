@@ -25,7 +25,10 @@ function getTodayCapacity({ width, height }: WidgetInfo): TodayCapacity {
   };
 }
 
-/** The library calls these components as plain functions: no hooks, fragments or null results. */
+/**
+ * The library calls these components as plain functions: no hooks, fragments or null results. Their
+ * files declare 'use no memo', because the React Compiler would add a hook.
+ */
 export function renderAndroidWidget(
   widgetInfo: WidgetInfo,
   snapshot: WidgetSnapshot | null,

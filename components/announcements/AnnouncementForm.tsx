@@ -89,7 +89,7 @@ export function AnnouncementForm({
       {mode === 'write' ? (
         <AnnouncementFields form={form} isNew={isNew} minDate={minDate} />
       ) : (
-        <AnnouncementPreview values={form.getValues()} base={base} />
+        <AnnouncementPreview control={form.control} base={base} />
       )}
     </Screen>
   );

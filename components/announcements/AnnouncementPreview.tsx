@@ -1,10 +1,12 @@
 import Eye from 'lucide-react-native/icons/eye';
 import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
 
 import { EmptyState } from '@/components/ui/EmptyState';
 import { ListCard } from '@/components/ui/ListCard';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useMember } from '@/hooks/session/useSession';
+import { useFormValues } from '@/hooks/ui/useFormValues';
 import { useCurrentMinute } from '@/hooks/useCurrentMinute';
 import { type AnnouncementFormValues, getEditedFields } from '@/lib/announcements/announcementForm';
 import { translate } from '@/locales/translate';
@@ -14,12 +16,13 @@ import { AnnouncementArticle } from './AnnouncementArticle';
 import { AnnouncementRow } from './AnnouncementRow';
 
 interface AnnouncementPreviewProps {
-  values: AnnouncementFormValues;
+  control: Control<AnnouncementFormValues>;
   /** Null for a new announcement. */
   base: Announcement | null;
 }
 
-export function AnnouncementPreview({ values, base }: AnnouncementPreviewProps): ReactElement {
+export function AnnouncementPreview({ control, base }: AnnouncementPreviewProps): ReactElement {
+  const values = useFormValues(control);
   const { userId } = useMember();
   const now = useCurrentMinute();
   const title = values.title.trim();

@@ -1,12 +1,8 @@
 import { useEffect } from 'react';
-import {
-  type DefaultValues,
-  type FieldValues,
-  type UseFormReturn,
-  useWatch,
-} from 'react-hook-form';
+import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 
+import { useFormValues } from './useFormValues';
 import { type FormOptions, useSchemaForm } from './useSchemaForm';
 
 export type CrossFieldForm<Input extends FieldValues, Output> = UseFormReturn<
@@ -29,8 +25,7 @@ export function useCrossFieldForm<Input extends FieldValues, Output extends Fiel
   const form = useSchemaForm(schema, defaultValues, options);
   const { control, trigger, formState } = form;
   const hasFailedSubmit = formState.isSubmitted && !formState.isSubmitSuccessful;
-  // With `compute`, the result keeps its identity until a value changes.
-  const values = useWatch({ control, compute: (input: Input) => ({ ...input }) });
+  const values = useFormValues(control);
 
   useEffect(() => {
     if (hasFailedSubmit) void trigger();

@@ -1,4 +1,5 @@
 import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
+import { useMemo } from 'react';
 import { type DefaultValues, type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import type { GenericSchema } from 'valibot';
 
@@ -21,5 +22,8 @@ export function useSchemaForm<Input extends FieldValues, Output extends FieldVal
     defaultValues,
   });
   useTextRecovery(form, !hasDraft);
-  return form;
+
+  // `useForm` mutates one object, so memoized components would miss a new `formState`.
+  const { formState } = form;
+  return useMemo(() => ({ ...form, formState }), [form, formState]);
 }

@@ -1,5 +1,5 @@
 import { type ReactElement, useState } from 'react';
-import { useFormState } from 'react-hook-form';
+import { useFormState, useWatch } from 'react-hook-form';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -20,9 +20,13 @@ import { LessonFields } from './LessonFields';
 export function LessonSection({ form }: { form: PlanFormHandle }): ReactElement {
   const data = usePlanningData();
   const link = useFormLink(form);
-  const { subject, slotId, studentIds } = form.getValues();
+  const { control } = form;
+  const [subject, slotId, studentIds] = useWatch({
+    control,
+    name: ['subject', 'slotId', 'studentIds'],
+  });
   const [isExpanded, setIsExpanded] = useState(slotId === null);
-  const { isSubmitted, isSubmitSuccessful } = useFormState({ control: form.control });
+  const { isSubmitted, isSubmitSuccessful } = useFormState({ control });
   const studentNames = usePlanStudentNames({ studentIds });
 
   if (!link || isExpanded || (isSubmitted && !isSubmitSuccessful))

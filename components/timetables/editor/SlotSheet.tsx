@@ -50,6 +50,7 @@ export function SlotSheet({
     createSlotSchema(otherSlot?.location),
     slot ?? buildBlankContent(owner, otherSlot?.location),
   );
+  const { control, handleSubmit, formState } = form;
   const classSlots = listCellSlots(editor.classSlots, position).filter(
     ({ location }) => location !== otherSlot?.location,
   );
@@ -62,7 +63,7 @@ export function SlotSheet({
 
   /** Returns a handler that validates the form, writes it to the cell and calls `onApplied`. */
   function createSubmitHandler(onApplied: (content: SlotContent) => void): () => void {
-    return form.handleSubmit((content) => {
+    return handleSubmit((content) => {
       dispatch({ type: 'replaceCell', position, contents: compact([otherSlot, content]) });
       onApplied(content);
     });
@@ -96,14 +97,14 @@ export function SlotSheet({
     <Sheet
       title={formatCellPosition(position)}
       subtitle={period ? formatTimeRange(period) : translate('timetables.slot.notHeld')}
-      isDirty={form.formState.isDirty}
+      isDirty={formState.isDirty}
       onClose={() => setMode(IDLE_MODE)}
       footer={footer}
     >
       {(classSlots.length > 0 || slot?.inherited) && (
         <LessonSourceField form={form} classSlots={classSlots} />
       )}
-      <SlotFields control={form.control} recentSlots={recentSlots} onSubmit={applyAndClose} />
+      <SlotFields control={control} recentSlots={recentSlots} onSubmit={applyAndClose} />
       {slot && !otherSlot && !isSchoolClass(owner) && (
         <Button
           variant="dashed"
