@@ -10,6 +10,7 @@ import { Column } from '@/components/ui/Layout';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
+import { usePressHandler } from '@/hooks/ui/usePressHandler';
 
 interface OptionRowProps {
   role: 'radio' | 'checkbox';
@@ -34,13 +35,14 @@ export function OptionRow({
   onPress,
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
+  const handlePress = usePressHandler(onPress);
   const indicators = INDICATORS[role];
   return (
     <Touchable
       role={role}
       aria-checked={isSelected}
       disabled={disabled}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.row, isSelected && styles.selected]}
     >
       <Icon

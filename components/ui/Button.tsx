@@ -4,6 +4,7 @@ import { ActivityIndicator } from 'react-native';
 
 import { type ColorName, RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
+import { usePressHandler } from '@/hooks/ui/usePressHandler';
 import { useTheme } from '@/hooks/ui/useTheme';
 
 import { AppText } from './AppText';
@@ -18,7 +19,10 @@ export interface LabeledAction {
   icon?: LucideIcon;
 }
 
-interface ButtonProps extends LabeledAction, Omit<TouchableProps, 'onPress' | 'children'> {
+interface ButtonProps
+  extends
+    LabeledAction,
+    Pick<TouchableProps, 'aria-label' | 'aria-expanded' | 'disabled' | 'style'> {
   variant?: ButtonVariant;
   compact?: boolean;
   isLoading?: boolean;
@@ -41,16 +45,19 @@ export function Button({
   isLoading = false,
   disabled,
   style,
-  ...touchableProps
+  'aria-label': accessibleName,
+  'aria-expanded': isExpanded,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const handlePress = usePressHandler(onPress);
   const { colors } = useTheme();
   const labelColor = LABEL_COLORS[variant];
   const hasSmallLabel = compact || variant === 'text' || variant === 'dashed';
   return (
     <Touchable
-      {...touchableProps}
-      onPress={() => onPress()}
+      aria-label={accessibleName}
+      aria-expanded={isExpanded}
+      onPress={handlePress}
       disabled={disabled || isLoading}
       aria-busy={isLoading}
       style={[styles.base, compact && styles.compact, styles[variant], style]}

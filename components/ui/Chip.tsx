@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { RADII, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
+import { usePressHandler } from '@/hooks/ui/usePressHandler';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -25,16 +26,19 @@ export function Chip({
   isSelected,
   role = isSelected === undefined ? 'button' : 'checkbox',
   icon,
-  ...touchableProps
+  disabled,
+  'aria-label': accessibleName,
 }: ChipProps): ReactElement {
   const styles = useStyles();
+  const handlePress = usePressHandler(onPress);
   const color = isSelected ? 'onPrimary' : 'body';
   return (
     <Touchable
-      {...touchableProps}
       role={role}
+      aria-label={accessibleName}
+      disabled={disabled}
       aria-checked={role === 'button' ? undefined : isSelected}
-      onPress={() => onPress()}
+      onPress={handlePress}
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} size={16} color={color} />}

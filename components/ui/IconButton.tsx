@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { type ColorName, MAX_FONT_SCALES, RADII } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
+import { usePressHandler } from '@/hooks/ui/usePressHandler';
 
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -36,10 +37,11 @@ export function IconButton({
   badgeCount = 0,
 }: IconButtonProps): ReactElement {
   const styles = useStyles();
+  const handlePress = usePressHandler(onPress);
   return (
     <Touchable
       aria-label={label}
-      onPress={() => onPress()}
+      onPress={handlePress}
       disabled={disabled}
       style={[styles.base, styles[variant]]}
     >
