@@ -5,7 +5,7 @@ import { CELL_GAP, GRID_MAX_FONT_SCALE } from '@/components/timetables/gridMetri
 import { LabeledGridCell } from '@/components/timetables/LabeledGridCell';
 import { AppText } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
-import { Column, Row } from '@/components/ui/Layout';
+import { Row } from '@/components/ui/Layout';
 import { LOCATION_TYPES } from '@/constants/enums';
 import { SPACING } from '@/constants/theme';
 import { useCalendar } from '@/hooks/schedule/useCalendar';
@@ -31,14 +31,14 @@ export function DayComparison({
     const cell = cells.find((candidate) => isSamePosition(candidate, position));
     const isPressable = onClashPress && cell?.marker === 'clash';
     return (
-      <Column key={location} flex role="group" aria-label={title}>
+      <Row key={location} flex align="stretch" role="group" aria-label={title}>
         <LabeledGridCell
           position={position}
           cell={cell && toGridCell(cell)}
           showsDetail
           onPress={isPressable ? () => onClashPress(position) : undefined}
         />
-      </Column>
+      </Row>
     );
   }
 

@@ -1,28 +1,25 @@
-import { type ReactElement, useId } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
+import { range } from 'es-toolkit/math';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/hooks/ui/useTheme';
 
-/** Fills its parent with diagonal stripes. */
+const STRIPE_SPACING = 12;
+/** At least the largest cell's width plus its height. */
+const HATCHING_EXTENT = 600;
+
+/** One path, because a `Pattern` in every cell is slow to mount and to paint. */
+const STRIPES_PATH = range(0, HATCHING_EXTENT, STRIPE_SPACING)
+  .map((offset) => `M-3 ${offset + 3}L${offset + 3} -3`)
+  .join('');
+
+/** Fills a grid cell with diagonal stripes. */
 export function Hatching(): ReactElement {
   const { colors } = useTheme();
-  const patternId = useId();
   return (
-    <View aria-hidden style={StyleSheet.absoluteFill}>
-      <Svg width="100%" height="100%">
-        <Defs>
-          <Pattern id={patternId} width={12} height={12} patternUnits="userSpaceOnUse">
-            <Path
-              d="M-3 3L3 -3M-3 15L15 -3M9 15L15 9"
-              stroke={colors.borderStrong}
-              strokeOpacity={0.65}
-              strokeWidth={4}
-            />
-          </Pattern>
-        </Defs>
-        <Rect width="100%" height="100%" fill={`url(#${patternId})`} />
-      </Svg>
-    </View>
+    <Svg aria-hidden width="100%" height="100%" style={StyleSheet.absoluteFill}>
+      <Path d={STRIPES_PATH} stroke={colors.borderStrong} strokeOpacity={0.65} strokeWidth={4} />
+    </Svg>
   );
 }

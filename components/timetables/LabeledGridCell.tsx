@@ -35,4 +35,4 @@ export function LabeledGridCell({
   );
 }
 
-const styles = StyleSheet.create({ cell: { flexGrow: 1, borderRadius: CELL_RADIUS } });
+const styles = StyleSheet.create({ cell: { flex: 1, minWidth: 0, borderRadius: CELL_RADIUS } });

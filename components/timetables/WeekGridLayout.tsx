@@ -1,5 +1,5 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View, type ViewProps } from 'react-native';
 
 import { AppText, type AppTextProps } from '@/components/ui/AppText';
 import { Card } from '@/components/ui/Card';
@@ -24,6 +24,7 @@ export interface WeekGridLayoutProps {
   showsTimes?: boolean;
   periods: readonly GridPeriod[];
   minRowHeight?: number;
+  /** Each cell must have `flex: 1`. */
   renderCell: (position: CellPosition) => ReactNode;
 }
 
@@ -65,22 +66,31 @@ export const WeekGridLayout = memo(function WeekGridLayout({
       </View>
       {periods.map((period) => (
         <View key={period.number} style={[styles.row, { minHeight }]}>
-          <View style={rowHeaderStyle}>
-            <HeaderText color="heading" weight="heavy">
-              {period.label || period.number}
-            </HeaderText>
-            {hasTimes && <HeaderText weight="regular">{formatShortTime(period.start)}</HeaderText>}
-          </View>
+          <PeriodHeader period={period} showsTime={hasTimes} style={rowHeaderStyle} />
           {WEEKDAYS.map((weekday) => (
-            <View key={weekday} style={styles.column}>
-              {renderCell({ weekday, period: period.number })}
-            </View>
+            <Fragment key={weekday}>{renderCell({ weekday, period: period.number })}</Fragment>
           ))}
         </View>
       ))}
     </Card>
   );
 });
+
+interface PeriodHeaderProps extends Pick<ViewProps, 'style'> {
+  period: GridPeriod;
+  showsTime: boolean | undefined;
+}
+
+function PeriodHeader({ period, showsTime, style }: PeriodHeaderProps): ReactElement {
+  return (
+    <View style={style}>
+      <HeaderText color="heading" weight="heavy">
+        {period.label || period.number}
+      </HeaderText>
+      {showsTime && <HeaderText weight="regular">{formatShortTime(period.start)}</HeaderText>}
+    </View>
+  );
+}
 
 function HeaderText(props: AppTextProps): ReactElement {
   return (
@@ -102,5 +112,4 @@ const styles = StyleSheet.create({
   rowHeader: { width: 20, justifyContent: 'center' },
   rowHeaderWithTime: { width: 36 },
   wideRowHeader: { width: 60 },
-  column: { flex: 1 },
 });

@@ -51,9 +51,10 @@ export function PeriodSection({
   return (
     <View>
       <Column gap={SPACING.small}>
-        {cards.map(({ lesson }) => (
+        {/* Cards have no state, so index keys let another date reuse their views. */}
+        {cards.map(({ lesson }, index) => (
           <LessonCard
-            key={lesson.slotId}
+            key={index}
             lesson={lesson}
             badge={<LessonStateBadge date={date} lesson={lesson} />}
             progress={currentTime ? getPeriodProgress(lesson, currentTime) : null}

@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { ColorName, ToneName } from '@/constants/theme';
 import { useTheme } from '@/hooks/ui/useTheme';
@@ -21,8 +21,14 @@ export const Icon = memo(function Icon({
 }: IconProps): ReactElement {
   const { colors, tones } = useTheme();
   return (
-    <View aria-hidden>
-      <Glyph size={size} color={tone ? tones[tone].accent : colors[color]} />
-    </View>
+    <Glyph
+      aria-hidden
+      size={size}
+      color={tone ? tones[tone].accent : colors[color]}
+      style={styles.icon}
+    />
   );
 });
+
+// A browser's `svg` element lacks these defaults of a view.
+const styles = StyleSheet.create({ icon: { position: 'relative', flexShrink: 0 } });

@@ -1,3 +1,4 @@
+import { memoize } from 'es-toolkit/function';
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 
@@ -15,6 +16,15 @@ interface RowProps extends ColumnProps {
   wrap?: boolean;
 }
 
+type FlexValues = [gap: number, align: ColumnProps['align'], justify: ColumnProps['justify']];
+
+/** Registered styles, because react-native-web compiles an inline style on every render. */
+const getFlexStyle = memoize(
+  ([gap, alignItems, justifyContent]: FlexValues) =>
+    StyleSheet.create({ flex: { gap, alignItems, justifyContent } }).flex,
+  { getCacheKey: String },
+);
+
 export function Column({
   gap = SPACING.gap,
   align,
@@ -26,7 +36,7 @@ export function Column({
   return (
     <View
       {...viewProps}
-      style={[{ gap, alignItems: align, justifyContent: justify }, flex && styles.flex, style]}
+      style={[getFlexStyle([gap, align, justify]), flex && styles.flex, style]}
     />
   );
 }

@@ -42,7 +42,7 @@ export const EditableCell = memo(function EditableCell({
     <View
       ref={(view) => (view ? registerCell(view, { position, isDraggable }) : undefined)}
       collapsable={false}
-      style={styles.cell}
+      style={styles.column}
     >
       <Touchable
         aria-label={describeCell(position, cell)}
@@ -67,6 +67,7 @@ export const EditableCell = memo(function EditableCell({
 }, isEqual);
 
 const useStyles = createStyles(({ colors }) => ({
+  column: { flex: 1 },
   cell: { flexGrow: 1, borderRadius: CELL_RADIUS },
   dragged: { opacity: 0.35 },
   overlay: {
