@@ -1,5 +1,5 @@
 import { memoize } from 'es-toolkit/function';
-import { I18n, type TranslateOptions } from 'i18n-js';
+import { I18n } from 'i18n-js';
 
 import { en } from './en';
 
@@ -15,13 +15,21 @@ export type TranslationKey = KeyPaths<typeof en>;
 
 const i18n = new I18n({ en });
 
-// The default interpolation rescans inserted values, so it would expand a `%{…}` typed by a user.
-i18n.interpolate = (_i18n: I18n, message: string, values: TranslateOptions): string =>
-  message.replace(/%\{(\w+)\}/g, (_placeholder: string, name: string) => String(values[name]));
+// `translate` interpolates instead: the default rescans inserted values, so it would expand a
+// `%{…}` typed by a user.
+i18n.interpolate = (_i18n: I18n, template: string): string => template;
 
-const translateStaticText = memoize((key: TranslationKey): string => i18n.t(key));
+const getTemplate = memoize(
+  ([key, count]: [TranslationKey, number | undefined]): string => i18n.t(key, { count }),
+  { getCacheKey: String },
+);
 
 /** `values.count` selects the plural form. */
-export function translate(key: TranslationKey, values?: Record<string, string | number>): string {
-  return values ? i18n.t(key, values) : translateStaticText(key);
+export function translate(
+  key: TranslationKey,
+  values?: Record<string, string | number> & { count?: number },
+): string {
+  const template = getTemplate([key, values?.count]);
+  if (!values) return template;
+  return template.replace(/%\{(\w+)\}/g, (_placeholder, name: string) => String(values[name]));
 }

@@ -31,7 +31,8 @@ export function useGoalScopes(studentIds: readonly string[]): LoadStatus {
 }
 
 export function useGoalStanding(goal: Goal): GoalStanding {
-  const evaluations = useDocumentsBy('goalEvaluations', 'goalId', goal.id);
+  // Deferred, so that redrawing a long history does not delay the closing of the evaluation sheet.
+  const evaluations = useDeferredValue(useDocumentsBy('goalEvaluations', 'goalId', goal.id));
   const context = useStandingContext();
   return useMemo(() => getGoalStanding(goal, evaluations, context), [goal, evaluations, context]);
 }

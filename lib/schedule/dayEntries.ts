@@ -54,7 +54,7 @@ function createLine(lesson: Lesson, userId: string): DayEntry {
   return { kind: 'line', lesson, students: ownStudents.length > 0 ? ownStudents : lesson.students };
 }
 
-function listTeacherEntries(
+function buildTeacherEntries(
   schedule: Schedule,
   dayLessons: DayLessons,
   userId: string,
@@ -70,6 +70,21 @@ function listTeacherEntries(
     ...ownLessons.map(createCard),
     ...otherLessons.map((lesson) => createLine(lesson, userId)),
   ];
+}
+
+/** Every week repeats the same `DayLessons`, and building its entries scans all of that day's slots. */
+const teacherEntryCache = new WeakMap<DayLessons, { userId: string; entries: DayEntry[] }>();
+
+function listTeacherEntries(
+  schedule: Schedule,
+  dayLessons: DayLessons,
+  userId: string,
+): DayEntry[] {
+  const cached = teacherEntryCache.get(dayLessons);
+  if (cached?.userId === userId) return cached.entries;
+  const entries = buildTeacherEntries(schedule, dayLessons, userId);
+  teacherEntryCache.set(dayLessons, { userId, entries });
+  return entries;
 }
 
 /** The user's cards followed by their lines, each ordered by start time. */
