@@ -16,6 +16,8 @@ export interface CatalogScreen {
   path: string | ((school: SampleSchool) => string);
   /** Steps from `path` to the state to capture. Such a screen gets a page and a school of its own. */
   setUp?: (page: Page, school: SampleSchool) => Promise<void>;
+  /** Steps that only open a sheet, which Escape closes. Such a screen can share a page. */
+  openSheet?: (page: Page) => Promise<void>;
   /** Text that is visible only once the screen has its data. */
   readyText: string | RegExp;
 }

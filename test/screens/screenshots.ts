@@ -12,6 +12,7 @@ for (const screen of loadScreenCatalog()) {
   test(screen.name, async ({ openApp, sampleSchool: school, viewport }) => {
     const page = await openApp(getScreenAccount(screen, school), getScreenPath(screen, school));
     await screen.setUp?.(page, school);
+    await screen.openSheet?.(page);
 
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });

@@ -22,13 +22,13 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: getMinaPath,
     readyText: 'Where is Mina',
-    setUp: (page) => page.getByRole('button', { name: 'Resolve' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'Resolve' }).click(),
   },
   {
     name: 'compare-export',
     role: 'teacher',
     path: getMinaPath,
     readyText: 'Save image',
-    setUp: (page) => page.getByRole('button', { name: 'Export' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'Export' }).click(),
   },
 ];

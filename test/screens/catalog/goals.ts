@@ -9,14 +9,14 @@ function createGoalScreen(
   name: string,
   goalKey: keyof SampleSchool['goalIds'],
   readyText: string,
-  setUp?: CatalogScreen['setUp'],
+  steps?: Pick<CatalogScreen, 'setUp' | 'openSheet'>,
 ): CatalogScreen {
   return {
     name,
     role: 'teacher',
     path: (school) => getGoalPath(school, goalKey),
     readyText,
-    setUp,
+    ...steps,
   };
 }
 
@@ -42,29 +42,33 @@ export const screens: CatalogScreen[] = [
   createGoalScreen('goal-detail-review', 'theoBlends', 'Review teaching'),
   createGoalScreen('goal-detail-wording', 'avaSounds', 'On track'),
   createGoalScreen('goal-detail-achieved', 'minaSightWords', 'very proud'),
-  createGoalScreen('goal-point', 'minaCoins', 'Dana Whitfield', async (page) => {
-    await page.getByRole('img', { name: '10 evaluations' }).click({ position: { x: 100, y: 145 } });
+  createGoalScreen('goal-point', 'minaCoins', 'Dana Whitfield', {
+    setUp: async (page) => {
+      await page
+        .getByRole('img', { name: '10 evaluations' })
+        .click({ position: { x: 100, y: 145 } });
+    },
   }),
-  createGoalScreen('goal-add-evaluation', 'minaCoins', 'Last time', clickButton('Add evaluation')),
-  createGoalScreen(
-    'goal-edit-evaluation',
-    'minaCoins',
-    'Delete evaluation',
-    clickButton('Verbal cue'),
-  ),
-  createGoalScreen(
-    'goal-teaching-change',
-    'theoBlends',
-    'What changed?',
-    clickButton('Note a change'),
-  ),
-  createGoalScreen('goal-menu', 'minaCoins', 'Drop goal', clickButton('More actions')),
-  createGoalScreen('goal-achieved-prompt', 'theoTurns', 'Keep tracking', (page) =>
-    addEvaluation(page, 4),
-  ),
-  createGoalScreen('goal-copy', 'avaSounds', 'Save goal', async (page) => {
-    await chooseGoalAction(page, 'Copy to another student');
-    await page.getByRole('radio', { name: 'Owen Baker' }).click();
+  createGoalScreen('goal-add-evaluation', 'minaCoins', 'Last time', {
+    openSheet: clickButton('Add evaluation'),
+  }),
+  createGoalScreen('goal-edit-evaluation', 'minaCoins', 'Delete evaluation', {
+    openSheet: clickButton('Verbal cue'),
+  }),
+  createGoalScreen('goal-teaching-change', 'theoBlends', 'What changed?', {
+    openSheet: clickButton('Note a change'),
+  }),
+  createGoalScreen('goal-menu', 'minaCoins', 'Drop goal', {
+    openSheet: clickButton('More actions'),
+  }),
+  createGoalScreen('goal-achieved-prompt', 'theoTurns', 'Keep tracking', {
+    setUp: (page) => addEvaluation(page, 4),
+  }),
+  createGoalScreen('goal-copy', 'avaSounds', 'Save goal', {
+    setUp: async (page) => {
+      await chooseGoalAction(page, 'Copy to another student');
+      await page.getByRole('radio', { name: 'Owen Baker' }).click();
+    },
   }),
   {
     name: 'goal-editor',

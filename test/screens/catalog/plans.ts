@@ -37,7 +37,7 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: '/plans?date=2026-10-19',
     readyText: /New plans/,
-    setUp: (page) => page.getByRole('button', { name: 'Copy last week' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'Copy last week' }).click(),
   },
   { name: 'plan-search', role: 'teacher', path: '/plan-search', readyText: /^\d+ plans$/ },
   {
@@ -57,21 +57,21 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: getMathLessonPath,
     readyText: 'Delete plan',
-    setUp: (page) => page.getByRole('button', { name: 'More actions' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'More actions' }).click(),
   },
   {
     name: 'plan-duplicate',
     role: 'teacher',
     path: getMathLessonPath,
     readyText: 'Choose a lesson',
-    setUp: (page) => choosePlanAction(page, 'Duplicate to another lesson'),
+    openSheet: (page) => choosePlanAction(page, 'Duplicate to another lesson'),
   },
   {
     name: 'plan-repeat',
     role: 'teacher',
     path: getMathLessonPath,
     readyText: 'Repeat until',
-    setUp: (page) => choosePlanAction(page, 'Repeat weekly'),
+    openSheet: (page) => choosePlanAction(page, 'Repeat weekly'),
   },
   { name: 'lesson', role: 'teacher', path: getMathLessonPath, readyText: COINS_GOAL },
   {

@@ -31,7 +31,7 @@ export const screens: CatalogScreen[] = [
     ...overview,
     name: 'staff-export-sheet',
     readyText: 'Save image',
-    setUp: (page) => getButton(page, 'Export').tap(),
+    openSheet: (page) => getButton(page, 'Export').tap(),
   },
   {
     ...overview,
@@ -59,26 +59,26 @@ export const screens: CatalogScreen[] = [
     ...detail,
     name: 'staff-slots-sheet',
     readyText: 'Save lessons',
-    setUp: (page) => getCell(page, 'Monday, period 2').tap(),
+    openSheet: (page) => getCell(page, 'Monday, period 2').tap(),
   },
   {
     ...detail,
     name: 'staff-students-sheet',
     readyText: 'Save students',
-    setUp: (page) => getButton(page, 'Assign students').tap(),
+    openSheet: (page) => getButton(page, 'Assign students').tap(),
   },
   {
     ...detail,
     role: 'admin',
     name: 'staff-link-sheet',
     readyText: 'Save link',
-    setUp: (page) => getButton(page, 'Change').tap(),
+    openSheet: (page) => getButton(page, 'Change').tap(),
   },
   {
     ...detail,
     name: 'staff-remove-sheet',
     readyText: 'Remove Rosa Alvarez?',
-    async setUp(page) {
+    async openSheet(page) {
       await getButton(page, 'More actions').tap();
       await getButton(page, 'Remove staff member').tap();
     },
@@ -95,7 +95,7 @@ export const screens: CatalogScreen[] = [
     role: 'aide',
     path: '/timetables',
     readyText: 'Room 104',
-    setUp: (page) => getCell(page, 'Monday, period 2').tap(),
+    openSheet: (page) => getCell(page, 'Monday, period 2').tap(),
   },
   {
     name: 'staff-unlinked',

@@ -22,14 +22,14 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: getProfilePath,
     readyText: 'Two lessons clash',
-    setUp: (page) => page.getByRole('button', { name: 'Monday, period 3' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'Monday, period 3' }).click(),
   },
   {
     name: 'student-teachers-sheet',
     role: 'teacher',
     path: getProfilePath,
     readyText: 'Save teachers',
-    async setUp(page) {
+    async openSheet(page) {
       await page.getByRole('button', { name: 'More actions' }).click();
       await page.getByRole('button', { name: 'Teachers' }).click();
     },
@@ -40,7 +40,7 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: getRecordsPath,
     readyText: 'Last 30 days',
-    setUp: (page) => page.getByRole('button', { name: 'Filter by date' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'Filter by date' }).click(),
   },
   { name: 'record-editor', role: 'teacher', path: getRecordEditorPath, readyText: 'Save record' },
   {

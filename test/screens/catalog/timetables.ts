@@ -27,14 +27,14 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: '/timetables',
     readyText: 'New class',
-    setUp: (page) => getButton(page, 'New timetable').click(),
+    openSheet: (page) => getButton(page, 'New timetable').click(),
   },
   {
     name: 'timetables-copy-semester',
     role: 'teacher',
     path: '/timetables',
     readyText: 'Nothing to copy',
-    setUp: async (page) => {
+    openSheet: async (page) => {
       await getButton(page, 'New timetable').click();
       await page.getByText('Copy from an earlier semester').click();
     },
@@ -47,14 +47,14 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: getClassPath,
     readyText: 'Location',
-    setUp: (page) => getCell(page, 'Monday, period 2').click(),
+    openSheet: (page) => getCell(page, 'Monday, period 2').click(),
   },
   {
     name: 'timetable-new-slot',
     role: 'teacher',
     path: getStudentPath,
     readyText: 'Own lesson',
-    setUp: (page) => getCell(page, 'Monday, period 3').click(),
+    openSheet: (page) => getCell(page, 'Monday, period 3').click(),
   },
   {
     name: 'timetable-orphans',
@@ -71,7 +71,7 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: getClassPath,
     readyText: 'Bluebird',
-    setUp: async (page) => {
+    openSheet: async (page) => {
       await getButton(page, 'More actions').click();
       await getButton(page, 'Start from another timetable').click();
     },

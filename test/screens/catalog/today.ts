@@ -11,7 +11,7 @@ export const screens: CatalogScreen[] = [
     role: 'teacher',
     path: '/today',
     readyText: 'All students',
-    setUp: (page) => page.getByRole('button', { name: 'Filter' }).click(),
+    openSheet: (page) => page.getByRole('button', { name: 'Filter' }).click(),
   },
   {
     name: 'today-new-teacher',
