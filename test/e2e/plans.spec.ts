@@ -11,6 +11,7 @@ import {
   test,
   TODAY,
 } from '@/test/support/browser';
+import { LONG_QUEUE_POLLING } from '@/test/support/browser/config';
 import {
   choosePlanAction,
   getLessonPath,
@@ -70,7 +71,7 @@ test('a week is copied offline in 4 taps from Today, and syncs once', async ({
   expect(await getTapCount()).toBe(4);
   await reconnectServer(page);
   await expect
-    .poll(() => queryTeacherPlans(sampleSchool, {}))
+    .poll(() => queryTeacherPlans(sampleSchool, {}), LONG_QUEUE_POLLING)
     .toHaveLength(initialPlans.length + 14);
 });
 

@@ -25,6 +25,9 @@ export const PHONE_VIEWPORT = { width: 390, height: 844 };
 export const SMALL_PHONE_VIEWPORT = { width: 320, height: 568 };
 export const DESKTOP_VIEWPORT = { width: 1280, height: 844 };
 
+/** For `expect.poll`. The queue sends one edit at a time, and each reruns the emulator's listeners. */
+export const LONG_QUEUE_POLLING = { timeout: 60_000 };
+
 function findChromium(): string {
   const executablePath = (process.env.PATH ?? '')
     .split(path.delimiter)
