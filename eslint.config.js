@@ -21,6 +21,10 @@ const OVERSIZED_IMPORTS = [
     allowTypeImports: true,
   },
 ];
+const TOOLKIT_BARREL_IMPORTS = {
+  regex: '^es-toolkit(/\\w+)?$',
+  message: 'Metro does not tree-shake. Import each function from es-toolkit/<category>/<name>.',
+};
 const DEV_IMPORTS = {
   regex: '^(@|[./]+)/(dev|test)/',
   message: 'The product ships without dev/ and test/.',
@@ -78,7 +82,7 @@ function restrictProductImports(files, patterns) {
     rules: {
       'no-restricted-imports': [
         'error',
-        { paths: OVERSIZED_IMPORTS, patterns: [DEV_IMPORTS, ...patterns] },
+        { paths: OVERSIZED_IMPORTS, patterns: [DEV_IMPORTS, TOOLKIT_BARREL_IMPORTS, ...patterns] },
       ],
     },
   };

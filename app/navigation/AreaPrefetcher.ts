@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { useEffect } from 'react';
 
 import { cacheAppFiles } from '@/services/device/appFiles';

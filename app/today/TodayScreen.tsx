@@ -1,5 +1,5 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { type ReactElement, useRef } from 'react';
 import type { ScrollView } from 'react-native';

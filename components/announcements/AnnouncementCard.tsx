@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import { memo, type ReactElement } from 'react';
 
 import { AppText } from '@/components/ui/AppText';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import Copy from 'lucide-react-native/icons/copy';
 import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Pencil from 'lucide-react-native/icons/pencil';

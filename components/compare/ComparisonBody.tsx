@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { intersectionWith } from 'es-toolkit/array';
+import { intersectionWith } from 'es-toolkit/array/intersectionWith';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';

@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';

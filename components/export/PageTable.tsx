@@ -1,4 +1,4 @@
-import { unzip } from 'es-toolkit/array';
+import { unzip } from 'es-toolkit/array/unzip';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

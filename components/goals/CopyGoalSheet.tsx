@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import { useState, type ReactElement } from 'react';
 
 import { OptionSheet } from '@/components/fields/OptionSheet';

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import { memo, useMemo, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';

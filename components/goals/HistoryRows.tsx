@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
 

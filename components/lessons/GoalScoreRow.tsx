@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { memo, type ReactElement, useMemo, useState } from 'react';
 import { View } from 'react-native';
 

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useNavigation } from '@react-navigation/native';
 import FilePenLine from 'lucide-react-native/icons/file-pen-line';
 import { memo, type ReactElement } from 'react';

@@ -1,4 +1,5 @@
-import { compact, union } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { union } from 'es-toolkit/array/union';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { type ReactElement, useState } from 'react';
 

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import UserRoundCog from 'lucide-react-native/icons/user-round-cog';
 import UserRoundX from 'lucide-react-native/icons/user-round-x';

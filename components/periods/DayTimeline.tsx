@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 

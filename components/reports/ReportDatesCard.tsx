@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useState, type ReactElement } from 'react';
 
 import { FieldPair } from '@/components/fields/FieldPair';

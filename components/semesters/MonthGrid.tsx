@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import { useCalendars } from 'expo-localization';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';

@@ -1,4 +1,5 @@
-import { differenceBy, uniq } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { uniq } from 'es-toolkit/array/uniq';
 import { type ReactElement, useState } from 'react';
 
 import { Field } from '@/components/fields/Field';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import Archive from 'lucide-react-native/icons/archive';
 import Pencil from 'lucide-react-native/icons/pencil';
 import UserCog from 'lucide-react-native/icons/user-cog';

@@ -1,4 +1,5 @@
-import { without, xor } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactElement, useState } from 'react';
 
 import { MultiSelectField } from '@/components/fields/MultiSelectField';

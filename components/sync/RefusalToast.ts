@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceBy } from 'es-toolkit/array';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
 import { useEffect, useRef } from 'react';
 
 import { usePendingChanges } from '@/hooks/data/usePendingChanges';

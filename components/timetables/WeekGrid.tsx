@@ -1,4 +1,4 @@
-import { keyBy } from 'es-toolkit/array';
+import { keyBy } from 'es-toolkit/array/keyBy';
 import type { ReactElement } from 'react';
 
 import { useIsWide } from '@/hooks/ui/useIsWide';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import DoorOpen from 'lucide-react-native/icons/door-open';
 import { type ReactElement, useState } from 'react';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 

@@ -1,4 +1,5 @@
-import { compact, xor } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { xor } from 'es-toolkit/array/xor';
 import { useMemo } from 'react';
 import useLatestCallback from 'use-latest-callback';
 

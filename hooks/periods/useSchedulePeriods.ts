@@ -1,4 +1,5 @@
-import { difference, intersection } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import type { BellPeriod } from '@/lib/calendar/bells';
 import {

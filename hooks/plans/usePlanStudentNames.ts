@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { useDocumentsById } from '@/hooks/data/useDocuments';
 import { useOwnStudents } from '@/hooks/schedule/useOwnStudents';

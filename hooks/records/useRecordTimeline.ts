@@ -1,4 +1,4 @@
-import { countBy } from 'es-toolkit/array';
+import { countBy } from 'es-toolkit/array/countBy';
 import { useMemo } from 'react';
 
 import { useDocumentsBy } from '@/hooks/data/useDocuments';

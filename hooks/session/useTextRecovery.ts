@@ -1,5 +1,5 @@
-import { pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { useEffect } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 

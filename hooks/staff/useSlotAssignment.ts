@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import { useState } from 'react';
 
 import { useDocumentsById } from '@/hooks/data/useDocuments';

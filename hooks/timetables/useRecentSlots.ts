@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 import { useMemo } from 'react';
 
 import type { SlotDraft } from '@/lib/timetables/slotDrafts';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { type LoadStatus, type ScopeRequest, useScopes } from '../data/useScopes';
 

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 import { StyleSheet } from 'react-native';
 
 import type { Theme } from '@/constants/theme';

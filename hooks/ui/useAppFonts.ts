@@ -1,4 +1,4 @@
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 import { loadAsync, useFonts } from 'expo-font';
 
 import { FONTS } from '@/constants/theme';

@@ -1,4 +1,4 @@
-import { without } from 'es-toolkit/array';
+import { without } from 'es-toolkit/array/without';
 import { create } from 'zustand';
 
 interface DialogText {

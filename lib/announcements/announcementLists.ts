@@ -1,4 +1,5 @@
-import { orderBy, uniq } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import type { IsoDate } from '@/types/primitives';
 import type { Announcement, AnnouncementRead } from '@/types/school';

@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { BellSchedule, PeriodSpan } from '@/types/calendar';
 import type { IsoDate, Weekday } from '@/types/primitives';

@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { BellSchedule, CalendarDay, PeriodTime, Semester } from '@/types/calendar';
 import type { SchoolData } from '@/types/collections';

@@ -1,4 +1,4 @@
-import { intersection } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
 
 import { getWeekday, isDateInRange, listDates, type DateRange } from '@/lib/time/dates';
 import type { BellSchedule, CalendarDay } from '@/types/calendar';

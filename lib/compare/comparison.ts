@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { GridMarker } from '@/lib/export/gridDocument';
 import { getStudentWeek } from '@/lib/schedule/placement';

@@ -1,5 +1,6 @@
-import { orderBy, uniqBy } from 'es-toolkit/array';
-import { sumBy } from 'es-toolkit/math';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { sumBy } from 'es-toolkit/math/sumBy';
 
 import { getWeekdayBells } from '@/lib/calendar/bells';
 import type { Calendar } from '@/lib/calendar/calendar';

@@ -1,5 +1,5 @@
-import { compact } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { formatCellPosition } from '@/lib/timetables/cellPosition';
 import { translate } from '@/locales/translate';

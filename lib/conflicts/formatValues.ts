@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import { formatDate, formatWeekday } from '@/lib/format/dates';
 import { formatShortGrade } from '@/lib/format/names';

@@ -1,4 +1,5 @@
-import { groupBy, maxBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { maxBy } from 'es-toolkit/array/maxBy';
 
 import { WEEKDAYS } from '@/constants/enums';
 import { type BellPeriod, getWeekdayBells } from '@/lib/calendar/bells';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { type DateRange, addDays, getDaysBetween } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';

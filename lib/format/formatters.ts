@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 const FORMAT_OPTIONS = {
   short: { month: 'short', day: 'numeric' },

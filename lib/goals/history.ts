@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { IsoDate } from '@/types/primitives';
 import type { Goal, GoalEvaluation, TeachingChange } from '@/types/teaching';

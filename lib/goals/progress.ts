@@ -1,4 +1,4 @@
-import { medianBy } from 'es-toolkit/math';
+import { medianBy } from 'es-toolkit/math/medianBy';
 
 import type { Goal } from '@/types/teaching';
 

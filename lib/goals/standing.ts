@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { GOAL_STATUSES } from '@/constants/enums';
 import { getDaysBetween } from '@/lib/time/dates';

@@ -1,4 +1,6 @@
-import { intersection, maxBy, sortBy } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
+import { maxBy } from 'es-toolkit/array/maxBy';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import type { Lesson } from '@/lib/schedule/types';
 import { normalizeText } from '@/lib/text/search';

@@ -1,4 +1,5 @@
-import { sortBy, union } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { union } from 'es-toolkit/array/union';
 
 import { getLessonEvaluationId } from '@/lib/documents/ids';
 import type { Student } from '@/types/roster';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { getInviteCodeState, type InviteCodeState } from '@/lib/codes';
 import type { EpochMillis } from '@/types/primitives';

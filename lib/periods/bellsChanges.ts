@@ -1,6 +1,7 @@
-import { differenceBy, differenceWith } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
-import { isEqual } from 'es-toolkit/predicate';
+import { differenceBy } from 'es-toolkit/array/differenceBy';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { range } from 'es-toolkit/math/range';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { LIMITS } from '@/constants/limits';
 import type { SemesterSettings } from '@/lib/calendar/calendar';

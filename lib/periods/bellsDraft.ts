@@ -1,5 +1,6 @@
-import { sortBy, unionBy } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { unionBy } from 'es-toolkit/array/unionBy';
+import { pick } from 'es-toolkit/object/pick';
 
 import { type BellPeriod, listHeldPeriods } from '@/lib/calendar/bells';
 import type { Calendar, SemesterSettings } from '@/lib/calendar/calendar';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { getClockTime, getMinuteOfDay, LAST_MINUTE_OF_DAY } from '@/lib/time/clockTimes';
 import type { PeriodSpan } from '@/types/calendar';

@@ -1,5 +1,6 @@
-import { difference } from 'es-toolkit/array';
-import { clamp, range } from 'es-toolkit/math';
+import { difference } from 'es-toolkit/array/difference';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range } from 'es-toolkit/math/range';
 
 import {
   addMinutes,

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { ScheduleTie } from '@/lib/calendar/ties';
 import { formatDate, formatWeekday } from '@/lib/format/dates';

@@ -1,4 +1,7 @@
-import { compact, sortBy, uniq, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { findSemester } from '@/lib/calendar/dateStatus';
 import { formatTimeRange } from '@/lib/format/times';

@@ -1,5 +1,5 @@
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { LIMITS } from '@/constants/limits';
 import { isSchoolDay } from '@/lib/calendar/schoolDays';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { PAPER_COLORS } from '@/constants/paper';
 import { formatDate } from '@/lib/format/dates';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { LEVELS } from '@/constants/enums';
 import { formatTimeRange } from '@/lib/format/times';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 
 import { LIMITS } from '@/constants/limits';
 import { findSemester } from '@/lib/calendar/dateStatus';

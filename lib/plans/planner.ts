@@ -1,4 +1,5 @@
-import { compact, sortBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import {
   createDatedLesson,

@@ -1,4 +1,4 @@
-import { escape } from 'es-toolkit/string';
+import { escape } from 'es-toolkit/string/escape';
 
 /** Markup in which every interpolated string has been escaped. Only `html` creates it. */
 export interface Html {

@@ -1,5 +1,5 @@
-import { pick } from 'es-toolkit/object';
-import { isPlainObject } from 'es-toolkit/predicate';
+import { pick } from 'es-toolkit/object/pick';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 import * as v from 'valibot';
 
 import { RECORD_CATEGORIES } from '@/constants/enums';

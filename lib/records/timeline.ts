@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { getMonth } from '@/lib/time/dates';
 import type { IsoDate } from '@/types/primitives';

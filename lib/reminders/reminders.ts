@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { MINUTE_MS } from '@/constants/time';
 import { formatTime } from '@/lib/format/times';

@@ -1,5 +1,5 @@
-import { compact } from 'es-toolkit/array';
-import { range } from 'es-toolkit/math';
+import { compact } from 'es-toolkit/array/compact';
+import { range } from 'es-toolkit/math/range';
 
 import { PAPER_COLORS } from '@/constants/paper';
 import { listTeacherIds } from '@/lib/access';

@@ -1,4 +1,5 @@
-import { difference, union } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
 
 import { isTaughtBy } from '@/lib/access';
 import type { Student } from '@/types/roster';

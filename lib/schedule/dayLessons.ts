@@ -1,5 +1,7 @@
-import { compact, sortBy, uniq } from 'es-toolkit/array';
-import { memoize } from 'es-toolkit/function';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import { getPatternBells, type DayPattern } from '@/lib/calendar/bells';
 import type { Calendar } from '@/lib/calendar/calendar';

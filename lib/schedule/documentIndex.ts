@@ -1,5 +1,6 @@
-import { groupBy } from 'es-toolkit/array';
-import { memoize, once } from 'es-toolkit/function';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { memoize } from 'es-toolkit/function/memoize';
+import { once } from 'es-toolkit/function/once';
 
 import { isTaughtBy } from '@/lib/access';
 import type { SchoolData } from '@/types/collections';

@@ -1,4 +1,6 @@
-import { compact, sortBy, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { sortByName } from '@/lib/text/search';
 import type { Student } from '@/types/roster';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { LOCATION_TYPES, WEEKDAYS } from '@/constants/enums';
 import type { Student } from '@/types/roster';

@@ -1,4 +1,4 @@
-import { memoize } from 'es-toolkit/function';
+import { memoize } from 'es-toolkit/function/memoize';
 
 import type { DayPattern } from '@/lib/calendar/bells';
 import { CALENDAR_COLLECTIONS, createCalendar } from '@/lib/calendar/calendar';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 
 import type { LocationType } from '@/types/primitives';
 import type { Student } from '@/types/roster';

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { SemesterSettings } from '@/lib/calendar/calendar';
 import { formatDate } from '@/lib/format/dates';

@@ -1,4 +1,4 @@
-import { union } from 'es-toolkit/array';
+import { union } from 'es-toolkit/array/union';
 import * as v from 'valibot';
 
 import { LIMITS } from '@/constants/limits';

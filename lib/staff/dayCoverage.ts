@@ -1,4 +1,4 @@
-import { sortBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
 
 import { type BellPeriod, getWeekdayBells, getWeekdayPattern } from '@/lib/calendar/bells';
 import { findDayLessons } from '@/lib/schedule/lessons';

@@ -1,4 +1,7 @@
-import { compact, uniq, union, without } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 
 import { LOCATION_TYPES, WEEKDAYS } from '@/constants/enums';
 import { listAttendedSlots, listOwnSlots } from '@/lib/schedule/placement';

@@ -1,4 +1,5 @@
-import { compact, partition } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
 
 import { resolveSlot } from '@/lib/schedule/slots';
 import type { Cell, DocumentIndex } from '@/lib/schedule/types';

@@ -1,4 +1,4 @@
-import { groupBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
 
 import { formatShortNames } from '@/lib/format/shortNames';
 import { formatDuration } from '@/lib/format/times';

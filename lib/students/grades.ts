@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { LIMITS } from '@/constants/limits';
 import { formatGrade } from '@/lib/format/names';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { isTaughtBy } from '@/lib/access';
 import { createSearchMatcher, sortByName } from '@/lib/text/search';

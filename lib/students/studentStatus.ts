@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatTime } from '@/lib/format/times';
 import type { Lesson } from '@/lib/schedule/types';

@@ -1,4 +1,6 @@
-import { difference, union, without } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 
 import type { TeacherOwned } from '@/types/primitives';
 

@@ -1,4 +1,4 @@
-import { deburr } from 'es-toolkit/string';
+import { deburr } from 'es-toolkit/string/deburr';
 
 // Creating a collator is slow, and `localeCompare` with options creates one per comparison.
 const nameCollator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });

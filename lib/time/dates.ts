@@ -1,5 +1,5 @@
-import { memoize } from 'es-toolkit/function';
-import { range } from 'es-toolkit/math';
+import { memoize } from 'es-toolkit/function/memoize';
+import { range } from 'es-toolkit/math/range';
 import moment, { type Moment } from 'moment';
 
 import { WEEKDAYS } from '@/constants/enums';

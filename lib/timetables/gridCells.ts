@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import type { Placement } from '@/lib/schedule/types';
 import { translate } from '@/locales/translate';

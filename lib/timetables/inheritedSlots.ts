@@ -1,6 +1,7 @@
-import { compact, uniq } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { findClassSlotByLocation } from '@/lib/schedule/slots';
 import type { DocumentIndex } from '@/lib/schedule/types';

@@ -1,4 +1,4 @@
-import { partition } from 'es-toolkit/array';
+import { partition } from 'es-toolkit/array/partition';
 
 import { isTaughtBy } from '@/lib/access';
 import type { DocumentIndex } from '@/lib/schedule/types';

@@ -1,4 +1,4 @@
-import { orderBy } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
 
 import { formatDateRange } from '@/lib/format/dates';
 import type { Semester } from '@/types/calendar';

@@ -1,4 +1,4 @@
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 
 import { getSlotId, getTimetableId } from '@/lib/documents/ids';
 import type { Fields } from '@/types/collections';

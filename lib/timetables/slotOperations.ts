@@ -1,5 +1,5 @@
-import { sortBy } from 'es-toolkit/array';
-import { isEqual } from 'es-toolkit/predicate';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import { type CellPosition, isSamePosition } from './cellPosition';
 import { relocateSlot } from './inheritedSlots';

@@ -1,4 +1,5 @@
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { getTimetableId } from '@/lib/documents/ids';
 import { formatWeekday } from '@/lib/format/dates';

@@ -1,4 +1,6 @@
-import { compact, uniq, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { createSearchMatcher, normalizeText } from '@/lib/text/search';
 

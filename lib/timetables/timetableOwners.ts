@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { getTimetableId } from '@/lib/documents/ids';
 import { formatGrade } from '@/lib/format/names';

@@ -1,4 +1,6 @@
-import { compact, sortBy, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { findOrphanedSlots } from '@/lib/schedule/orphans';
 import { getStudentWeek, listAttendedSlots } from '@/lib/schedule/placement';

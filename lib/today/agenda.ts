@@ -1,4 +1,4 @@
-import { uniqBy } from 'es-toolkit/array';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import type { DayEntry } from '@/lib/schedule/dayEntries';
 import { type DayPeriod, groupEntriesByPeriod } from '@/lib/schedule/userDay';

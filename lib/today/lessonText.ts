@@ -1,4 +1,5 @@
-import { compact, partition } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
 
 import { formatShortNames, type NamedPerson } from '@/lib/format/shortNames';
 import type { DayEntry } from '@/lib/schedule/dayEntries';

@@ -1,4 +1,4 @@
-import { chunk } from 'es-toolkit/array';
+import { chunk } from 'es-toolkit/array/chunk';
 
 import { WEEKDAYS } from '@/constants/enums';
 import type { ToneName } from '@/constants/theme';

@@ -1,4 +1,5 @@
-import { sortBy, uniqBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 
 import { formatDate, formatDateRange } from '@/lib/format/dates';
 import { formatShortTime } from '@/lib/format/times';

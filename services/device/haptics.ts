@@ -1,5 +1,5 @@
 import * as Haptics from 'expo-haptics';
-import { noop } from 'es-toolkit/function';
+import { noop } from 'es-toolkit/function/noop';
 
 export type HapticEffect = 'selection' | 'impact' | 'success' | 'warning';
 

@@ -1,4 +1,4 @@
-import { delay } from 'es-toolkit/promise';
+import { delay } from 'es-toolkit/promise/delay';
 
 /** A timer of 0 ms can fire before the pending frame is painted. */
 const YIELD_DURATION_MS = 32;

@@ -1,4 +1,5 @@
-import { debounce, once } from 'es-toolkit/function';
+import { debounce } from 'es-toolkit/function/debounce';
+import { once } from 'es-toolkit/function/once';
 import { AppState, type AppStateStatus } from 'react-native';
 import { shallow } from 'zustand/shallow';
 

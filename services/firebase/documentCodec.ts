@@ -1,4 +1,5 @@
-import { mapValues, omit } from 'es-toolkit/object';
+import { mapValues } from 'es-toolkit/object/mapValues';
+import { omit } from 'es-toolkit/object/omit';
 import { serverTimestamp, Timestamp, type DocumentData } from 'firebase/firestore/lite';
 
 import { isTimestampField } from '@/lib/documents/metadata';

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { withTimeout } from 'es-toolkit/promise';
+import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { signOut, type User } from 'firebase/auth';
 
 import { createAttachmentStorage } from '../device/attachments/attachmentStorage';

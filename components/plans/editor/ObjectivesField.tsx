@@ -1,4 +1,6 @@
-import { compact, union, xor } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { union } from 'es-toolkit/array/union';
+import { xor } from 'es-toolkit/array/xor';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 

@@ -1,4 +1,5 @@
-import { compact, uniqBy } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
 import type { ReactElement } from 'react';
 
 import { ChipGroup } from '@/components/ui/ChipGroup';

@@ -1,4 +1,4 @@
-import { xorBy } from 'es-toolkit/array';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import { type ReactElement, useState } from 'react';
 
 import { LoadingState } from '@/components/ui/LoadingState';

@@ -1,4 +1,5 @@
-import { difference, xor } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { xor } from 'es-toolkit/array/xor';
 import { type ReactElement, useMemo, useState } from 'react';
 
 import { OptionSheet } from '@/components/fields/OptionSheet';

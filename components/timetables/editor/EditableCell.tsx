@@ -1,5 +1,5 @@
-import { noop } from 'es-toolkit/function';
-import { isEqual } from 'es-toolkit/predicate';
+import { noop } from 'es-toolkit/function/noop';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 import { type Dispatch, memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 

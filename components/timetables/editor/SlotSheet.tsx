@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import Columns2 from 'lucide-react-native/icons/columns-2';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Eraser from 'lucide-react-native/icons/eraser';

@@ -1,4 +1,4 @@
-import { sumBy } from 'es-toolkit/math';
+import { sumBy } from 'es-toolkit/math/sumBy';
 import CopyCheck from 'lucide-react-native/icons/copy-check';
 import { type ReactElement, useState } from 'react';
 

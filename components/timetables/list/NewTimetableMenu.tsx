@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CopyPlus from 'lucide-react-native/icons/copy-plus';
 import Presentation from 'lucide-react-native/icons/presentation';

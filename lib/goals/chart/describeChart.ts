@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { formatDate, formatDateRange } from '@/lib/format/dates';
 import { translate } from '@/locales/translate';

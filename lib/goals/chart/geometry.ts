@@ -1,4 +1,5 @@
-import { groupBy, uniq } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { HIGHEST_LEVEL, LEVELS } from '@/constants/enums';
 import { isDateInRange, type DateRange } from '@/lib/time/dates';

@@ -1,4 +1,5 @@
-import { clamp, range as listIntegers } from 'es-toolkit/math';
+import { clamp } from 'es-toolkit/math/clamp';
+import { range as listIntegers } from 'es-toolkit/math/range';
 
 import { formatDate } from '@/lib/format/dates';
 import {

@@ -1,4 +1,5 @@
-import { groupBy, minBy } from 'es-toolkit/array';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { minBy } from 'es-toolkit/array/minBy';
 
 import type { GoalEvaluation } from '@/types/teaching';
 

@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
 
 import { addDays, type DateRange } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';

@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 
 import { getChunkCount, getChunkOffset } from '@/lib/attachments/chunks';
 import type { Attachment } from '@/types/teaching';

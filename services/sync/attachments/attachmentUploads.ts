@@ -1,4 +1,4 @@
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit/math/range';
 import * as v from 'valibot';
 
 import { getChunkBytes, getChunkCount } from '@/lib/attachments/chunks';

@@ -1,5 +1,5 @@
-import { compact } from 'es-toolkit/array';
-import { isPlainObject } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 import type { Attachment, StudentRecord } from '@/types/teaching';
 

@@ -1,5 +1,6 @@
-import { groupBy, partition } from 'es-toolkit/array';
-import { pick } from 'es-toolkit/object';
+import { groupBy } from 'es-toolkit/array/groupBy';
+import { partition } from 'es-toolkit/array/partition';
+import { pick } from 'es-toolkit/object/pick';
 import * as v from 'valibot';
 
 import { parseOrNull } from '@/lib/validation/parseOrNull';

@@ -1,4 +1,4 @@
-import { isEqual } from 'es-toolkit/predicate';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { CollectionName } from '@/types/collections';
 import type { EpochMillis } from '@/types/primitives';

@@ -1,6 +1,8 @@
-import { compact, partition } from 'es-toolkit/array';
-import { omit, pick } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { compact } from 'es-toolkit/array/compact';
+import { partition } from 'es-toolkit/array/partition';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { CollectionName } from '@/types/collections';
 

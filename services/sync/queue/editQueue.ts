@@ -1,4 +1,6 @@
-import { sortBy, uniqBy, xorBy } from 'es-toolkit/array';
+import { sortBy } from 'es-toolkit/array/sortBy';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { xorBy } from 'es-toolkit/array/xorBy';
 import * as v from 'valibot';
 
 import { findRecordToUpload } from '../attachments/references';

@@ -1,4 +1,4 @@
-import { isPlainObject } from 'es-toolkit/predicate';
+import { isPlainObject } from 'es-toolkit/predicate/isPlainObject';
 
 /** The fields, in any document or draft, that hold text typed by a user. */
 const TEXT_FIELDS = new Set([

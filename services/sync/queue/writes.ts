@@ -1,5 +1,7 @@
-import { omit, pick, pickBy } from 'es-toolkit/object';
-import { isEqual } from 'es-toolkit/predicate';
+import { omit } from 'es-toolkit/object/omit';
+import { pick } from 'es-toolkit/object/pick';
+import { pickBy } from 'es-toolkit/object/pickBy';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
 
 import type { DocumentChange } from '@/lib/documents/changes';
 import { getNextRevision, TOMBSTONE_FIELDS } from '@/lib/documents/metadata';

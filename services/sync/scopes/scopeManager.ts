@@ -1,4 +1,5 @@
-import { orderBy, partition } from 'es-toolkit/array';
+import { orderBy } from 'es-toolkit/array/orderBy';
+import { partition } from 'es-toolkit/array/partition';
 
 import { reportError } from '../../errorReporting';
 import { isPermissionError } from '../../serverError';

@@ -1,4 +1,5 @@
-import { compact, uniq } from 'es-toolkit/array';
+import { compact } from 'es-toolkit/array/compact';
+import { uniq } from 'es-toolkit/array/uniq';
 
 import { isTaughtBy, listTeacherIds } from '@/lib/access';
 import type { CollectionName } from '@/types/collections';
