@@ -1,6 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
-import { Platform, type StyleProp, type ViewStyle } from 'react-native';
-import { View as AnimatableView } from 'react-native-animatable';
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { Animated, Easing, Platform, type StyleProp, type ViewStyle } from 'react-native';
 
 import { useReducedMotion } from '@/hooks/ui/useReducedMotion';
 
@@ -9,20 +8,27 @@ interface FadeUpProps {
   style?: StyleProp<ViewStyle>;
 }
 
-const FADE_UP = { from: { opacity: 0.2, translateY: 14 }, to: { opacity: 1, translateY: 0 } };
-const DURATION_MS = 200;
+const TIMING = {
+  toValue: 1,
+  duration: 200,
+  easing: Easing.out(Easing.ease),
+  useNativeDriver: Platform.OS !== 'web',
+};
 
 export function FadeUp({ children, style }: FadeUpProps): ReactElement {
   const isMotionReduced = useReducedMotion();
-  return (
-    <AnimatableView
-      animation={isMotionReduced ? undefined : FADE_UP}
-      duration={DURATION_MS}
-      easing="ease-out"
-      useNativeDriver={Platform.OS !== 'web'}
-      style={style}
-    >
-      {children}
-    </AnimatableView>
-  );
+  const [progress] = useState(() => new Animated.Value(0));
+
+  useEffect(() => {
+    if (isMotionReduced) return;
+    const animation = Animated.timing(progress, TIMING);
+    animation.start();
+    return () => animation.stop();
+  }, [progress, isMotionReduced]);
+
+  const animatedStyle = !isMotionReduced && {
+    opacity: progress.interpolate({ inputRange: [0, 1], outputRange: [0.2, 1] }),
+    transform: [{ translateY: progress.interpolate({ inputRange: [0, 1], outputRange: [14, 0] }) }],
+  };
+  return <Animated.View style={[style, animatedStyle]}>{children}</Animated.View>;
 }
