@@ -1,4 +1,5 @@
-import { minBy, without } from 'es-toolkit/array';
+import { minBy } from 'es-toolkit/array/minBy';
+import { without } from 'es-toolkit/array/without';
 import { Filter } from 'firebase-admin/firestore';
 
 import type { SchoolData } from '@/types/collections';

@@ -1,4 +1,4 @@
-import { uniq } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
 import * as logger from 'firebase-functions/logger';
 
 import { DAY_MS } from '@/constants/time';

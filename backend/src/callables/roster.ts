@@ -1,4 +1,5 @@
-import { uniq, without } from 'es-toolkit/array';
+import { uniq } from 'es-toolkit/array/uniq';
+import { without } from 'es-toolkit/array/without';
 import { Filter } from 'firebase-admin/firestore';
 
 import { isTaughtBy } from '@/lib/access';

@@ -1,4 +1,6 @@
-import { difference, union, without } from 'es-toolkit/array';
+import { difference } from 'es-toolkit/array/difference';
+import { union } from 'es-toolkit/array/union';
+import { without } from 'es-toolkit/array/without';
 import { Filter } from 'firebase-admin/firestore';
 
 import { isTaughtBy } from '@/lib/access';

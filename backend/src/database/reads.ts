@@ -1,4 +1,4 @@
-import { isNotNil } from 'es-toolkit/predicate';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import {
   type DocumentReference,
   type Filter,

@@ -1,5 +1,5 @@
-import { uniq } from 'es-toolkit/array';
-import { isNotNil } from 'es-toolkit/predicate';
+import { uniq } from 'es-toolkit/array/uniq';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import type { Filter, Transaction } from 'firebase-admin/firestore';
 
 import type { Fields, SchoolData } from '@/types/collections';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { pick } from 'es-toolkit/object';
+import { pick } from 'es-toolkit/object/pick';
 import type { Transaction } from 'firebase-admin/firestore';
 
 import { getNextRevision, TOMBSTONE_FIELDS } from '@/lib/documents/metadata';

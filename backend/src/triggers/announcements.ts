@@ -1,5 +1,6 @@
-import { chunk, without } from 'es-toolkit/array';
-import { isNotNil } from 'es-toolkit/predicate';
+import { chunk } from 'es-toolkit/array/chunk';
+import { without } from 'es-toolkit/array/without';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import { getAuth } from 'firebase-admin/auth';
 import type { DocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';

@@ -1,4 +1,5 @@
-import { intersection, union } from 'es-toolkit/array';
+import { intersection } from 'es-toolkit/array/intersection';
+import { union } from 'es-toolkit/array/union';
 import {
   type DocumentReference,
   type DocumentSnapshot,

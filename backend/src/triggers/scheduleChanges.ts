@@ -1,6 +1,9 @@
-import { differenceWith, uniqBy, without } from 'es-toolkit/array';
-import { omit } from 'es-toolkit/object';
-import { isEqual, isNotNil } from 'es-toolkit/predicate';
+import { differenceWith } from 'es-toolkit/array/differenceWith';
+import { uniqBy } from 'es-toolkit/array/uniqBy';
+import { without } from 'es-toolkit/array/without';
+import { omit } from 'es-toolkit/object/omit';
+import { isEqual } from 'es-toolkit/predicate/isEqual';
+import { isNotNil } from 'es-toolkit/predicate/isNotNil';
 import { type DocumentSnapshot, Filter, Timestamp } from 'firebase-admin/firestore';
 import type { Change } from 'firebase-functions/firestore';
 
