@@ -34,6 +34,7 @@ export function DayColumn({ cells, showsDetail }: DayColumnProps): ReactElement 
             key={index}
             style={[
               styles.lesson,
+              isNarrow && styles.narrowLesson,
               showsDetail && styles.wideLesson,
               { backgroundColor: tone.fill },
               hasClash && styles.clash,
@@ -71,6 +72,7 @@ const useStyles = createStyles(({ colors }) => ({
     paddingLeft: 4,
     borderRadius: LESSON_RADIUS,
   },
+  narrowLesson: { minHeight: 40 },
   wideLesson: { minHeight: 30, paddingLeft: 8, paddingRight: 4 },
   clash: { borderWidth: 2, borderColor: colors.clash },
   text: { letterSpacing: -0.2 },

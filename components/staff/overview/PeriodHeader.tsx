@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Column, Row } from '@/components/ui/Layout';
 import { SectionLabel } from '@/components/ui/SectionLabel';
-import { SPACING } from '@/constants/theme';
+import { SIZES, SPACING } from '@/constants/theme';
 import { formatShortNames } from '@/lib/format/shortNames';
 import { formatTimeRange } from '@/lib/format/times';
 import { getPeriodTitle } from '@/lib/periods/periodTitle';
@@ -39,4 +39,6 @@ export const PeriodHeader = memo(function PeriodHeader({
   );
 });
 
-const styles = StyleSheet.create({ header: { paddingTop: SPACING.tiny, paddingBottom: 10 } });
+const styles = StyleSheet.create({
+  header: { maxWidth: SIZES.contentWidth, paddingTop: SPACING.tiny, paddingBottom: 10 },
+});

@@ -7,7 +7,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Badge } from '@/components/ui/Badge';
 import { Card } from '@/components/ui/Card';
 import { Row } from '@/components/ui/Layout';
-import { RADII, SPACING } from '@/constants/theme';
+import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { formatTimeRange } from '@/lib/format/times';
 import type { StaffLesson } from '@/lib/staff/dayCoverage';
@@ -63,6 +63,11 @@ export const StaffLessonRow = memo(function StaffLessonRow({
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { paddingVertical: 10, marginBottom: SPACING.small, borderRadius: RADII.button },
+  card: {
+    maxWidth: SIZES.contentWidth,
+    paddingVertical: 10,
+    marginBottom: SPACING.small,
+    borderRadius: RADII.button,
+  },
   clash: { borderWidth: 2, borderColor: colors.clash },
 }));

@@ -14,6 +14,7 @@ import { STATUS_APPEARANCE } from '@/components/ui/statusAppearance';
 import { Touchable } from '@/components/ui/Touchable';
 import { RADII, SIZES, SPACING } from '@/constants/theme';
 import { createStyles } from '@/hooks/ui/createStyles';
+import { useIsNarrow } from '@/hooks/ui/useIsNarrow';
 import { type Toast, useCurrentToast, useToast } from '@/hooks/ui/useToast';
 import { translate } from '@/locales/translate';
 
@@ -28,6 +29,7 @@ function isInteractive(toast: Toast): boolean {
 export function ToastHost(): ReactElement | null {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrow();
   const toast = useCurrentToast();
   const { hideToast } = useToast();
 
@@ -47,6 +49,7 @@ export function ToastHost(): ReactElement | null {
   const { title, message, tone = 'success', action, onPress } = toast;
   // Below the header's title row, so that the title, Back and the header's actions stay usable.
   const top = getTitleRowTop(insets.top) + SIZES.touchTarget + SPACING.gap;
+  const showsIcon = !isNarrow || !action;
   const text = (
     <>
       {title ? (
@@ -67,9 +70,9 @@ export function ToastHost(): ReactElement | null {
         isInteractive(toast) ? styles.interactive : styles.passive,
       ]}
     >
-      <FadeUp style={[styles.toast, isInteractive(toast) && styles.fullWidth]}>
+      <FadeUp style={styles.toast}>
         <Row role="alert" gap={SPACING.tiny}>
-          <IconBox {...STATUS_APPEARANCE[tone]} size={36} />
+          {showsIcon && <IconBox {...STATUS_APPEARANCE[tone]} size={36} />}
           {onPress ? (
             <Touchable onPress={() => runAction(onPress)} style={styles.text}>
               {text}
@@ -90,17 +93,11 @@ export function ToastHost(): ReactElement | null {
 }
 
 const useStyles = createStyles(({ colors, shadows }) => ({
-  container: {
-    position: 'absolute',
-    left: SPACING.gap,
-    right: SPACING.gap,
-    flexDirection: 'row',
-    justifyContent: 'center',
-  },
+  container: { position: 'absolute', left: SPACING.gap, right: SPACING.gap, alignItems: 'center' },
   interactive: { pointerEvents: 'box-none' },
   passive: { pointerEvents: 'none' },
   toast: {
-    flexShrink: 1,
+    width: '100%',
     maxWidth: 440,
     padding: 10,
     borderRadius: RADII.card,
@@ -109,6 +106,5 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  fullWidth: { flexGrow: 1 },
-  text: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: 6 },
+  text: { flex: 1, justifyContent: 'center', paddingLeft: SPACING.small },
 }));
