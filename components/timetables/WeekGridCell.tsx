@@ -102,6 +102,6 @@ const useStyles = createStyles(({ colors }) => ({
   hatched: { backgroundColor: colors.fill },
   clash: { paddingVertical: 0, borderWidth: 2, borderStyle: 'solid', borderColor: colors.clash },
   specialBar: { position: 'absolute', bottom: 2, width: 16, height: 3, borderRadius: 2 },
-  staffIcon: { position: 'absolute', top: 3, right: 3 },
+  staffIcon: { position: 'absolute', top: 2, right: 2 },
   text: { maxWidth: '100%', lineHeight: 14, letterSpacing: -0.2, textAlign: 'center' },
 }));

@@ -118,11 +118,15 @@ const useStyles = createStyles(({ colors, shadows }) => ({
     backgroundColor: colors.card,
     boxShadow: shadows.floating,
   },
-  wideSheet: { borderRadius: RADII.sheet, marginBottom: SPACING.gutter },
+  wideSheet: {
+    borderRadius: RADII.sheet,
+    marginBottom: SPACING.gutter,
+    paddingBottom: SPACING.small,
+  },
   listSheet: { flexBasis: 640 },
   header: {
     paddingTop: SPACING.card,
-    paddingBottom: SPACING.tiny,
+    paddingBottom: SPACING.small,
     paddingLeft: SPACING.gutter,
     paddingRight: SPACING.gap,
   },
