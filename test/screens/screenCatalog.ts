@@ -18,6 +18,8 @@ export interface CatalogScreen {
   setUp?: (page: Page, school: SampleSchool) => Promise<void>;
   /** Steps that only open a sheet, which Escape closes. Such a screen can share a page. */
   openSheet?: (page: Page) => Promise<void>;
+  /** The state does not exist in the wide layout. */
+  isPhoneOnly?: boolean;
   /** Text that is visible only once the screen has its data. */
   readyText: string | RegExp;
 }

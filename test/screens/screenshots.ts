@@ -1,4 +1,5 @@
 import { test } from '@/test/support/browser';
+import { DESKTOP_VIEWPORT } from '@/test/support/browser/config';
 
 import {
   COLOR_SCHEMES,
@@ -10,6 +11,7 @@ import {
 
 for (const screen of loadScreenCatalog()) {
   test(screen.name, async ({ openApp, sampleSchool: school, viewport }) => {
+    test.skip(Boolean(screen.isPhoneOnly) && viewport?.width === DESKTOP_VIEWPORT.width);
     const page = await openApp(getScreenAccount(screen, school), getScreenPath(screen, school));
     await screen.setUp?.(page, school);
     await screen.openSheet?.(page);

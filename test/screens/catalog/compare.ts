@@ -12,6 +12,7 @@ export const screens: CatalogScreen[] = [
   { name: 'compare-picker', role: 'teacher', path: '/compare', readyText: 'Mina Kang' },
   {
     name: 'compare-day',
+    isPhoneOnly: true,
     role: 'teacher',
     path: getMinaPath,
     readyText: '10:25',
