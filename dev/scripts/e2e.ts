@@ -5,11 +5,15 @@ import { range } from 'es-toolkit/math';
 import { runScript, startProcess, waitForExit } from '../services/lifecycle';
 
 /** The Firestore emulator slows down with each page that it has served, so each shard restarts it. */
-const SHARD_COUNT = 4;
+const SHARD_COUNT = 2;
+
+/** Within one shard, the JVM's optimizing compiler costs the emulator more CPU time than it saves. */
+const JAVA_TOOL_OPTIONS = '-XX:TieredStopAtLevel=1';
 
 function runPlaywright(args: string[]): Promise<number> {
   const npmArguments = ['run', 'services', '--', 'playwright', 'test', ...args];
-  return waitForExit(startProcess('npm', npmArguments, { stdio: 'inherit' }));
+  const env = { JAVA_TOOL_OPTIONS, ...process.env };
+  return waitForExit(startProcess('npm', npmArguments, { env, stdio: 'inherit' }));
 }
 
 async function runShards(): Promise<number> {
