@@ -7,7 +7,7 @@ import type { Scope, StoredDocument, SyncServer } from '../types';
  * Concurrent transactions can commit out of `updatedAt` order. The cursor trails the newest
  * document by this margin until the listener has stayed connected for as long.
  */
-const CURSOR_MARGIN_MS = 2_000;
+export const CURSOR_MARGIN_MS = 2_000;
 
 /** Keeps one scope of the synced copy up to date. */
 export class ScopeSubscription {
