@@ -1,11 +1,14 @@
 import { initializeApp } from 'firebase-admin/app';
+import { getFirestore } from 'firebase-admin/firestore';
 
 import { createBackend } from '@/backend/src/createBackend';
 
 import { localPushSender } from '../push/localPushSender';
 import { DEV_PORTS, LOOPBACK_HOST } from '../settings';
+import { EMULATOR_FIRESTORE_SETTINGS } from './emulatorSettings';
 
 initializeApp();
+getFirestore().settings(EMULATOR_FIRESTORE_SETTINGS);
 
 module.exports = createBackend({
   pushSender: localPushSender,

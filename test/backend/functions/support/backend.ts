@@ -6,6 +6,7 @@ import { getFirestore } from 'firebase-admin/firestore';
 import { createBackend } from '@/backend/src/createBackend';
 import { encodeFields } from '@/backend/src/database/encoding';
 import { mintSubscriptionCode } from '@/backend/src/subscriptionCodes';
+import { EMULATOR_FIRESTORE_SETTINGS } from '@/dev/backend/emulatorSettings';
 
 // Each test file has its own project. The Functions emulator's triggers do not fire there, and the
 // emulator locks a whole collection for a query, which would abort another file's transactions.
@@ -15,6 +16,7 @@ const app = initializeApp({ projectId: PROJECT_ID });
 afterAll(() => deleteApp(app));
 
 export const firestore = getFirestore();
+firestore.settings(EMULATOR_FIRESTORE_SETTINGS);
 
 const defaultBackend = createBackend({});
 
