@@ -34,6 +34,7 @@ export class EditSender {
     if (this.isSending) return;
     const { queue, onConnectionChange } = this.dependencies;
     const postponedCalls: Edit[] = [];
+    let hasReportedConnection = false;
     this.isSending = true;
     try {
       await this.rollBackAbandonedUploads();
@@ -46,7 +47,9 @@ export class EditSender {
         }
         await this.rollBackAbandonedUploads();
         this.retryTimer.resetDelay();
-        onConnectionChange(true);
+        // A report restarts stalled listeners, so one per edit would keep them from connecting.
+        if (!hasReportedConnection) onConnectionChange(true);
+        hasReportedConnection = true;
       }
       if (postponedCalls.length > 0 && !this.isStopped) this.retryTimer.scheduleRetry();
     } catch (error) {
