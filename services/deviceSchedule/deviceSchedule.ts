@@ -15,6 +15,7 @@ import {
 import { permissionStore, trackPermission } from '../device/notifications/permissionStore';
 import { homeScreenWidgets } from '../device/widgets/widgets';
 import { reportError } from '../errorReporting';
+import { createSerialRunner } from '../serialRunner';
 import { sessionStore } from '../session/sessionStore';
 import { syncStore } from '../sync/syncStore';
 import { type DeviceScheduleSource, type MemberSource, readSource } from './source';
@@ -22,11 +23,11 @@ import { type DeviceScheduleSource, type MemberSource, readSource } from './sour
 const DEBOUNCE_MS = 1_000;
 
 let currentSource: DeviceScheduleSource = { kind: 'loading' };
-let lastWrite: Promise<void> = Promise.resolve();
+const runSerially = createSerialRunner();
 
 /** Serializes native writes, so an update in progress cannot overwrite a later clear. */
 function enqueueWrite(write: () => Promise<void> | undefined): void {
-  lastWrite = lastWrite.then(write).catch(reportError);
+  runSerially(write).catch(reportError);
 }
 
 function writeReminders(source: MemberSource): Promise<void> {

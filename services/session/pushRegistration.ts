@@ -9,6 +9,7 @@ import { reportError } from '../errorReporting';
 import { getFirebaseFunctions } from '../firebase/app';
 import { callFunction } from '../firebase/callables';
 import type { PushReceiver } from '../pushChannel';
+import { createSerialRunner } from '../serialRunner';
 import { RetryTimer } from '../sync/retryTimer';
 import { parseStoredJson, STORAGE_PREFIX } from '../sync/userStorage';
 import { sessionStore } from './sessionStore';
@@ -22,15 +23,15 @@ const registrationSchema = v.object({ userId: v.string(), token: v.nullable(v.st
 
 type Registration = v.InferOutput<typeof registrationSchema>;
 
-let lastOperation: Promise<void> = Promise.resolve();
+const runSerially = createSerialRunner();
 const unregisterRetryTimer = new RetryTimer(() => void unregisterSignedOutUser());
 
 /** Serializes operations, so that one user's `unregister` cannot revoke the next user's token. */
-function runChannelOperation(operation: (channel: PushReceiver) => Promise<void>): Promise<void> {
+async function runChannelOperation(
+  operation: (channel: PushReceiver) => Promise<void>,
+): Promise<void> {
   const { pushChannel } = getEnvironment().services;
-  if (pushChannel)
-    lastOperation = lastOperation.then(() => operation(pushChannel)).catch(reportError);
-  return lastOperation;
+  if (pushChannel) await runSerially(() => operation(pushChannel)).catch(reportError);
 }
 
 async function readRegistration(): Promise<Registration | null> {

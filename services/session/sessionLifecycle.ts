@@ -7,6 +7,7 @@ import { createId } from '../device/randomId';
 import { getEnvironment } from '../environment';
 import { reportError } from '../errorReporting';
 import { getFirebaseApp, getFirebaseAuth, getFirebaseFunctions } from '../firebase/app';
+import { createSerialRunner } from '../serialRunner';
 import { RetryTimer } from '../sync/retryTimer';
 import { SyncEngine } from '../sync/syncEngine';
 import { INITIAL_SYNC_STATE, syncStore } from '../sync/syncStore';
@@ -16,14 +17,13 @@ import { readStoredAccount, writeStoredAccount } from './storedAccount';
 
 const SERVER_CLEANUP_TIMEOUT_MS = 5_000;
 
-let lastTransition: Promise<void> = Promise.resolve();
+const runSerially = createSerialRunner();
 let connectedEngine: SyncEngine | null = null;
 const connectionRetryTimer = new RetryTimer(() => void connectEngine());
 
 /** Serializes session transitions, so two engines never share the store. */
 function runTransition(transition: () => Promise<void>): Promise<void> {
-  lastTransition = lastTransition.then(transition).catch(reportError);
-  return lastTransition;
+  return runSerially(transition).catch(reportError);
 }
 
 async function openSession(account: Account): Promise<void> {

@@ -1,4 +1,5 @@
 import { reportError } from '../../errorReporting';
+import { createSerialRunner } from '../../serialRunner';
 import type { CopyStorage } from './copyStorage';
 import type { ScopeEntry } from './syncedCopy';
 
@@ -7,7 +8,7 @@ const FLUSH_DELAY_MS = 100;
 /** Batches changed scopes and writes them to storage one at a time. */
 export class CopyWriter {
   private readonly dirtyScopeKeys = new Set<string>();
-  private lastFlush: Promise<void> = Promise.resolve();
+  private readonly runSerially = createSerialRunner();
   private timeout: ReturnType<typeof setTimeout> | undefined;
 
   constructor(
@@ -23,8 +24,7 @@ export class CopyWriter {
   flushChanges(): Promise<void> {
     clearTimeout(this.timeout);
     this.timeout = undefined;
-    this.lastFlush = this.lastFlush.then(() => this.writeDirtyScopes()).catch(reportError);
-    return this.lastFlush;
+    return this.runSerially(() => this.writeDirtyScopes()).catch(reportError);
   }
 
   private async writeDirtyScopes(): Promise<void> {

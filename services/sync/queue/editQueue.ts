@@ -3,6 +3,7 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { xorBy } from 'es-toolkit/array/xorBy';
 import * as v from 'valibot';
 
+import { createSerialRunner } from '../../serialRunner';
 import { findRecordToUpload } from '../attachments/references';
 import { DurableSection, type DurableStorage } from '../durableSection';
 import { COLLECTION_NAMES } from '../tables';
@@ -44,7 +45,7 @@ export class EditQueue {
   conflicts: readonly Conflict[] = [];
   private readonly section: DurableSection<Edit>;
   private readonly unstoredIds = new Set<string>();
-  private lastOperation: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = createSerialRunner();
 
   constructor(
     storage: DurableStorage,
@@ -79,7 +80,7 @@ export class EditQueue {
 
   /** Reads the stored queue, at start-up and after another tab changes it. */
   loadEdits(): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.runSerially(async () => {
       const { values, damagedTexts } = await this.section.readValues();
       this.setEdits([...this.edits.filter(({ id }) => this.unstoredIds.has(id)), ...values]);
       await this.refusedEdits.addDamagedEntries(damagedTexts);
@@ -93,7 +94,7 @@ export class EditQueue {
     ids.forEach((id) => this.unstoredIds.add(id));
     this.setEdits([...this.edits, ...edits]);
     try {
-      await this.runExclusively(async () => {
+      await this.runSerially(async () => {
         for (const edit of edits) await this.section.writeValue(edit);
       });
     } catch (error) {
@@ -106,7 +107,7 @@ export class EditQueue {
 
   /** `replacement` is stored before the removal, so an interruption loses neither. */
   removeEdits(ids: readonly string[], replacement: Edit | null = null): Promise<void> {
-    return this.runExclusively(async () => {
+    return this.runSerially(async () => {
       // A double tap must not store a second replacement.
       if (!this.edits.some(({ id }) => ids.includes(id))) return;
       if (replacement) await this.section.writeValue(replacement);
@@ -157,11 +158,5 @@ export class EditQueue {
       (conflict) => !changedEdits.some((edit) => hasSameRoot(edit, conflict.edit)),
     );
     this.onChange(changedEdits);
-  }
-
-  private runExclusively(operation: () => Promise<void>): Promise<void> {
-    const result = this.lastOperation.then(operation, operation);
-    this.lastOperation = result;
-    return result;
   }
 }
