@@ -24,6 +24,8 @@ export interface ChecklistStep {
 interface ChecklistCardProps {
   title: string;
   steps: readonly ChecklistStep[];
+  /** Keeps the card short, for a user whose lessons follow it. */
+  hidesDoneSteps?: boolean;
 }
 
 function renderStep({ title, hint, icon, tone, isDone, onPress }: ChecklistStep): ReactElement {
@@ -40,11 +42,17 @@ function renderStep({ title, hint, icon, tone, isDone, onPress }: ChecklistStep)
 }
 
 /** Renders nothing once every step is done. */
-export function ChecklistCard({ title, steps }: ChecklistCardProps): ReactElement | null {
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
-  const stepCount = steps.length;
-  if (doneCount === stepCount) return null;
+export function ChecklistCard({
+  title,
+  steps,
+  hidesDoneSteps,
+}: ChecklistCardProps): ReactElement | null {
+  const remainingSteps = steps.filter(({ isDone }) => !isDone);
+  if (remainingSteps.length === 0) return null;
 
+  const listedSteps = hidesDoneSteps ? remainingSteps : steps;
+  const stepCount = steps.length;
+  const doneCount = stepCount - remainingSteps.length;
   const progressText = translate('today.checklist.progress', { doneCount, stepCount });
   return (
     <Card gap={SPACING.small}>
@@ -55,7 +63,7 @@ export function ChecklistCard({ title, steps }: ChecklistCardProps): ReactElemen
         <AppText variant="caption">{progressText}</AppText>
       </Row>
       <ProgressBar fraction={doneCount / stepCount} label={progressText} />
-      <View>{steps.map(renderStep)}</View>
+      <View>{listedSteps.map(renderStep)}</View>
     </Card>
   );
 }

@@ -69,5 +69,5 @@ function TeacherChecklist(): ReactElement | null {
           : navigation.navigate('Tabs', { screen: 'Students' }),
     },
   ];
-  return <ChecklistCard title={translate('today.firstSteps.title')} steps={steps} />;
+  return <ChecklistCard title={translate('today.firstSteps.title')} steps={steps} hidesDoneSteps />;
 }
