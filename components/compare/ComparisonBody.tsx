@@ -5,6 +5,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { type ReactElement, useState } from 'react';
 
 import { Button } from '@/components/ui/Button';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useResolveClashes } from '@/hooks/compare/useResolveClashes';
@@ -76,14 +77,16 @@ export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): Re
       ) : (
         <WeekComparison comparison={comparison} onClashPress={selectClash} />
       )}
-      <Legend />
-      <SettingTotalsCard totals={listSettingTotals(calendar, comparison)} />
-      <SectionLabel label={translate('compare.missed.title')} />
-      <MissedSubjectList
-        studentName={name}
-        missedSubjects={listMissedSubjects(calendar, comparison)}
-      />
-      <Button {...timetableAction} variant="dashed" />
+      <DeferredContent>
+        <Legend />
+        <SettingTotalsCard totals={listSettingTotals(calendar, comparison)} />
+        <SectionLabel label={translate('compare.missed.title')} />
+        <MissedSubjectList
+          studentName={name}
+          missedSubjects={listMissedSubjects(calendar, comparison)}
+        />
+        <Button {...timetableAction} variant="dashed" />
+      </DeferredContent>
       {canWrite && (
         <ResolveSheet
           comparison={comparison}

@@ -3,6 +3,7 @@ import { type ReactElement, useCallback, useState } from 'react';
 import { AchievedPrompt } from '@/components/goals/AchievedPrompt';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useEvaluationActions } from '@/hooks/goals/useEvaluationActions';
 import { useLessonScoring } from '@/hooks/lessons/useLessonScoring';
@@ -13,6 +14,9 @@ import { countScores, type LessonState } from '@/lib/lessons/scoring';
 import { translate } from '@/locales/translate';
 
 import { StudentScoreCard } from './StudentScoreCard';
+
+/** Two students' cards fill a phone's viewport. */
+const INITIAL_CARD_COUNT = 2;
 
 export function GoalsSection({ lesson, plan, log }: LessonState): ReactElement | null {
   const today = useSchoolDate();
@@ -43,15 +47,16 @@ export function GoalsSection({ lesson, plan, log }: LessonState): ReactElement |
           {translate(lesson.period === null ? 'lessons.goals.noPeriod' : 'lessons.goals.future')}
         </AppText>
       )}
-      {studentScores.map((scores) => (
-        <StudentScoreCard
-          key={scores.studentId}
-          lesson={lesson}
-          studentScores={scores}
-          scoring={scoring}
-          isLimitedToPlan={plan !== null && !isExpanded}
-          onGoalCreated={expandGoals}
-        />
+      {studentScores.map((scores, index) => (
+        <DeferredContent key={scores.studentId} isDeferred={index >= INITIAL_CARD_COUNT}>
+          <StudentScoreCard
+            lesson={lesson}
+            studentScores={scores}
+            scoring={scoring}
+            isLimitedToPlan={plan !== null && !isExpanded}
+            onGoalCreated={expandGoals}
+          />
+        </DeferredContent>
       ))}
       {scoring && unlinkedGoalCount > 0 && (
         <Button

@@ -5,6 +5,7 @@ import { type ReactElement, useState } from 'react';
 
 import { PlanFlag } from '@/components/plans/PlanFlag';
 import { PlanMenu } from '@/components/plans/PlanMenu';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useScopes } from '@/hooks/data/useScopes';
@@ -68,11 +69,13 @@ export function TeacherLessonView({
         <OpenEditorButton variant="dashed" lesson={lesson} ownPlan={null} />
       )}
       <GoalsSection lesson={lesson} plan={plan} log={log} />
-      {plans.map((lessonPlan) => (
-        <PlanSection key={lessonPlan.id} plan={lessonPlan} />
-      ))}
-      {scheduled && <SectionLabel label={translate('lessons.details.title')} />}
-      {scheduled && <LessonDetailsCard lesson={scheduled} />}
+      <DeferredContent>
+        {plans.map((lessonPlan) => (
+          <PlanSection key={lessonPlan.id} plan={lessonPlan} />
+        ))}
+        {scheduled && <SectionLabel label={translate('lessons.details.title')} />}
+        {scheduled && <LessonDetailsCard lesson={scheduled} />}
+      </DeferredContent>
       {plan && (
         <PlanMenu
           isOpen={isMenuOpen}

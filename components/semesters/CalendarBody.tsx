@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
 import { memo, type ReactElement, useMemo } from 'react';
 
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { IconBox } from '@/components/ui/IconBox';
 import { ListCard } from '@/components/ui/ListCard';
 import { ListRow } from '@/components/ui/ListRow';
@@ -80,10 +81,12 @@ export const CalendarBody = memo(function CalendarBody({
           />
         </ListCard>
       )}
-      <SectionLabel label={translate('semesters.calendar.entries')} />
-      <EntryList settings={settings} onSelectEntry={canWrite ? selectEntry : undefined} />
-      <SectionLabel label={translate('semesters.calendar.byMonth')} />
-      <MonthCountsCard counts={counts} />
+      <DeferredContent>
+        <SectionLabel label={translate('semesters.calendar.entries')} />
+        <EntryList settings={settings} onSelectEntry={canWrite ? selectEntry : undefined} />
+        <SectionLabel label={translate('semesters.calendar.byMonth')} />
+        <MonthCountsCard counts={counts} />
+      </DeferredContent>
     </>
   );
 });

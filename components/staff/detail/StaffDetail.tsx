@@ -9,6 +9,7 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { GRID_GUTTER } from '@/components/timetables/gridMetrics';
 import { SetUpState } from '@/components/timetables/SetUpState';
 import { ActionMenu } from '@/components/ui/ActionMenu';
+import { DeferredContent } from '@/components/ui/DeferredContent';
 import { Screen } from '@/components/ui/Screen';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
 import { useCanManageDocument } from '@/hooks/data/useCanManageDocument';
@@ -80,8 +81,10 @@ export function StaffDetail({ staff, onRemoved }: StaffDetailProps): ReactElemen
       }
     >
       {semester ? <WeekSection staff={staff} semester={semester} /> : <SetUpState />}
-      <StudentsSection staff={staff} />
-      <AccountSection staff={staff} />
+      <DeferredContent>
+        <StudentsSection staff={staff} />
+        <AccountSection staff={staff} />
+      </DeferredContent>
       {sheetName === 'menu' && (
         <ActionMenu title={staff.name} actions={menuActions} onClose={closeSheet} />
       )}
