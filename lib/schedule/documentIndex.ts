@@ -3,6 +3,7 @@ import { memoize } from 'es-toolkit/function/memoize';
 import { once } from 'es-toolkit/function/once';
 
 import { isTaughtBy } from '@/lib/access';
+import { parseTimetableId } from '@/lib/documents/ids';
 import type { SchoolData } from '@/types/collections';
 
 import type { DocumentIndex } from './types';
@@ -19,7 +20,6 @@ export function createDocumentIndex(
   const studentsById = indexById(data.students);
   const staffById = indexById(data.staff);
   const activeStudents = data.students.filter((student) => !student.archived);
-  const getSlotsByTimetableId = once(() => groupBy(data.slots, (slot) => slot.timetableId));
   const getSlotsByOwnerId = once(() => groupBy(data.slots, (slot) => slot.ownerId));
   const getOwnerSlotsByPeriod = memoize((ownerId: string) =>
     groupBy(getSlotsByOwnerId()[ownerId] ?? [], (slot) => slot.period),
@@ -37,7 +37,11 @@ export function createDocumentIndex(
     getTeacherStudents: memoize((userId: string) =>
       activeStudents.filter((student) => isTaughtBy(student, userId)),
     ),
-    getTimetableSlots: (timetableId) => getSlotsByTimetableId()[timetableId] ?? [],
+    getTimetableSlots: memoize((timetableId: string) => {
+      const ownerId = parseTimetableId(timetableId)?.ownerId;
+      const ownerSlots = ownerId ? getSlotsByOwnerId()[ownerId] : undefined;
+      return (ownerSlots ?? []).filter((slot) => slot.timetableId === timetableId);
+    }),
     getCellSlots: (ownerType, ownerId, { semesterId, weekday, period }) =>
       (getOwnerSlotsByPeriod(ownerId)[period] ?? []).filter(
         (slot) =>
