@@ -47,7 +47,12 @@ export function WeekGridCell({ cell, showsDetail }: WeekGridCellProps): ReactEle
       )}
       {cell.hasClash && <Icon icon={TriangleAlert} size={12} color="clash" />}
       {cell.subject ? (
-        <CellText text={cell.subject} isMuted={isMuted} lineCount={canWrap ? 2 : 1} />
+        <CellText
+          text={cell.subject}
+          isMuted={isMuted}
+          isLarge={showsDetail && !cell.hasClash}
+          lineCount={canWrap ? 2 : 1}
+        />
       ) : null}
       {cell.secondSubject ? <CellText text={cell.secondSubject} isMuted={isMuted} /> : null}
       {showsDetail && cell.detail ? <CellText text={cell.detail} isMuted /> : null}
@@ -63,10 +68,11 @@ export function WeekGridCell({ cell, showsDetail }: WeekGridCellProps): ReactEle
 interface CellTextProps {
   text: string;
   isMuted?: boolean;
+  isLarge?: boolean;
   lineCount?: number;
 }
 
-function CellText({ text, isMuted, lineCount = 1 }: CellTextProps): ReactElement {
+function CellText({ text, isMuted, isLarge, lineCount = 1 }: CellTextProps): ReactElement {
   const styles = useStyles();
   return (
     <AppText
@@ -75,7 +81,7 @@ function CellText({ text, isMuted, lineCount = 1 }: CellTextProps): ReactElement
       weight={isMuted ? 'regular' : 'semibold'}
       numberOfLines={lineCount}
       maxFontSizeMultiplier={GRID_MAX_FONT_SCALE}
-      style={styles.text}
+      style={[styles.text, isLarge && styles.largeText]}
     >
       {text}
     </AppText>
@@ -104,4 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
   specialBar: { position: 'absolute', bottom: 2, width: 16, height: 3, borderRadius: 2 },
   staffIcon: { position: 'absolute', top: 2, right: 2 },
   text: { maxWidth: '100%', lineHeight: 14, letterSpacing: -0.2, textAlign: 'center' },
+  largeText: { fontSize: 14, lineHeight: 17 },
 }));
