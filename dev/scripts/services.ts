@@ -13,7 +13,8 @@ async function runUntilInterrupted(): Promise<number> {
 }
 
 async function runCommand(command: string, args: string[]): Promise<number> {
-  if (!process.env.REUSE_SERVICES) await startServices({ host: LOOPBACK_HOST });
+  if (!process.env.REUSE_SERVICES)
+    forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST }));
   const env = { ...process.env, REUSE_SERVICES: '1' };
   return waitForExit(startProcess(command, args, { env, stdio: 'inherit' }));
 }

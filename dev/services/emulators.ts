@@ -11,7 +11,8 @@ import { EMULATOR_DIRECTORY, ROOT_DIRECTORY } from './paths';
 
 const READY_MESSAGE = 'All emulators ready';
 const LOAD_FAILURE_MESSAGE = 'Failed to load function definition';
-const INVOCATION_LOG_PATTERN = /Beginning execution of|Finished "|request verification passed/;
+const PROGRESS_LOG_PATTERN =
+  /Beginning execution of|Finished "|request verification passed|: Stopping /;
 
 export interface EmulatorOptions {
   host: string;
@@ -87,10 +88,10 @@ export async function startEmulators({
   return emulators;
 }
 
-/** Prints the functions' logs and Auth's password-reset links, without the per-invocation lines. */
+/** Prints the functions' logs and Auth's password-reset links, without the progress lines. */
 export function forwardEmulatorOutput({ stdout }: ChildProcess): void {
   if (!stdout) return;
   createInterface(stdout).on('line', (line) => {
-    if (!INVOCATION_LOG_PATTERN.test(line)) console.log(line);
+    if (!PROGRESS_LOG_PATTERN.test(line)) console.log(line);
   });
 }
