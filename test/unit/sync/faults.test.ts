@@ -64,4 +64,4 @@ test('under random faults, every accepted edit is applied once or shown to its u
     seed: 20270108,
     numRuns: 1_000,
   });
-}, 180_000);
+});
