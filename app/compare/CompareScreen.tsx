@@ -11,9 +11,9 @@ import { ExportSheet } from '@/components/export/ExportSheet';
 import { GRID_GUTTER } from '@/components/timetables/gridMetrics';
 import { Screen } from '@/components/ui/Screen';
 import { useComparison } from '@/hooks/compare/useComparison';
+import { useIsSideBySide } from '@/hooks/compare/useIsSideBySide';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { useSchedule } from '@/hooks/schedule/useSchedule';
-import { useIsWide } from '@/hooks/ui/useIsWide';
 import { buildComparisonDocument } from '@/lib/compare/comparisonDocument';
 import { translate } from '@/locales/translate';
 import type { Weekday } from '@/types/primitives';
@@ -22,7 +22,7 @@ export function CompareScreen(): ReactElement {
   const navigation = useNavigation();
   const params = useRouteParams<'Compare'>();
   const schedule = useSchedule();
-  const isWide = useIsWide();
+  const isSideBySide = useIsSideBySide();
   const { comparison, reason } = useComparison(params);
   const [weekday, setWeekday] = useState<Weekday | null>(null);
   const [openSheet, setOpenSheet] = useState<'student' | 'export' | null>(
@@ -55,14 +55,14 @@ export function CompareScreen(): ReactElement {
       subtitle={comparison && `${comparison.student.name} · ${comparison.semester.name}`}
       headerActions={comparison && headerActions}
       headerContent={
-        comparison && !isWide && <ViewSwitch weekday={weekday} onChange={setWeekday} />
+        comparison && !isSideBySide && <ViewSwitch weekday={weekday} onChange={setWeekday} />
       }
     >
       {comparison ? (
         <ComparisonBody
           key={comparison.student.id}
           comparison={comparison}
-          weekday={isWide ? null : weekday}
+          weekday={isSideBySide ? null : weekday}
         />
       ) : (
         <NoComparisonState reason={reason} onPickStudent={() => setOpenSheet('student')} />

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { WeekGrid } from '@/components/timetables/WeekGrid';
 import { Column, Row } from '@/components/ui/Layout';
 import { LOCATION_TYPES } from '@/constants/enums';
-import { useIsWide } from '@/hooks/ui/useIsWide';
+import { useIsSideBySide } from '@/hooks/compare/useIsSideBySide';
 import { type Comparison, toGridCell } from '@/lib/compare/comparison';
 import type { CellPosition } from '@/lib/timetables/cellPosition';
 
@@ -15,12 +15,12 @@ export interface ComparisonGridsProps {
 
 /** Both grids: side by side on wide screens, otherwise stacked. */
 export function WeekComparison({ comparison, onClashPress }: ComparisonGridsProps): ReactElement {
-  const isWide = useIsWide();
-  const Container = isWide ? Row : Column;
+  const isSideBySide = useIsSideBySide();
+  const Container = isSideBySide ? Row : Column;
   return (
-    <Container align={isWide ? 'flex-end' : 'stretch'}>
+    <Container align={isSideBySide ? 'flex-end' : 'stretch'}>
       {LOCATION_TYPES.map((location) => (
-        <Column key={location} flex={isWide}>
+        <Column key={location} flex={isSideBySide}>
           <WeekGrid
             label={comparison.grids[location].title}
             showsTitle

@@ -110,5 +110,5 @@ const useStyles = createStyles(({ colors }) => ({
   specialBar: { position: 'absolute', bottom: 2, width: 16, height: 3, borderRadius: 2 },
   staffIcon: { position: 'absolute', top: 2, right: 2 },
   text: { maxWidth: '100%', lineHeight: 14, letterSpacing: -0.2, textAlign: 'center' },
-  largeText: { fontSize: 14, lineHeight: 17 },
+  largeText: { paddingHorizontal: 3, fontSize: 14, lineHeight: 17 },
 }));
