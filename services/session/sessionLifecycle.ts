@@ -71,7 +71,7 @@ async function connectEngine(): Promise<void> {
   } catch (error) {
     // A browser downloads the Firestore code on demand, which fails offline.
     reportError(error);
-    sessionStore.getState().engine?.reportConnectivity(false);
+    sessionStore.getState().engine?.connectionMonitor.reportConnectivity(false);
     connectionRetryTimer.scheduleRetry();
   }
 }

@@ -13,7 +13,7 @@ export function startSession(): void {
   void restoreStoredSession();
   onAuthStateChanged(getFirebaseAuth(), (user) => void applyAuthUser(user));
   subscribeToConnectivity((isConnected) =>
-    sessionStore.getState().engine?.reportConnectivity(isConnected),
+    sessionStore.getState().engine?.connectionMonitor.reportConnectivity(isConnected),
   );
   subscribeToExternalStorageChanges((key) => {
     if (QUEUE_KEY_PATTERN.test(key)) void sessionStore.getState().engine?.reloadQueue();

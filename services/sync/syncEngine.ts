@@ -7,6 +7,7 @@ import { reportError } from '../errorReporting';
 import { AccessMonitor } from './accessMonitor';
 import { AttachmentManager } from './attachments/attachmentManager';
 import type { AttachmentStorage } from './attachments/types';
+import { ConnectionMonitor } from './connectionMonitor';
 import { CopyStorage } from './copy/copyStorage';
 import { CopyWriter } from './copy/copyWriter';
 import { SyncedCopy, type ScopeEntry } from './copy/syncedCopy';
@@ -34,6 +35,7 @@ export interface SyncEngineOptions {
 export class SyncEngine {
   readonly drafts: Drafts;
   readonly access: AccessMonitor;
+  readonly connectionMonitor: ConnectionMonitor;
   private readonly userStorage: UserStorage;
   private readonly copy: SyncedCopy;
   private readonly copyStorage: CopyStorage;
@@ -50,8 +52,15 @@ export class SyncEngine {
     this.copy = new SyncedCopy((entry, hasDocumentChanges) =>
       this.handleCopyChange(entry, hasDocumentChanges),
     );
+    this.connectionMonitor = new ConnectionMonitor(options.store, {
+      restartListeners: () => void this.connection?.server.resetConnection().catch(reportError),
+      onConnect: () => {
+        this.scopeManager.retryFailedSubscriptions();
+        this.sendQueue();
+      },
+    });
     this.scopeManager = new ScopeManager(options.userId, this.copy, (isConnected) =>
-      this.setConnected(isConnected),
+      this.connectionMonitor.reportListenerState(isConnected),
     );
     this.copyStorage = new CopyStorage(this.userStorage, () =>
       this.scopeManager.getRetentionPolicy(),
@@ -126,26 +135,16 @@ export class SyncEngine {
   }
 
   connectServer(server: SyncServer): void {
-    const { queue, copy, copyWriter } = this;
+    const { queue, copy, copyWriter, connectionMonitor } = this;
     const { uploads } = this.attachments;
-    const onConnectionChange = (isConnected: boolean): void => this.reportConnectivity(isConnected);
     this.connection = {
       server,
-      sender: new EditSender({ server, queue, copy, copyWriter, uploads, onConnectionChange }),
+      sender: new EditSender({ server, queue, copy, copyWriter, uploads, connectionMonitor }),
     };
     this.scopeManager.setServer(server);
     this.options.store.setState({ hasServer: true });
     this.publisher.publishState();
     this.sendQueue();
-  }
-
-  /** Takes a hint from the device or the sender. Only a server snapshot ends the offline state. */
-  reportConnectivity(isConnected: boolean): void {
-    if (!isConnected) {
-      this.setConnected(false);
-    } else if (this.options.store.getState().isOffline) {
-      this.connection?.server.resetConnection().catch(reportError);
-    }
   }
 
   /** Keeps `scope` loaded and current until the returned function is called. */
@@ -219,13 +218,6 @@ export class SyncEngine {
 
   private sendQueue(): void {
     void this.connection?.sender.sendQueue();
-  }
-
-  private setConnected(isConnected: boolean): void {
-    this.options.store.setState({ isOffline: !isConnected });
-    if (!isConnected) return;
-    this.scopeManager.retryFailedSubscriptions();
-    this.sendQueue();
   }
 
   private handleCopyChange(entry: ScopeEntry, hasDocumentChanges: boolean): void {

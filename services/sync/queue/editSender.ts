@@ -5,6 +5,7 @@ import { reportError } from '../../errorReporting';
 import { isPermissionError, isTransientError, ServerError } from '../../serverError';
 import type { AttachmentUploads } from '../attachments/attachmentUploads';
 import { findRecordToUpload, listQueuedAttachmentIds } from '../attachments/references';
+import type { ConnectionMonitor } from '../connectionMonitor';
 import type { CopyWriter } from '../copy/copyWriter';
 import type { SyncedCopy } from '../copy/syncedCopy';
 import { RetryTimer } from '../retryTimer';
@@ -19,7 +20,7 @@ interface SenderDependencies {
   copy: SyncedCopy;
   copyWriter: CopyWriter;
   uploads: AttachmentUploads;
-  onConnectionChange: (isConnected: boolean) => void;
+  connectionMonitor: ConnectionMonitor;
 }
 
 /** Sends the queue to the server, one edit at a time. */
@@ -27,14 +28,14 @@ export class EditSender {
   private readonly retryTimer = new RetryTimer(() => void this.sendQueue());
   private isSending = false;
   private isStopped = false;
+  private hasReportedFailure = false;
 
   constructor(private readonly dependencies: SenderDependencies) {}
 
   async sendQueue(): Promise<void> {
     if (this.isSending) return;
-    const { queue, onConnectionChange } = this.dependencies;
+    const { queue } = this.dependencies;
     const postponedCalls: Edit[] = [];
-    let hasReportedConnection = false;
     this.isSending = true;
     try {
       await this.rollBackAbandonedUploads();
@@ -47,14 +48,14 @@ export class EditSender {
         }
         await this.rollBackAbandonedUploads();
         this.retryTimer.resetDelay();
-        // A report restarts stalled listeners, so one per edit would keep them from connecting.
-        if (!hasReportedConnection) onConnectionChange(true);
-        hasReportedConnection = true;
+        this.reportResult(true);
       }
+      // Another tab sent the failed edit, so no request is left to end this tab's offline state.
+      if (this.hasReportedFailure) this.reportResult(true);
       if (postponedCalls.length > 0 && !this.isStopped) this.retryTimer.scheduleRetry();
     } catch (error) {
       if (this.isStopped) return;
-      if (isTransientError(error)) onConnectionChange(false);
+      if (isTransientError(error)) this.reportResult(false);
       else reportError(error);
       this.retryTimer.scheduleRetry();
     } finally {
@@ -65,6 +66,11 @@ export class EditSender {
   stop(): void {
     this.isStopped = true;
     this.retryTimer.cancelRetry();
+  }
+
+  private reportResult(isSuccess: boolean): void {
+    this.hasReportedFailure = !isSuccess;
+    this.dependencies.connectionMonitor.reportRequestResult(isSuccess);
   }
 
   /** Cloud Functions can be unreachable while Firestore is not, so a call does not end the pass. */

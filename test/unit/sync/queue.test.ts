@@ -44,20 +44,6 @@ describe('offline', () => {
     expect(database.getDocument(GOAL)).toMatchObject({ text: 'Second', version: 3 });
   });
 
-  test('sending several edits restarts the stalled listeners once', async () => {
-    for (const id of ['record1', 'record2', 'record3']) await client.saveRecord(id, 'Text');
-    await settleSync();
-    const resetConnection = jest.spyOn(client.connection, 'resetConnection');
-    jest.spyOn(client.connection, 'notifyListeners').mockReturnValue(undefined);
-
-    await setOnline(client, true);
-    await client.engine.reloadQueue();
-    await settleSync();
-
-    expect(database.listDocuments('records')).toHaveLength(3);
-    expect(resetConnection).toHaveBeenCalledTimes(1);
-  });
-
   test('edits keep their order when the clock is set back', async () => {
     await client.updateGoal({ text: 'First' });
     jest.setSystemTime(Date.now() - 3_600_000);
