@@ -7,12 +7,9 @@ import { type ReactElement, useState } from 'react';
 import { Button } from '@/components/ui/Button';
 import { DeferredContent } from '@/components/ui/DeferredContent';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { SectionLabel } from '@/components/ui/SectionLabel';
 import { useResolveClashes } from '@/hooks/compare/useResolveClashes';
 import { useWriteAccess } from '@/hooks/data/useWriteAccess';
-import { useCalendar } from '@/hooks/schedule/useCalendar';
 import type { Comparison } from '@/lib/compare/comparison';
-import { listMissedSubjects, listSettingTotals } from '@/lib/compare/summary';
 import { getShortName } from '@/lib/format/shortNames';
 import { type CellPosition, isSamePosition } from '@/lib/timetables/cellPosition';
 import { getOwnerTimetableId } from '@/lib/timetables/timetableOwners';
@@ -20,11 +17,10 @@ import { translate } from '@/locales/translate';
 import type { LocationType, Weekday } from '@/types/primitives';
 
 import { ClashBanner } from './ClashBanner';
+import { ComparisonSummary } from './ComparisonSummary';
 import { DayComparison } from './DayComparison';
 import { Legend } from './Legend';
-import { MissedSubjectList } from './MissedSubjectList';
 import { ResolveSheet } from './ResolveSheet';
-import { SettingTotalsCard } from './SettingTotalsCard';
 import { WeekComparison } from './WeekComparison';
 
 interface ComparisonBodyProps {
@@ -36,7 +32,6 @@ interface ComparisonBodyProps {
 export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): ReactElement {
   const { student, semester, placements, clashes } = comparison;
   const navigation = useNavigation();
-  const calendar = useCalendar();
   const { canWrite } = useWriteAccess(student);
   const resolveClashes = useResolveClashes(comparison);
   const [selectedPositions, setSelectedPositions] = useState<readonly CellPosition[]>([]);
@@ -79,12 +74,7 @@ export function ComparisonBody({ comparison, weekday }: ComparisonBodyProps): Re
       )}
       <DeferredContent>
         <Legend />
-        <SettingTotalsCard totals={listSettingTotals(calendar, comparison)} />
-        <SectionLabel label={translate('compare.missed.title')} />
-        <MissedSubjectList
-          studentName={name}
-          missedSubjects={listMissedSubjects(calendar, comparison)}
-        />
+        <ComparisonSummary comparison={comparison} />
         <Button {...timetableAction} variant="dashed" />
       </DeferredContent>
       {canWrite && (

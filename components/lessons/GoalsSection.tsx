@@ -59,15 +59,17 @@ export function GoalsSection({ lesson, plan, log }: LessonState): ReactElement |
         </DeferredContent>
       ))}
       {scoring && unlinkedGoalCount > 0 && (
-        <Button
-          variant="dashed"
-          label={
-            isExpanded
-              ? translate('lessons.goals.showLinked')
-              : translate('lessons.goals.showAll', { count: unlinkedGoalCount })
-          }
-          onPress={() => setIsExpanded(!isExpanded)}
-        />
+        <DeferredContent isDeferred={studentScores.length > INITIAL_CARD_COUNT}>
+          <Button
+            variant="dashed"
+            label={
+              isExpanded
+                ? translate('lessons.goals.showLinked')
+                : translate('lessons.goals.showAll', { count: unlinkedGoalCount })
+            }
+            onPress={() => setIsExpanded(!isExpanded)}
+          />
+        </DeferredContent>
       )}
       {promptGoalId && <AchievedPrompt goalId={promptGoalId} onClose={closePrompt} />}
     </>
