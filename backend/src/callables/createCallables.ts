@@ -1,5 +1,7 @@
+import { normalizeCode } from '@/lib/codes';
 import type { CallableName } from '@/types/callables';
 
+import { createKeyedRunner } from '../keyedRunner';
 import type { BackendOptions } from '../settings';
 import { deleteAccount, updateDisplayName } from './account';
 import { withdrawAnnouncement } from './announcements';
@@ -17,8 +19,12 @@ import { assignStudents, linkStaffAccount, removeStaff, renameStaff } from './st
 const DELETE_ACCOUNT_OPTIONS = { timeoutSeconds: 540 };
 
 export function createCallables({ smtp }: BackendOptions): Record<CallableName, Callable> {
+  // Redemptions of one code lock the same documents. Run at once, they would abort and back off.
+  const runByCode = createKeyedRunner();
   return {
-    redeemCode: defineCallable('redeemCode', redeemCode),
+    redeemCode: defineCallable('redeemCode', (callerId, input) =>
+      runByCode(normalizeCode(input.code), () => redeemCode(callerId, input)),
+    ),
     renewSubscription: defineCallable('renewSubscription', renewSubscription),
     getServerFeatures: defineCallable('getServerFeatures', async () => ({
       hasEmail: Boolean(smtp),

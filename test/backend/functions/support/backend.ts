@@ -47,8 +47,9 @@ export function mintCode(overrides = {}) {
   return mintSubscriptionCode(firestore, { ...terms, ...overrides });
 }
 
-export function redeemCode(user, code) {
-  return user.call('redeemCode', { code, displayName: 'Noor Haddad', timeZone: 'Asia/Seoul' });
+export function redeemCode(user, code, backend = defaultBackend) {
+  const input = { code, displayName: 'Noor Haddad', timeZone: 'Asia/Seoul' };
+  return user.call('redeemCode', input, backend);
 }
 
 /** Resolves to `accepted`, or to the refusal's reason. */
