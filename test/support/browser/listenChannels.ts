@@ -1,74 +1,87 @@
+import { createSerialRunner } from '@/services/serialRunner';
+
+import type { BackendExchange } from './forwarding';
+
+/** The first message of a handshake response: `[[0,["c","SESSION_ID",…]]]`. */
+const SESSION_ID_PATTERN = /\["c","([^"]+)"/;
+
 interface ChannelSession {
-  /** The URL of the session's next forward-channel request. */
-  nextRequestUrl: URL;
+  /** The URL of the session's latest forward-channel request. */
+  lastRequestUrl: URL;
   sentMessageCount: number;
+  targetIds: number[];
 }
 
-function incrementRequestId(url: URL): URL {
-  const nextUrl = new URL(url);
-  nextUrl.searchParams.set('RID', String(Number(url.searchParams.get('RID')) + 1));
-  return nextUrl;
+export function isForwardChannelRequest(method: string | undefined, url: URL): boolean {
+  return method === 'POST' && url.pathname.endsWith('/Listen/channel');
 }
 
-async function removeTargets(session: ChannelSession, targetIds: number[]): Promise<void> {
-  const database = session.nextRequestUrl.searchParams.get('database');
+function listAddedTargetIds(form: URLSearchParams): number[] {
+  return [...form]
+    .filter(([name]) => name.endsWith('___data__'))
+    .flatMap(([, message]) => JSON.parse(message).addTarget?.targetId ?? []);
+}
+
+async function removeTargets(sessionId: string, session: ChannelSession): Promise<void> {
+  const url = new URL(session.lastRequestUrl);
+  url.searchParams.set('SID', sessionId);
+  url.searchParams.set('RID', String(Number(url.searchParams.get('RID')) + 1));
+  url.searchParams.set('AID', url.searchParams.get('AID') ?? '0');
+  const database = url.searchParams.get('database');
   const body = new URLSearchParams([
-    ['count', String(targetIds.length)],
+    ['count', String(session.targetIds.length)],
     ['ofs', String(session.sentMessageCount)],
-    ...targetIds.map((removeTarget, index) => [
+    ...session.targetIds.map((removeTarget, index) => [
       `req${index}___data__`,
       JSON.stringify({ database, removeTarget }),
     ]),
   ]);
-  await fetch(session.nextRequestUrl, { method: 'POST', body });
+  await fetch(url, { method: 'POST', body });
 }
 
 /**
  * Tracks the Firestore WebChannel sessions of one browser context. The emulator keeps evaluating
- * the listeners of a closed page on every write, until a `removeTarget` message removes them.
+ * the listeners of a closed session, until `removeTarget` messages remove them.
  */
-export function createChannelTracker() {
-  const sessionsById = new Map<string, ChannelSession>();
-  const targetIds = new Set<number>();
-  let handshake: ChannelSession | undefined;
+export class ChannelTracker {
+  private readonly sessionsById = new Map<string, ChannelSession>();
+  private readonly runSerially = createSerialRunner();
 
-  function trackMessages(url: URL, form: URLSearchParams): void {
-    for (const [name, value] of form) {
-      const targetId = name.endsWith('___data__') && JSON.parse(value).addTarget?.targetId;
-      if (targetId) targetIds.add(targetId);
-    }
-    const session = {
-      nextRequestUrl: incrementRequestId(url),
+  /** `delivery` resolves when `exchange` is complete, to whether the browser got its response. */
+  trackExchange(exchange: BackendExchange, delivery: Promise<boolean>): Promise<void> {
+    return this.runSerially(async () => {
+      const isDelivered = await delivery;
+      const newSessionId = SESSION_ID_PATTERN.exec(exchange.responseBody)?.[1];
+      const sessionId = newSessionId ?? exchange.url.searchParams.get('SID');
+      if (sessionId && exchange.responseBody) this.updateSession(sessionId, exchange);
+      // The browser cannot terminate a session whose id it never received.
+      if (newSessionId && !isDelivered) await this.removeSession(newSessionId);
+    });
+  }
+
+  closeSession(sessionId: string): Promise<void> {
+    return this.runSerially(() => this.removeSession(sessionId));
+  }
+
+  closeAllSessions(): Promise<void> {
+    return this.runSerially(async () => {
+      for (const sessionId of this.sessionsById.keys()) await this.removeSession(sessionId);
+    });
+  }
+
+  private updateSession(sessionId: string, { url, requestBody }: BackendExchange): void {
+    const form = new URLSearchParams(requestBody);
+    const previousTargetIds = this.sessionsById.get(sessionId)?.targetIds ?? [];
+    this.sessionsById.set(sessionId, {
+      lastRequestUrl: url,
       sentMessageCount: Number(form.get('ofs')) + Number(form.get('count')),
-    };
-    const sessionId = url.searchParams.get('SID');
-    if (sessionId) sessionsById.set(sessionId, session);
-    else handshake = session;
+      targetIds: [...previousTargetIds, ...listAddedTargetIds(form)],
+    });
   }
 
-  /** The handshake can add targets too, before the session has an id. The back channel carries it. */
-  function trackBackChannel(url: URL): void {
-    const sessionId = url.searchParams.get('SID');
-    if (!handshake || !sessionId || sessionsById.has(sessionId)) return;
-    handshake.nextRequestUrl.searchParams.set('SID', sessionId);
-    handshake.nextRequestUrl.searchParams.set('AID', '0');
-    sessionsById.set(sessionId, handshake);
-    handshake = undefined;
+  private async removeSession(sessionId: string): Promise<void> {
+    const session = this.sessionsById.get(sessionId);
+    this.sessionsById.delete(sessionId);
+    if (session) await removeTargets(sessionId, session);
   }
-
-  function trackRequest(url: URL, body: string): void {
-    if (!url.pathname.endsWith('/Listen/channel')) return;
-    const form = new URLSearchParams(body);
-    if (form.has('ofs')) trackMessages(url, form);
-    else trackBackChannel(url);
-  }
-
-  async function removeListeners(): Promise<void> {
-    await Promise.all(
-      [...sessionsById.values()].map((session) => removeTargets(session, [...targetIds])),
-    );
-    sessionsById.clear();
-  }
-
-  return { trackRequest, removeListeners };
 }

@@ -1,6 +1,7 @@
 import type { Browser, BrowserContext, BrowserContextOptions, Page } from '@playwright/test';
 
-import { startProxy, type BackendExchange, type NetworkProxy } from './proxy';
+import type { BackendExchange } from './forwarding';
+import { startProxy, type NetworkProxy } from './proxy';
 
 const proxiesByContext = new WeakMap<BrowserContext, NetworkProxy>();
 

@@ -1,23 +1,17 @@
-import {
-  request as sendRequest,
-  type ClientRequest,
-  type IncomingMessage,
-  type ServerResponse,
-} from 'node:http';
+import type { IncomingMessage, ServerResponse } from 'node:http';
 
 import { LOOPBACK_HOST } from '@/dev/settings';
 
-import { createChannelTracker } from './listenChannels';
+import {
+  forwardBufferedRequest,
+  forwardStreamedRequest,
+  recordStreamedBodies,
+  type BackendExchange,
+} from './forwarding';
+import { ChannelTracker, isForwardChannelRequest } from './listenChannels';
 import { startServer, type LocalServer } from './servers';
 
 const LOOPBACK_HOSTNAMES = [LOOPBACK_HOST, 'localhost'];
-
-/** One backend request. Its fields are updated while it streams. */
-export interface BackendExchange {
-  url: URL;
-  requestBody: string;
-  responseBody: string;
-}
 
 export interface NetworkProxy extends LocalServer {
   /** Returns an array to which each later backend request is appended. */
@@ -26,71 +20,46 @@ export interface NetworkProxy extends LocalServer {
   removeListeners: () => Promise<void>;
 }
 
-function forwardRequest(
-  url: URL,
-  request: IncomingMessage,
-  response: ServerResponse,
-): ClientRequest {
-  const { method, headers } = request;
-  const upstreamRequest = sendRequest(url, {
-    hostname: LOOPBACK_HOST,
-    method,
-    headers,
-    agent: false,
-  });
-  upstreamRequest.on('response', (upstreamResponse) => {
-    response.writeHead(upstreamResponse.statusCode ?? 502, upstreamResponse.headers).flushHeaders();
-    upstreamResponse.on('error', () => response.destroy()).pipe(response);
-  });
-  upstreamRequest.on('error', () => response.destroy());
-  response.on('close', () => upstreamRequest.destroy());
-  return request.pipe(upstreamRequest);
-}
-
-function recordExchange(
-  url: URL,
-  request: IncomingMessage,
-  upstreamRequest: ClientRequest,
-): BackendExchange {
-  const exchange = { url, requestBody: '', responseBody: '' };
-  request.on('data', (chunk) => (exchange.requestBody += chunk));
-  upstreamRequest.on('response', (response) => {
-    response.on('data', (chunk) => (exchange.responseBody += chunk));
-  });
-  return exchange;
-}
-
 /**
  * Starts the HTTP proxy of one browser context. It aborts every non-loopback request. Unlike
  * Playwright's routing, it can also drop streaming responses, such as Firestore's listen channel.
  */
 export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
   const openBackendResponses = new Set<ServerResponse>();
-  const { trackRequest, removeListeners } = createChannelTracker();
+  const channelTracker = new ChannelTracker();
   let isBackendReachable = true;
   let recordedExchanges: BackendExchange[] | undefined;
 
+  function forwardToBackend(url: URL, request: IncomingMessage, response: ServerResponse): void {
+    openBackendResponses.add(response);
+    response.on('close', () => openBackendResponses.delete(response));
+    const exchange = { url, requestBody: '', responseBody: '' };
+    recordedExchanges?.push(exchange);
+
+    if (isForwardChannelRequest(request.method, url)) {
+      const delivery = forwardBufferedRequest(exchange, request, response);
+      void channelTracker.trackExchange(exchange, delivery);
+    } else {
+      const upstreamRequest = forwardStreamedRequest(url, request, response);
+      if (recordedExchanges) recordStreamedBodies(exchange, request, upstreamRequest);
+    }
+  }
+
   const server = await startServer((request, response) => {
     const url = new URL(request.url ?? '');
-    const isBackendRequest = url.origin !== appOrigin;
-    if (!LOOPBACK_HOSTNAMES.includes(url.hostname) || (isBackendRequest && !isBackendReachable)) {
+    if (!LOOPBACK_HOSTNAMES.includes(url.hostname)) {
       response.destroy();
-      return;
-    }
-    // A terminated session would keep its listeners, and could no longer remove them.
-    if (url.searchParams.get('TYPE') === 'terminate') {
+    } else if (url.origin === appOrigin) {
+      forwardStreamedRequest(url, request, response);
+    } else if (url.searchParams.get('TYPE') === 'terminate') {
+      // Not forwarded: a terminated session would keep its listeners, and could not remove them.
+      void channelTracker.closeSession(url.searchParams.get('SID') ?? '');
       response.end();
-      return;
+    } else if (isBackendReachable) {
+      forwardToBackend(url, request, response);
+    } else {
+      response.destroy();
     }
-    if (isBackendRequest) {
-      const chunks: Buffer[] = [];
-      request.on('data', (chunk) => chunks.push(chunk));
-      request.on('end', () => trackRequest(url, Buffer.concat(chunks).toString()));
-      openBackendResponses.add(response);
-      response.on('close', () => openBackendResponses.delete(response));
-    }
-    const upstreamRequest = forwardRequest(url, request, response);
-    if (isBackendRequest) recordedExchanges?.push(recordExchange(url, request, upstreamRequest));
   });
 
   function recordExchanges(): BackendExchange[] {
@@ -103,5 +72,10 @@ export async function startProxy(appOrigin: string): Promise<NetworkProxy> {
     if (!isReachable) openBackendResponses.forEach((response) => response.destroy());
   }
 
-  return { ...server, recordExchanges, setBackendReachable, removeListeners };
+  return {
+    ...server,
+    recordExchanges,
+    setBackendReachable,
+    removeListeners: () => channelTracker.closeAllSessions(),
+  };
 }
