@@ -14,7 +14,6 @@ import {
 } from '@/test/support/browser';
 import { getRecordsPath } from '@/test/support/browser/recordSteps';
 
-const UPLOAD_TIMEOUT_MS = 90_000;
 const WEB_PAGE = {
   name: 'notes.html',
   mimeType: 'text/html',
@@ -41,14 +40,13 @@ test('a 10 MB document reaches a second teacher byte for byte', async ({
   sampleSchool,
   openApp,
 }) => {
-  test.slow();
   const file = createPdf(LIMITS.attachmentBytes);
   const page = await openApp(sampleSchool.accounts.teacher, getRecordsPath(sampleSchool));
   await startRecord(page);
   await attachFile(page, 'Document', file);
   await saveRecord(page);
   await expect(page.getByRole('progressbar', { name: 'Uploading' })).toBeVisible();
-  await expect(page.getByRole('progressbar')).toHaveCount(0, { timeout: UPLOAD_TIMEOUT_MS });
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
 
   const otherPage = await openApp(sampleSchool.accounts.admin, getRecordsPath(sampleSchool));
   const download = await downloadFile(otherPage.getByRole('button', { name: file.name }));

@@ -89,7 +89,6 @@ for (const [device, driver] of Object.entries({ touch: touchDriver, keyboard: ke
   test(`a new school goes from a subscription code to an achieved goal by ${device}`, async ({
     openApp,
   }) => {
-    test.slow();
     const adminPage = await openApp(null, '/', { now: NOW });
     await signUpWithCode(adminPage, 'Helen Park', await createSubscriptionCode(), driver);
     await startSemester(adminPage, driver);

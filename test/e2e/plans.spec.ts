@@ -11,7 +11,6 @@ import {
   test,
   TODAY,
 } from '@/test/support/browser';
-import { LONG_QUEUE_POLLING } from '@/test/support/browser/config';
 import {
   choosePlanAction,
   getLessonPath,
@@ -71,7 +70,7 @@ test('a week is copied offline in 4 taps from Today, and syncs once', async ({
   expect(await getTapCount()).toBe(4);
   await reconnectServer(page);
   await expect
-    .poll(() => queryTeacherPlans(sampleSchool, {}), LONG_QUEUE_POLLING)
+    .poll(() => queryTeacherPlans(sampleSchool, {}))
     .toHaveLength(initialPlans.length + 14);
 });
 

@@ -12,7 +12,6 @@ import {
   test,
   updateDocument,
 } from '@/test/support/browser';
-import { LONG_QUEUE_POLLING } from '@/test/support/browser/config';
 import {
   assignStaffToCell,
   getButton,
@@ -189,7 +188,6 @@ test('a teacher copies all their timetables into the next semester in one step',
     .poll(
       async () =>
         new Set((await queryDocuments('timetables', { semesterId })).map(({ ownerId }) => ownerId)),
-      LONG_QUEUE_POLLING,
     )
     .toEqual(new Set([sunflower, class31, class32, mina, owen, theo, ava, jose]));
 });
