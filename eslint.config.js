@@ -71,7 +71,6 @@ const BROWSER_GLOBALS = [
 ].map((name) => ({ name, message: 'Use browser globals only in a .web module.' }));
 /** Modules that only a .web module imports, or that check `Platform.OS` first. */
 const BROWSER_GLOBAL_EXCEPTIONS = [
-  'hooks/timetables/drag/useBrowserScrollLock.ts',
   'hooks/ui/useDiscardGuard.ts',
   'services/device/browserDownload.ts',
 ];

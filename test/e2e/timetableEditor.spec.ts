@@ -1,10 +1,12 @@
+import type { Page } from '@playwright/test';
+
 import {
+  test as baseTest,
   expect,
   getSchoolInstant,
   queryDocuments,
   readDocument,
   startTapCounter,
-  test,
   updateDocument,
 } from '@/test/support/browser';
 import {
@@ -16,6 +18,15 @@ import {
 import { getCenter, startTouch } from '@/test/support/browser/touch';
 
 const SUBJECTS = ['Reading', 'Math', 'Science', 'Art', 'Music', 'PE'];
+
+const test = baseTest.extend<{ scrollableEditorPage: Page }>({
+  // The short viewport makes the grid scrollable, so a drag competes with the scroll view.
+  scrollableEditorPage: async ({ sampleSchool, openApp }, provide) => {
+    const path = `/timetables/${sampleSchool.timetableIds.sunflower}`;
+    const viewport = { width: 390, height: 600 };
+    await provide(await openApp(sampleSchool.accounts.teacher, path, { viewport }));
+  },
+});
 
 test('a new class gets a 30-slot week of six subjects in at most 55 taps', async ({
   sampleSchool,
@@ -46,35 +57,58 @@ test('a new class gets a 30-slot week of six subjects in at most 55 taps', async
   expect(await readDocument('timetables', timetableId)).toMatchObject({ version: 1 });
 });
 
-test('by touch, a drag moves or swaps a slot and a long press copies it', async ({
-  sampleSchool,
-  openApp,
-}) => {
-  // The short viewport makes the grid scrollable, so the drag competes with the scroll view.
-  const page = await openApp(
-    sampleSchool.accounts.teacher,
-    `/timetables/${sampleSchool.timetableIds.sunflower}`,
-    { viewport: { width: 390, height: 600 } },
-  );
+test.describe('by touch', () => {
+  test('a vertical drag after a long press swaps two slots', async ({
+    scrollableEditorPage: page,
+  }) => {
+    const drag = await startTouch(page, getCell(page, 'Monday, period 4'));
+    await drag.holdTouch();
+    await drag.moveTouch(getCell(page, 'Monday, period 1'));
+    await drag.endTouch();
 
-  const verticalDrag = await startTouch(page, getCell(page, 'Monday, period 4'));
-  await verticalDrag.holdTouch();
-  await verticalDrag.moveTouch(getCell(page, 'Monday, period 1'));
-  await verticalDrag.endTouch();
+    await expect(getCell(page, 'Monday, period 1')).toHaveText('Writing');
+    await expect(getCell(page, 'Monday, period 4')).toHaveText('Reading');
+  });
+
+  test('a horizontal drag moves a slot to an empty cell', async ({
+    scrollableEditorPage: page,
+  }) => {
+    const drag = await startTouch(page, getCell(page, 'Friday, period 3'));
+    await drag.moveTouch(getCell(page, 'Tuesday, period 3'));
+    await drag.endTouch();
+
+    await expect(getCell(page, 'Tuesday, period 3')).toHaveText('Writing');
+    await expect(getCell(page, 'Friday, period 3')).toHaveAccessibleName(/empty/);
+  });
+
+  test('a long press copies a slot', async ({ scrollableEditorPage: page }) => {
+    const longPress = await startTouch(page, getCell(page, 'Monday, period 2'));
+    await longPress.holdTouch();
+    await longPress.endTouch();
+    await getCell(page, 'Tuesday, period 3').tap();
+
+    await expect(getCell(page, 'Tuesday, period 3')).toHaveText('Math');
+  });
+});
+
+test('a drag can start in the grid’s first frame', async ({ sampleSchool, openApp }) => {
+  const page = await openApp(sampleSchool.accounts.teacher, '/timetables');
+  const classRow = page.getByRole('button', { name: /^Sunflower/ });
+  await classRow.tap();
+  await expect(getCell(page, 'Monday, period 1')).toHaveText('Reading');
+  await getButton(page, 'Back').tap();
+  await expect(classRow).toBeVisible();
+  // A paused clock holds back animation frames, in which the gesture handler applies changes.
+  await page.clock.pauseAt(getSchoolInstant('10:00'));
+  await classRow.tap();
+
+  const drag = await startTouch(page, getCell(page, 'Monday, period 4'));
+  await drag.holdTouch();
+  await drag.moveTouch(getCell(page, 'Monday, period 1'));
+  await drag.endTouch();
+  await page.clock.resume();
+
   await expect(getCell(page, 'Monday, period 1')).toHaveText('Writing');
-  await expect(getCell(page, 'Monday, period 4')).toHaveText('Reading');
-
-  const horizontalDrag = await startTouch(page, getCell(page, 'Friday, period 3'));
-  await horizontalDrag.moveTouch(getCell(page, 'Tuesday, period 3'));
-  await horizontalDrag.endTouch();
-  await expect(getCell(page, 'Tuesday, period 3')).toHaveText('Writing');
-  await expect(getCell(page, 'Friday, period 3')).toHaveAccessibleName(/empty/);
-
-  const longPress = await startTouch(page, getCell(page, 'Monday, period 2'));
-  await longPress.holdTouch();
-  await longPress.endTouch();
-  await getCell(page, 'Friday, period 3').tap();
-  await expect(getCell(page, 'Friday, period 3')).toHaveText('Math');
 });
 
 test('a vertical swipe on the grid scrolls and moves no slot', async ({

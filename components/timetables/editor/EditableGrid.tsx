@@ -1,5 +1,5 @@
 import { keyBy } from 'es-toolkit/array/keyBy';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
@@ -22,8 +22,7 @@ interface EditableGridProps extends Omit<WeekGridLayoutProps, 'renderCell'> {
 export function EditableGrid({ editor, cells, ...layoutProps }: EditableGridProps): ReactElement {
   const { state, dispatch, isSaving } = editor;
   const isWide = useIsWide();
-  const [gridView, setGridView] = useState<View | null>(null);
-  const { gesture, registerCell, drag, offset } = useCellDrag(gridView, dispatch);
+  const { gesture, registerGrid, registerCell, drag, offset } = useCellDrag(dispatch);
   const { slots } = state;
   const cellsByKey = useMemo(
     () => keyBy(addUnresolvedCells(cells, slots), getCellKey),
@@ -53,7 +52,7 @@ export function EditableGrid({ editor, cells, ...layoutProps }: EditableGridProp
   );
 
   return (
-    <View ref={setGridView} collapsable={false} style={isSaving && styles.locked}>
+    <View ref={registerGrid} collapsable={false} style={isSaving && styles.locked}>
       <GestureDetector gesture={gesture} touchAction="pan-y">
         <View collapsable={false}>
           <WeekGridLayout {...layoutProps} renderCell={renderCell} />

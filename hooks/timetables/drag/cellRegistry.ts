@@ -8,17 +8,24 @@ type CellDetails = Pick<CellFrame, 'position' | 'isDraggable'>;
 export interface CellRegistry {
   /** Returns a function that unregisters the cell. */
   registerCell: (view: View, details: CellDetails) => () => void;
-  measureCells: (gridView: View) => CellFrame[];
+  setGridView: (view: View | null) => void;
+  /** Returns frames relative to the grid view. */
+  measureCells: () => CellFrame[];
 }
 
 export function createCellRegistry(): CellRegistry {
   const detailsByView = new Map<View, CellDetails>();
+  let gridView: View | null = null;
   return {
     registerCell: (view, details) => {
       detailsByView.set(view, details);
       return () => void detailsByView.delete(view);
     },
-    measureCells: (gridView) => {
+    setGridView: (view) => {
+      gridView = view;
+    },
+    measureCells: () => {
+      if (!gridView) return [];
       const gridRect = gridView.getBoundingClientRect();
       return [...detailsByView].map(([view, details]) => {
         const { x, y, width, height } = view.getBoundingClientRect();

@@ -1,4 +1,4 @@
-import { type Dispatch, useEffect, useMemo, useState } from 'react';
+import { type Dispatch, type RefCallback, useEffect, useMemo, useState } from 'react';
 import { Animated, type View } from 'react-native';
 import type { ComposedGesture } from 'react-native-gesture-handler';
 
@@ -6,23 +6,22 @@ import { useHaptics } from '@/hooks/ui/useHaptics';
 import { type CellDrag, createDragTracker } from '@/lib/timetables/dragTracker';
 import type { EditorAction } from '@/lib/timetables/editorReducer';
 
+import { addBrowserScrollLock } from './browserScrollLock';
 import { type CellRegistry, createCellRegistry } from './cellRegistry';
 import { createDragGesture } from './dragGesture';
-import { useBrowserScrollLock } from './useBrowserScrollLock';
 
 interface CellDragState {
   gesture: ComposedGesture;
+  /** The ref callback of the view that contains the cells. */
+  registerGrid: RefCallback<View>;
   registerCell: CellRegistry['registerCell'];
   drag: CellDrag | null;
   /** The dragged cell's displacement. It changes without a render. */
   offset: Animated.ValueXY;
 }
 
-/** Dispatches a swap for a drag between the cells of `gridView`, and a copy for a long press. */
-export function useCellDrag(
-  gridView: View | null,
-  dispatch: Dispatch<EditorAction>,
-): CellDragState {
+/** Dispatches a swap for a drag between two cells, and a copy for a long press. */
+export function useCellDrag(dispatch: Dispatch<EditorAction>): CellDragState {
   const { playHaptic } = useHaptics();
   const [registry] = useState(createCellRegistry);
   const [offset] = useState(() => new Animated.ValueXY());
@@ -40,16 +39,21 @@ export function useCellDrag(
       }),
     [offset, dispatch, playHaptic],
   );
+  // The gesture holds the origin of the current touch, so its dependencies must not change.
   const gesture = useMemo(
-    () => createDragGesture(tracker, () => (gridView ? registry.measureCells(gridView) : [])),
-    [tracker, registry, gridView],
+    () => createDragGesture(tracker, registry.measureCells),
+    [tracker, registry],
   );
-  useBrowserScrollLock(gridView, tracker.isDragging);
+
+  function registerGrid(view: View | null): () => void {
+    registry.setGridView(view);
+    return addBrowserScrollLock(view, tracker.isDragging);
+  }
 
   const isDragging = drag !== null;
   useEffect(() => {
     if (isDragging) playHaptic('selection');
   }, [isDragging, playHaptic]);
 
-  return { gesture, registerCell: registry.registerCell, drag, offset };
+  return { gesture, registerGrid, registerCell: registry.registerCell, drag, offset };
 }

@@ -18,6 +18,8 @@ export async function getCenter(locator: Locator): Promise<Point> {
 /** Starts a touch on `locator`. The events are trusted, so the browser can scroll in response. */
 export async function startTouch(page: Page, locator: Locator) {
   const session = await page.context().newCDPSession(page);
+  // Waits for two frames. Before the first one, the compositor has no touch listeners to call.
+  await locator.scrollIntoViewIfNeeded();
   const origin = await getCenter(locator);
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [origin] });
   return {
