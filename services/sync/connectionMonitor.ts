@@ -11,6 +11,7 @@ interface ConnectionCallbacks {
 /** Sets the store's `isOffline`. Any failure starts the offline state; only a snapshot ends it. */
 export class ConnectionMonitor {
   private isRestartPending = false;
+  private hasLastRequestFailed = false;
 
   constructor(
     private readonly store: StoreApi<SyncState>,
@@ -38,7 +39,13 @@ export class ConnectionMonitor {
 
   /** Ignores a success during a restart, because another restart would abort its handshake. */
   reportRequestResult(isSuccess: boolean): void {
+    this.hasLastRequestFailed = !isSuccess;
     if (isSuccess && this.isRestartPending) return;
     this.reportConnectivity(isSuccess);
+  }
+
+  /** After a failed request, a drained queue means that another tab sent the edit. */
+  reportQueueDrained(): void {
+    if (this.hasLastRequestFailed) this.reportRequestResult(true);
   }
 }

@@ -28,13 +28,12 @@ export class EditSender {
   private readonly retryTimer = new RetryTimer(() => void this.sendQueue());
   private isSending = false;
   private isStopped = false;
-  private hasReportedFailure = false;
 
   constructor(private readonly dependencies: SenderDependencies) {}
 
   async sendQueue(): Promise<void> {
     if (this.isSending) return;
-    const { queue } = this.dependencies;
+    const { queue, connectionMonitor } = this.dependencies;
     const postponedCalls: Edit[] = [];
     this.isSending = true;
     try {
@@ -48,14 +47,13 @@ export class EditSender {
         }
         await this.rollBackAbandonedUploads();
         this.retryTimer.resetDelay();
-        this.reportResult(true);
+        connectionMonitor.reportRequestResult(true);
       }
-      // Another tab sent the failed edit, so no request is left to end this tab's offline state.
-      if (this.hasReportedFailure) this.reportResult(true);
+      connectionMonitor.reportQueueDrained();
       if (postponedCalls.length > 0 && !this.isStopped) this.retryTimer.scheduleRetry();
     } catch (error) {
       if (this.isStopped) return;
-      if (isTransientError(error)) this.reportResult(false);
+      if (isTransientError(error)) connectionMonitor.reportRequestResult(false);
       else reportError(error);
       this.retryTimer.scheduleRetry();
     } finally {
@@ -66,11 +64,6 @@ export class EditSender {
   stop(): void {
     this.isStopped = true;
     this.retryTimer.cancelRetry();
-  }
-
-  private reportResult(isSuccess: boolean): void {
-    this.hasReportedFailure = !isSuccess;
-    this.dependencies.connectionMonitor.reportRequestResult(isSuccess);
   }
 
   /** Cloud Functions can be unreachable while Firestore is not, so a call does not end the pass. */
