@@ -2,11 +2,9 @@
 // Runs the browser tests. Without arguments, runs the whole suite in shards.
 import { range } from 'es-toolkit/math';
 
-import { forwardEmulatorOutput } from '../services/emulators';
 import { runScript, startProcess, waitForExit } from '../services/lifecycle';
 import { resetFirestore } from '../services/resetFirestore';
-import { startServices } from '../services/startServices';
-import { LOOPBACK_HOST } from '../settings';
+import { ensureServices } from '../services/startServices';
 
 /** The Firestore emulator's queries scan deleted documents too, so it is reset between shards. */
 const SHARD_COUNT = 3;
@@ -29,11 +27,12 @@ async function runShards(): Promise<number> {
 }
 
 async function runTests(playwrightArguments: string[]): Promise<number> {
-  // A reused emulator can hold the data of `npm run dev`, so it is never reset.
-  if (process.env.REUSE_SERVICES) return runPlaywright(playwrightArguments);
   process.env.JAVA_TOOL_OPTIONS ??= JAVA_TOOL_OPTIONS;
-  forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST }));
-  return playwrightArguments.length > 0 ? runPlaywright(playwrightArguments) : runShards();
+  // A reused emulator can hold the data of `npm run dev`, so it is never reset.
+  const isReused = (await ensureServices()) === 'reused';
+  return isReused || playwrightArguments.length > 0
+    ? runPlaywright(playwrightArguments)
+    : runShards();
 }
 
 runScript(() => runTests(process.argv.slice(2)));

@@ -2,7 +2,7 @@
 // Runs the local services until COMMAND exits or, without a command, until Ctrl-C.
 import { forwardEmulatorOutput } from '../services/emulators';
 import { runScript, startProcess, waitForExit } from '../services/lifecycle';
-import { startServices } from '../services/startServices';
+import { ensureServices, startServices } from '../services/startServices';
 import { LOOPBACK_HOST } from '../settings';
 
 async function runUntilInterrupted(): Promise<number> {
@@ -13,8 +13,7 @@ async function runUntilInterrupted(): Promise<number> {
 }
 
 async function runCommand(command: string, args: string[]): Promise<number> {
-  if (!process.env.REUSE_SERVICES)
-    forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST }));
+  await ensureServices();
   const env = { ...process.env, REUSE_SERVICES: '1' };
   return waitForExit(startProcess(command, args, { env, stdio: 'inherit' }));
 }

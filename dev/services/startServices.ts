@@ -2,7 +2,7 @@ import type { ChildProcess } from 'node:child_process';
 
 import { DEV_PORTS, EMULATOR_ENVIRONMENT, LOOPBACK_HOST } from '../settings';
 import { watchBackend } from './backendBundle';
-import { startEmulators, type EmulatorOptions } from './emulators';
+import { forwardEmulatorOutput, startEmulators, type EmulatorOptions } from './emulators';
 import { startMailServer } from './mailServer';
 import { assertPortAvailable, assertPrerequisites } from './preflight';
 
@@ -22,4 +22,11 @@ export async function startServices(options: EmulatorOptions): Promise<ChildProc
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   process.env.FIREBASE_EMULATOR_HUB = `${LOOPBACK_HOST}:${DEV_PORTS.hub}`;
   return emulators;
+}
+
+/** Starts the services on the loopback interface, unless `REUSE_SERVICES` is set. */
+export async function ensureServices(): Promise<'started' | 'reused'> {
+  if (process.env.REUSE_SERVICES) return 'reused';
+  forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST }));
+  return 'started';
 }
