@@ -4,6 +4,7 @@ import { AppState, type AppStateStatus } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import { listReminders } from '@/lib/reminders/reminders';
+import { createSerialRunner } from '@/lib/serialRunner';
 import { createWidgetSnapshot } from '@/lib/widgets/snapshot';
 
 import { subscribeToClock } from '../device/clock';
@@ -15,7 +16,6 @@ import {
 import { permissionStore, trackPermission } from '../device/notifications/permissionStore';
 import { homeScreenWidgets } from '../device/widgets/widgets';
 import { reportError } from '../errorReporting';
-import { createSerialRunner } from '../serialRunner';
 import { sessionStore } from '../session/sessionStore';
 import { syncStore } from '../sync/syncStore';
 import { type DeviceScheduleSource, type MemberSource, readSource } from './source';

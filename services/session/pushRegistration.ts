@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import * as v from 'valibot';
 
+import { createSerialRunner } from '@/lib/serialRunner';
 import { parseOrNull } from '@/lib/validation/parseOrNull';
 
 import { getEnvironment } from '../environment';
@@ -9,7 +10,6 @@ import { reportError } from '../errorReporting';
 import { getFirebaseFunctions } from '../firebase/app';
 import { callFunction } from '../firebase/callables';
 import type { PushReceiver } from '../pushChannel';
-import { createSerialRunner } from '../serialRunner';
 import { RetryTimer } from '../sync/retryTimer';
 import { parseStoredJson, STORAGE_PREFIX } from '../sync/userStorage';
 import { sessionStore } from './sessionStore';

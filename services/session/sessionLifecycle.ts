@@ -2,12 +2,13 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { withTimeout } from 'es-toolkit/promise/withTimeout';
 import { signOut, type User } from 'firebase/auth';
 
+import { createSerialRunner } from '@/lib/serialRunner';
+
 import { createAttachmentStorage } from '../device/attachments/attachmentStorage';
 import { createId } from '../device/randomId';
 import { getEnvironment } from '../environment';
 import { reportError } from '../errorReporting';
 import { getFirebaseApp, getFirebaseAuth, getFirebaseFunctions } from '../firebase/app';
-import { createSerialRunner } from '../serialRunner';
 import { RetryTimer } from '../sync/retryTimer';
 import { SyncEngine } from '../sync/syncEngine';
 import { INITIAL_SYNC_STATE, syncStore } from '../sync/syncStore';

@@ -1,7 +1,7 @@
 import { normalizeCode } from '@/lib/codes';
+import { createSerialRunner } from '@/lib/serialRunner';
 import type { CallableName } from '@/types/callables';
 
-import { createKeyedRunner } from '../keyedRunner';
 import type { BackendOptions } from '../settings';
 import { deleteAccount, updateDisplayName } from './account';
 import { withdrawAnnouncement } from './announcements';
@@ -20,10 +20,10 @@ const DELETE_ACCOUNT_OPTIONS = { timeoutSeconds: 540 };
 
 export function createCallables({ smtp }: BackendOptions): Record<CallableName, Callable> {
   // Redemptions of one code lock the same documents. Run at once, they would abort and back off.
-  const runByCode = createKeyedRunner();
+  const runSerially = createSerialRunner();
   return {
     redeemCode: defineCallable('redeemCode', (callerId, input) =>
-      runByCode(normalizeCode(input.code), () => redeemCode(callerId, input)),
+      runSerially(() => redeemCode(callerId, input), normalizeCode(input.code)),
     ),
     renewSubscription: defineCallable('renewSubscription', renewSubscription),
     getServerFeatures: defineCallable('getServerFeatures', async () => ({

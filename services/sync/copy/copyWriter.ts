@@ -1,5 +1,6 @@
+import { createSerialRunner } from '@/lib/serialRunner';
+
 import { reportError } from '../../errorReporting';
-import { createSerialRunner } from '../../serialRunner';
 import type { CopyStorage } from './copyStorage';
 import type { ScopeEntry } from './syncedCopy';
 

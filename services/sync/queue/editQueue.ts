@@ -3,7 +3,8 @@ import { uniqBy } from 'es-toolkit/array/uniqBy';
 import { xorBy } from 'es-toolkit/array/xorBy';
 import * as v from 'valibot';
 
-import { createSerialRunner } from '../../serialRunner';
+import { createSerialRunner } from '@/lib/serialRunner';
+
 import { findRecordToUpload } from '../attachments/references';
 import { DurableSection, type DurableStorage } from '../durableSection';
 import { COLLECTION_NAMES } from '../tables';

@@ -9,6 +9,9 @@ import { text as readText } from 'node:stream/consumers';
 
 import { LOOPBACK_HOST } from '@/dev/settings';
 
+/** Bounds the requests that a context's teardown waits for. */
+export const EXCHANGE_TIMEOUT_MS = 90_000;
+
 /** One proxied request. Its bodies are filled in while it is forwarded. */
 export interface BackendExchange {
   url: URL;
@@ -56,6 +59,7 @@ export async function forwardBufferedRequest(
   try {
     exchange.requestBody = await readText(request);
     const upstreamRequest = createUpstreamRequest(exchange.url, request).end(exchange.requestBody);
+    upstreamRequest.setTimeout(EXCHANGE_TIMEOUT_MS, () => upstreamRequest.destroy());
     const [upstreamResponse] = await once(upstreamRequest, 'response');
     exchange.responseBody = await readText(upstreamResponse);
     if (response.destroyed) return false;

@@ -1,6 +1,6 @@
-import { createSerialRunner } from '@/services/serialRunner';
+import { createSerialRunner } from '@/lib/serialRunner';
 
-import type { BackendExchange } from './forwarding';
+import { EXCHANGE_TIMEOUT_MS, type BackendExchange } from './forwarding';
 
 /** The first message of a handshake response: `[[0,["c","SESSION_ID",…]]]`. */
 const SESSION_ID_PATTERN = /\["c","([^"]+)"/;
@@ -36,7 +36,12 @@ async function removeTargets(sessionId: string, session: ChannelSession): Promis
       JSON.stringify({ database, removeTarget }),
     ]),
   ]);
-  await fetch(url, { method: 'POST', body });
+  // A leftover listener only slows the emulator, so a failure must not fail the test.
+  await fetch(url, {
+    method: 'POST',
+    body,
+    signal: AbortSignal.timeout(EXCHANGE_TIMEOUT_MS),
+  }).catch((error) => console.warn(`removeTarget failed for session ${sessionId}: ${error}`));
 }
 
 /**
