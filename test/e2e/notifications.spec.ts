@@ -49,9 +49,9 @@ test('a reminder fires at the displayed time and opens its lesson', async ({
   await page.clock.fastForward('20:00');
   expect(await listNotifications(page)).toEqual([]);
   await page.clock.fastForward('05:00');
-  expect(await listNotifications(page)).toEqual([
-    { title: 'Speech', body: 'Starts at 10:25 AM · Room 106' },
-  ]);
+  await expect
+    .poll(() => listNotifications(page))
+    .toEqual([{ title: 'Speech', body: 'Starts at 10:25 AM · Room 106' }]);
 
   await page.evaluate(() => window.createdNotifications[0].dispatchEvent(new Event('click')));
   await expect(page.getByRole('heading', { name: 'Speech' })).toBeVisible();

@@ -4,7 +4,8 @@ import type { Page } from '@playwright/test';
 export async function startTapCounter(page: Page): Promise<() => Promise<number>> {
   const counterHandle = await page.evaluateHandle(() => {
     const counter = { tapCount: 0 };
-    window.addEventListener('pointerdown', () => counter.tapCount++, { capture: true });
+    // Playwright stops a tap that misses its target at `window`, and then repeats it.
+    document.addEventListener('pointerdown', () => counter.tapCount++, { capture: true });
     return counter;
   });
   return () => counterHandle.evaluate(({ tapCount }) => tapCount);

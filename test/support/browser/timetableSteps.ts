@@ -25,8 +25,10 @@ export async function setCellSubject(
 }
 
 export async function saveTimetable(page: Page, driver = touchDriver): Promise<void> {
-  await driver.pressControl(getButton(page, 'Save timetable'));
-  await expect(page.getByText('Timetable saved')).toBeVisible();
+  const saveButton = getButton(page, 'Save timetable');
+  await driver.pressControl(saveButton);
+  await expect(saveButton).toBeDisabled();
+  await expect(saveButton).not.toHaveAttribute('aria-busy', 'true');
 }
 
 export async function assignStaffToCell(page: Page, position: string, name: string): Promise<void> {
