@@ -11,9 +11,12 @@ import { translate } from '@/locales/translate';
 
 import { PreviewFrame } from './PreviewFrame';
 import { PreviewText } from './PreviewText';
+import { ScaleToFit } from './ScaleToFit';
 
 const { gap, headerHeight, cellRadius, periodLabelWidth } = WIDGET_METRICS;
 const PREVIEW_SIZE = { width: '100%', height: 340 } as const;
+/** A narrower preview truncates subjects such as "Reading". */
+const MIN_PREVIEW_WIDTH = 320;
 
 function PreviewDayColumn({ day, isToday, cells }: WeeklyColumn): ReactElement {
   const styles = useStyles();
@@ -39,24 +42,26 @@ function PreviewDayColumn({ day, isToday, cells }: WeeklyColumn): ReactElement {
 export function WeeklyPreview({ content }: { content: WeeklyContent }): ReactElement {
   const styles = useStyles();
   return (
-    <PreviewFrame
-      label={`${translate('widgets.preview.large')}: ${formatWeeklyLabel(content)}`}
-      content={content}
-      size={PREVIEW_SIZE}
-    >
-      <Column gap={gap} style={styles.periodColumn}>
-        {content.periods.map(({ number, label }) => (
-          <View key={number} style={styles.cell}>
-            <PreviewText weight="heavy" color="caption" align="center">
-              {label}
-            </PreviewText>
-          </View>
+    <ScaleToFit minWidth={MIN_PREVIEW_WIDTH} height={PREVIEW_SIZE.height}>
+      <PreviewFrame
+        label={`${translate('widgets.preview.large')}: ${formatWeeklyLabel(content)}`}
+        content={content}
+        size={PREVIEW_SIZE}
+      >
+        <Column gap={gap} style={styles.periodColumn}>
+          {content.periods.map(({ number, label }) => (
+            <View key={number} style={styles.cell}>
+              <PreviewText weight="heavy" color="caption" align="center">
+                {label}
+              </PreviewText>
+            </View>
+          ))}
+        </Column>
+        {content.columns.map((column) => (
+          <PreviewDayColumn key={column.day.date} {...column} />
         ))}
-      </Column>
-      {content.columns.map((column) => (
-        <PreviewDayColumn key={column.day.date} {...column} />
-      ))}
-    </PreviewFrame>
+      </PreviewFrame>
+    </ScaleToFit>
   );
 }
 
