@@ -1,5 +1,10 @@
-import { type AuthRequest, Prompt } from 'expo-auth-session';
-import { discovery } from 'expo-auth-session/providers/google';
+import { type AuthRequest, type DiscoveryDocument, Prompt } from 'expo-auth-session';
+
+/** Declared here, because importing `expo-auth-session/providers/google` enlarges the start-up bundle. */
+export const GOOGLE_ENDPOINTS: DiscoveryDocument = {
+  authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
+  tokenEndpoint: 'https://oauth2.googleapis.com/token',
+};
 
 export const CONSENT_OPTIONS = {
   scopes: ['openid', 'profile', 'email'],
@@ -11,7 +16,7 @@ export async function requestConsent(
   request: AuthRequest,
   parameterName: 'code' | 'id_token',
 ): Promise<string | null> {
-  const result = await request.promptAsync(discovery);
+  const result = await request.promptAsync(GOOGLE_ENDPOINTS);
   if (result.type === 'error' && result.params.error !== 'access_denied') {
     throw new Error(`Google authorization failed: ${result.error?.code}`);
   }

@@ -1,9 +1,8 @@
 import { AuthRequest, exchangeCodeAsync } from 'expo-auth-session';
-import { discovery } from 'expo-auth-session/providers/google';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
 
-import { CONSENT_OPTIONS, requestConsent } from './consent';
+import { CONSENT_OPTIONS, GOOGLE_ENDPOINTS, requestConsent } from './consent';
 
 /** Google redirects an installed app to the URL scheme that equals its application id. */
 function getRedirectUri(): string {
@@ -24,7 +23,7 @@ export function createGoogleIdTokenRequester(clientId: string): () => Promise<st
 
     const { idToken } = await exchangeCodeAsync(
       { clientId, redirectUri, code, extraParams: { code_verifier: request.codeVerifier ?? '' } },
-      discovery,
+      GOOGLE_ENDPOINTS,
     );
     if (!idToken) throw new Error("Google's token response has no id_token");
     return idToken;
