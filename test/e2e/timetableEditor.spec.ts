@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import {
   test as baseTest,
   expect,
-  getSchoolInstant,
+  pauseClock,
   queryDocuments,
   readDocument,
   startTapCounter,
@@ -99,7 +99,7 @@ test('a drag can start in the grid’s first frame', async ({ sampleSchool, open
   await getButton(page, 'Back').tap();
   await expect(classRow).toBeVisible();
   // A paused clock holds back animation frames, in which the gesture handler applies changes.
-  await page.clock.pauseAt(getSchoolInstant('10:00'));
+  await pauseClock(page);
   await classRow.tap();
 
   const drag = await startTouch(page, getCell(page, 'Monday, period 4'));
@@ -123,7 +123,7 @@ test('a vertical swipe on the grid scrolls and moves no slot', async ({
   const firstCell = getCell(page, 'Monday, period 1');
   const initialCenter = await getCenter(firstCell);
   // A paused clock keeps a slow machine from turning the swipe into a long press.
-  await page.clock.pauseAt(getSchoolInstant('09:55'));
+  await pauseClock(page);
 
   const swipe = await startTouch(page, getCell(page, 'Monday, period 4'));
   await swipe.moveTouch(firstCell);
