@@ -3,7 +3,8 @@ import { DEFAULT_NOW, getSchoolInstant, updateDocument } from '@/test/support/br
 import type { CatalogScreen } from '../screenCatalog';
 
 export const screens: CatalogScreen[] = [
-  { name: 'today', role: 'teacher', path: '/today', readyText: 'min left' },
+  // The score badges load after the lessons.
+  { name: 'today', role: 'teacher', path: '/today', readyText: '2 goals' },
   { name: 'today-aide', role: 'aide', path: '/today', readyText: 'min left' },
   { name: 'today-admin', role: 'admin', path: '/today', readyText: 'min left' },
   {
