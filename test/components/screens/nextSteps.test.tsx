@@ -113,6 +113,16 @@ test('a staff member is assigned to a period of every weekday in one save', asyn
   expect(screen.getByText(/1\sh\s20\smin a week/)).toBeOnTheScreen();
 });
 
+test('saving a timetable shows a confirmation', async () => {
+  await openScreen(`/timetables/${MATH_SLOT.timetableId}`);
+  fireEvent.press(screen.getByRole('button', { name: /^Wednesday, period 1:/ }));
+  await advanceTimers();
+  fireEvent.changeText(screen.getByLabelText('Subject'), 'Art');
+  await pressButton('Done');
+  await pressButton('Save timetable');
+  expect(screen.getByText('Timetable saved')).toBeOnTheScreen();
+});
+
 test('a goal past its target date is labeled overdue instead of on track', async () => {
   await openScreen('/students/mina?tab=goals', {
     goals: [buildGoal({ studentId: 'mina', targetDate: '2026-10-13' })],
