@@ -1,6 +1,7 @@
 import { Platform } from 'react-native';
 
 import { start, startWithMissingSettings } from '@/app/start';
+import { startCrashReports } from '@/services/crashReports/startCrashReports';
 import { createGoogleIdTokenRequester } from '@/services/device/google/idToken';
 
 // Expo inlines only variables that are read as `process.env.NAME`.
@@ -16,6 +17,9 @@ const googleClientId = Platform.select({
   web: process.env.EXPO_PUBLIC_GOOGLE_WEB_CLIENT_ID,
 });
 
+const sentryDsn = process.env.EXPO_PUBLIC_SENTRY_DSN;
+if (sentryDsn) startCrashReports(sentryDsn);
+
 const missingSettingNames = Object.entries(requiredSettings)
   .filter(([, value]) => !value)
   .map(([name]) => name);
@@ -30,7 +34,6 @@ if (missingSettingNames.length > 0) {
         projectId: requiredSettings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
         appId: requiredSettings.EXPO_PUBLIC_FIREBASE_APP_ID,
       },
-      sentryDsn: process.env.EXPO_PUBLIC_SENTRY_DSN,
     },
     services: {
       requestGoogleIdToken: googleClientId

@@ -10,7 +10,6 @@ import {
 } from 'react';
 
 import { preloadAppFonts } from '@/hooks/ui/useAppFonts';
-import { startCrashReports } from '@/services/crashReports/startCrashReports';
 import { homeScreenWidgets } from '@/services/device/widgets/widgets';
 import { startDeviceScheduleAtLaunch } from '@/services/deviceSchedule/launch';
 import { type AppEnvironment, setEnvironment } from '@/services/environment';
@@ -33,7 +32,6 @@ export function start(
   void preventAutoHideAsync();
   preloadAppFonts();
   setEnvironment(environment);
-  if (environment.settings.sentryDsn) startCrashReports(environment.settings.sentryDsn);
   homeScreenWidgets?.registerHeadlessTask?.();
 
   registerRootComponent(function Root(): ReactElement {

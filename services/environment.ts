@@ -8,7 +8,6 @@ export interface AppSettings {
   firebase: FirebaseOptions;
   /** Overrides the default Firestore endpoint. */
   firestoreEndpoint?: { host: string; ssl: boolean };
-  sentryDsn?: string;
 }
 
 export interface AppServices {
