@@ -13,7 +13,10 @@ type KeyPaths<Tree> = {
 
 export type TranslationKey = KeyPaths<typeof en>;
 
-const i18n = new I18n({ en });
+const i18n = new I18n();
+
+// The constructor would deep-copy every string at start-up.
+i18n.translations = { en };
 
 // `translate` interpolates instead: the default rescans inserted values, so it would expand a
 // `%{…}` typed by a user.

@@ -4,14 +4,14 @@ import { type DateRange, addDays, getDaysBetween } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';
 import type { IsoDate, Weekday } from '@/types/primitives';
 
-import { type FormatName, getFormatter } from './formatters';
+import { type FormatName, formatTimestamp } from './formatters';
 
 export type DateFormat = Exclude<FormatName, 'time'>;
 
 const REFERENCE_SUNDAY: IsoDate = '2023-01-01';
 
 export function formatDate(date: IsoDate, format: DateFormat = 'short'): string {
-  return getFormatter(format).format(new Date(`${date}T00:00:00Z`));
+  return formatTimestamp([`${date}T00:00`, format]);
 }
 
 /** By default, years appear only when the two dates differ in year. */

@@ -14,11 +14,17 @@ const FORMAT_OPTIONS = {
 
 export type FormatName = keyof typeof FORMAT_OPTIONS;
 
-/**
- * Returns a cached formatter for the device's locale. Stored dates and times are already in the
- * school's zone, so they are parsed and formatted as UTC to prevent a second conversion.
- */
-export const getFormatter = memoize(
+const getFormatter = memoize(
   (name: FormatName) =>
     new Intl.DateTimeFormat(undefined, { ...FORMAT_OPTIONS[name], timeZone: 'UTC' }),
+);
+
+/**
+ * Formats `timestamp` (`YYYY-MM-DDTHH:mm`) for the device's locale. Stored dates and times are
+ * already in the school's zone, so they are parsed and formatted as UTC to prevent a conversion.
+ */
+export const formatTimestamp = memoize(
+  ([timestamp, name]: [string, FormatName]): string =>
+    getFormatter(name).format(new Date(`${timestamp}:00Z`)),
+  { getCacheKey: String },
 );

@@ -3,15 +3,13 @@ import type { TimeSpan } from '@/lib/time/clockTimes';
 import { translate } from '@/locales/translate';
 import type { ClockTime, EpochMillis } from '@/types/primitives';
 
-import { getFormatter } from './formatters';
+import { formatTimestamp } from './formatters';
 
 const HOUR_AND_MINUTE_PATTERN = /\d{1,2}[:.]\d{2}/;
 
 export function formatTime(time: ClockTime): string {
   // Engines differ in the space before AM/PM: U+0020 or U+202F.
-  return getFormatter('time')
-    .format(new Date(`2000-01-01T${time}:00Z`))
-    .replace(/\s/g, ' ');
+  return formatTimestamp([`2000-01-01T${time}`, 'time']).replace(/\s/g, ' ');
 }
 
 /** Like `formatTime`, without AM or PM. */

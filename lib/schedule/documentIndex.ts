@@ -1,28 +1,27 @@
 import { groupBy } from 'es-toolkit/array/groupBy';
 import { memoize } from 'es-toolkit/function/memoize';
-import { once } from 'es-toolkit/function/once';
 
 import { isTaughtBy } from '@/lib/access';
 import { parseTimetableId } from '@/lib/documents/ids';
 import type { SchoolData } from '@/types/collections';
 
+import type { SlotSource } from './slotSource';
 import type { DocumentIndex } from './types';
 
 function indexById<Item extends { id: string }>(items: readonly Item[]): Map<string, Item> {
   return new Map(items.map((item) => [item.id, item]));
 }
 
-/** Slots are the only large collection, so they are indexed on first use. */
 export function createDocumentIndex(
-  data: SchoolData<'schoolClasses' | 'students' | 'staff' | 'slots'>,
+  data: SchoolData<'schoolClasses' | 'students' | 'staff'>,
+  { listSlots, listOwnerSlots }: SlotSource,
 ): DocumentIndex {
   const classesById = indexById(data.schoolClasses);
   const studentsById = indexById(data.students);
   const staffById = indexById(data.staff);
   const activeStudents = data.students.filter((student) => !student.archived);
-  const getSlotsByOwnerId = once(() => groupBy(data.slots, (slot) => slot.ownerId));
   const getOwnerSlotsByPeriod = memoize((ownerId: string) =>
-    groupBy(getSlotsByOwnerId()[ownerId] ?? [], (slot) => slot.period),
+    groupBy(listOwnerSlots(ownerId), (slot) => slot.period),
   );
 
   return {
@@ -39,8 +38,8 @@ export function createDocumentIndex(
     ),
     getTimetableSlots: memoize((timetableId: string) => {
       const ownerId = parseTimetableId(timetableId)?.ownerId;
-      const ownerSlots = ownerId ? getSlotsByOwnerId()[ownerId] : undefined;
-      return (ownerSlots ?? []).filter((slot) => slot.timetableId === timetableId);
+      const ownerSlots = ownerId ? listOwnerSlots(ownerId) : [];
+      return ownerSlots.filter((slot) => slot.timetableId === timetableId);
     }),
     getCellSlots: (ownerType, ownerId, { semesterId, weekday, period }) =>
       (getOwnerSlotsByPeriod(ownerId)[period] ?? []).filter(
@@ -50,6 +49,6 @@ export function createDocumentIndex(
           slot.ownerType === ownerType,
       ),
     getWeekdaySlots: (semesterId, weekday) =>
-      data.slots.filter((slot) => slot.weekday === weekday && slot.semesterId === semesterId),
+      listSlots().filter((slot) => slot.weekday === weekday && slot.semesterId === semesterId),
   };
 }

@@ -6,6 +6,7 @@ import type { SchoolData } from '@/types/collections';
 
 import { createDayLessons } from './dayLessons';
 import { createDocumentIndex } from './documentIndex';
+import { createSlotSource, overrideTimetableSlots, type SlotSource } from './slotSource';
 import type { Schedule } from './types';
 
 export const SCHEDULE_COLLECTIONS = [
@@ -24,17 +25,19 @@ function getPatternKey({ semesterId, weekday, assignedScheduleIds }: DayPattern)
 
 /** `data` must not change afterwards: look-ups are computed on first use and then cached. */
 export function createSchedule(data: ScheduleData): Schedule {
+  return assembleSchedule(data, createSlotSource(data.slots));
+}
+
+function assembleSchedule(data: Omit<ScheduleData, 'slots'>, slotSource: SlotSource): Schedule {
   const calendar = createCalendar(data);
-  const index = createDocumentIndex(data);
+  const index = createDocumentIndex(data, slotSource);
   return {
     ...calendar,
     ...index,
     getDayLessons: memoize((pattern: DayPattern) => createDayLessons(calendar, index, pattern), {
       getCacheKey: getPatternKey,
     }),
-    replaceTimetableSlots: (timetableId, slots) => {
-      const otherSlots = data.slots.filter((slot) => slot.timetableId !== timetableId);
-      return createSchedule({ ...data, slots: [...otherSlots, ...slots] });
-    },
+    replaceTimetableSlots: (timetableId, slots) =>
+      assembleSchedule(data, overrideTimetableSlots(slotSource, timetableId, slots)),
   };
 }

@@ -16,9 +16,12 @@ export interface DateRange {
 /** `YYYY-MM`. */
 export type IsoMonth = string;
 
+/** NaN for an invalid `date`. Memoized, because strict parsing is slow. */
+const getUtcMillis = memoize((date: IsoDate) => moment.utc(date, ISO_DATE_FORMAT, true).valueOf());
+
 // UTC keeps date arithmetic independent of the device's zone and of daylight saving.
 function parseDate(date: IsoDate): Moment {
-  return moment.utc(date, ISO_DATE_FORMAT, true);
+  return moment.utc(getUtcMillis(date));
 }
 
 export function isIsoDate(text: string): boolean {

@@ -10,7 +10,7 @@ import { RADII, SPACING } from '@/constants/theme';
 import { useSchoolDate } from '@/hooks/schedule/useSchoolClock';
 import { createStyles } from '@/hooks/ui/createStyles';
 import { formatDate } from '@/lib/format/dates';
-import { getEntryKey, type PlannerDay } from '@/lib/plans/planner';
+import type { PlannerDay } from '@/lib/plans/planner';
 import { formatNoSchoolReason, formatPlannedCount } from '@/lib/plans/plannerLabels';
 import { translate } from '@/locales/translate';
 import type { IsoDate } from '@/types/primitives';
@@ -28,13 +28,14 @@ export function WeekOverview({ days, onDayPress }: WeekOverviewProps): ReactElem
   const today = useSchoolDate();
   return (
     <Row gap={6} align="stretch">
-      {days.map(({ date, status, entries }) => {
+      {/* Columns and markers have no state, so index keys let another week reuse their views. */}
+      {days.map(({ date, status, entries }, dayIndex) => {
         const noSchoolReason = formatNoSchoolReason(status);
         const summary = noSchoolReason ?? formatPlannedCount(entries);
         const color = date === today ? 'primary' : undefined;
         return (
           <Touchable
-            key={date}
+            key={dayIndex}
             aria-label={translate('plans.week.daySummary', {
               date: formatDate(date, 'long'),
               summary,
@@ -56,8 +57,8 @@ export function WeekOverview({ days, onDayPress }: WeekOverviewProps): ReactElem
                   tone={entries.length > 0 ? 'warning' : 'neutral'}
                 />
               ) : (
-                entries.map((entry) => (
-                  <View key={getEntryKey(entry)} style={[styles.marker, styles[entry.status]]} />
+                entries.map((entry, entryIndex) => (
+                  <View key={entryIndex} style={[styles.marker, styles[entry.status]]} />
                 ))
               )}
             </Row>
