@@ -15,13 +15,19 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
+/** Reading a global is slow in Jest's sandbox, so these are passed to each module as parameters. */
+const INJECTED_GLOBALS = ['Array', 'JSON', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'];
+
 function createNodeProject(name) {
+  // This caller leaves the syntax that Node supports untransformed.
+  const caller = { name: 'metro', bundler: 'jest', platform: 'web', isServer: true };
   return {
     displayName: name,
     testMatch: [`<rootDir>/test/${name}/**/*.test.ts`],
     testEnvironment: 'node',
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
-    transform: { '\\.[jt]sx?$': ['babel-jest', BABEL_OPTIONS] },
+    transform: { '\\.[jt]sx?$': ['babel-jest', { ...BABEL_OPTIONS, caller }] },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
   };
 }
 
@@ -38,6 +44,7 @@ function createPlatformProject(platform) {
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/@react-native/babel-preset/',
     ],
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/mockNativeLibraries.ts'],
   };
