@@ -8,7 +8,12 @@ import type { AppEnvironment } from '@/services/environment';
 import { ConsentPage } from './google/ConsentPage';
 import { requestGoogleIdToken } from './google/consentRequest';
 import { createLocalPushReceiver } from './push/localPushReceiver';
-import { DEV_FIREBASE_OPTIONS, DEV_PORTS } from './settings';
+import { DEV_FIREBASE_OPTIONS, DEV_PORTS, DEV_PROJECT_ID } from './settings';
+
+declare global {
+  /** Set by a browser test to select its Firestore project. */
+  var testProjectId: string | undefined;
+}
 
 /** The emulators run on the machine that serves the bundle. */
 function getEmulatorHost(): string {
@@ -22,7 +27,7 @@ const firestoreHost = `${host}:${DEV_PORTS.firestore}`;
 
 const environment: AppEnvironment = {
   settings: {
-    firebase: DEV_FIREBASE_OPTIONS,
+    firebase: { ...DEV_FIREBASE_OPTIONS, projectId: globalThis.testProjectId ?? DEV_PROJECT_ID },
     firestoreEndpoint: { host: firestoreHost, ssl: false },
   },
   services: {

@@ -6,7 +6,7 @@ import type { PushPayload } from '@/types/push';
 import { DEV_PROJECT_ID } from '../settings';
 import { getInboxPath, MESSAGE_COLLECTION } from './inbox';
 
-const POLL_INTERVAL_MILLIS = 750;
+const POLL_INTERVAL_MILLIS = 3_000;
 
 const RECENT_MESSAGES_QUERY = {
   from: [{ collectionId: MESSAGE_COLLECTION }],

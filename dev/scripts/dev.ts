@@ -2,7 +2,7 @@
 import { rm } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 
-import { closeAdminApp } from '../seed/adminApp';
+import { closeAdminApps } from '../seed/adminApp';
 import { seedDevSchool } from '../seed/seedDevSchool';
 import { forwardEmulatorOutput } from '../services/emulators';
 import { INBOX_URL } from '../services/inbox';
@@ -26,7 +26,7 @@ async function runDevEnvironment(): Promise<number> {
   const emulators = await startServices({ host, dataDirectory: DATA_DIRECTORY });
   forwardEmulatorOutput(emulators);
   const { accounts, subscriptionCode } = await seedDevSchool();
-  await closeAdminApp();
+  await closeAdminApps();
   const metro = await startMetro({ lan });
 
   console.log(`\nStepbell is running at ${listAppUrls({ lan }).join(' and ')}\n`);

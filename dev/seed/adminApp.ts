@@ -1,20 +1,32 @@
-import { type App, deleteApp, initializeApp } from 'firebase-admin/app';
+import { type App, deleteApp, getApps, initializeApp } from 'firebase-admin/app';
+import { type Auth, getAuth } from 'firebase-admin/auth';
+import { type Firestore, getFirestore } from 'firebase-admin/firestore';
 
 import { DEV_PROJECT_ID, EMULATOR_ENVIRONMENT } from '@/dev/settings';
 
-let adminApp: App | null = null;
+let firestoreProjectId: string = DEV_PROJECT_ID;
 
-/** Returns a firebase-admin app that is connected to the emulators. */
-export function getAdminApp(): App {
-  if (!adminApp) {
-    // firebase-admin reads emulator addresses only from the environment.
-    for (const [name, value] of Object.entries(EMULATOR_ENVIRONMENT)) process.env[name] ??= value;
-    adminApp = initializeApp({ projectId: DEV_PROJECT_ID }, 'seed');
-  }
-  return adminApp;
+function getAdminApp(projectId: string): App {
+  // firebase-admin reads emulator addresses only from the environment.
+  for (const [name, value] of Object.entries(EMULATOR_ENVIRONMENT)) process.env[name] ??= value;
+  const existingApp = getApps().find(({ name }) => name === projectId);
+  return existingApp ?? initializeApp({ projectId }, projectId);
 }
 
-export async function closeAdminApp(): Promise<void> {
-  if (adminApp) await deleteApp(adminApp);
-  adminApp = null;
+/** The Auth emulator signs every client in to the dev project. */
+export function getAdminAuth(): Auth {
+  return getAuth(getAdminApp(DEV_PROJECT_ID));
+}
+
+/** Returns the emulator's Firestore of the selected project. It bypasses the rules. */
+export function getAdminFirestore(): Firestore {
+  return getFirestore(getAdminApp(firestoreProjectId));
+}
+
+export function selectFirestoreProject(projectId: string): void {
+  firestoreProjectId = projectId;
+}
+
+export async function closeAdminApps(): Promise<void> {
+  await Promise.all(getApps().map(deleteApp));
 }

@@ -1,10 +1,9 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import moment from 'moment';
 
 import { mintSubscriptionCode } from '@/backend/src/subscriptionCodes';
 import { getZonedDateTime } from '@/lib/time/zones';
 
-import { getAdminApp } from './adminApp';
+import { getAdminFirestore } from './adminApp';
 import { buildSampleSchool } from './sample/buildSampleSchool';
 import type { SeedAccount } from './types';
 import { writeSchool } from './writeSchool';
@@ -16,7 +15,7 @@ export interface DevSeedResult {
 
 /** Writes the sample school unless it exists, and mints an unused subscription code. */
 export async function seedDevSchool(): Promise<DevSeedResult> {
-  const firestore = getFirestore(getAdminApp());
+  const firestore = getAdminFirestore();
   const { timeZone } = Intl.DateTimeFormat().resolvedOptions();
   const today = getZonedDateTime(Date.now(), timeZone).date;
   const school = buildSampleSchool({ today, timeZone });

@@ -1,12 +1,11 @@
 import { chunk } from 'es-toolkit/array';
-import { getAuth } from 'firebase-admin/auth';
-import { getFirestore, Timestamp } from 'firebase-admin/firestore';
+import { Timestamp } from 'firebase-admin/firestore';
 
 import { encodeFields } from '@/backend/src/database/encoding';
 import type { CollectionName, SchoolData } from '@/types/collections';
 import type { SyncedDocument } from '@/types/primitives';
 
-import { getAdminApp } from './adminApp';
+import { getAdminAuth, getAdminFirestore } from './adminApp';
 import type { SeedAccount, SeededSchool } from './types';
 
 const BATCH_SIZE = 500;
@@ -18,7 +17,7 @@ interface DocumentWrite {
 }
 
 async function commitBatch(writes: readonly DocumentWrite[]): Promise<void> {
-  const firestore = getFirestore(getAdminApp());
+  const firestore = getAdminFirestore();
   const batch = firestore.batch();
   for (const { collectionName, document } of writes) {
     const { id, updatedAt, ...fields } = document;
@@ -41,7 +40,7 @@ export async function writeDocuments(data: Partial<SchoolData<CollectionName>>):
 }
 
 export async function writeAccounts(accounts: readonly Omit<SeedAccount, 'role'>[]): Promise<void> {
-  const auth = getAuth(getAdminApp());
+  const auth = getAdminAuth();
   await Promise.all(
     accounts.map(({ userId, email, password, displayName }) =>
       auth.createUser({ uid: userId, email, password, displayName, emailVerified: true }),

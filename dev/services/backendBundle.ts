@@ -9,8 +9,8 @@ import { DEV_DIRECTORY, EMULATOR_DIRECTORY } from './paths';
 
 export const BACKEND_SOURCE = 'backend';
 
-/** Bundles the dev backend for the Functions emulator, and again whenever a source file changes. */
-export async function watchBackend(): Promise<void> {
+/** Bundles the dev backend for the Functions emulator. With `isWatching`, rebuilds on each change. */
+export async function bundleBackend({ isWatching }: { isWatching: boolean }): Promise<void> {
   const outputDirectory = path.join(EMULATOR_DIRECTORY, BACKEND_SOURCE);
   const buildContext = await context({
     entryPoints: [path.join(DEV_DIRECTORY, 'backend/index.ts')],
@@ -26,5 +26,5 @@ export async function watchBackend(): Promise<void> {
   const [nodeMajorVersion] = process.versions.node.split('.');
   const manifest = { main: 'index.js', engines: { node: nodeMajorVersion }, dependencies };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest));
-  await buildContext.watch();
+  if (isWatching) await buildContext.watch();
 }

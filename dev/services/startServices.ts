@@ -1,7 +1,7 @@
 import type { ChildProcess } from 'node:child_process';
 
 import { DEV_PORTS, EMULATOR_ENVIRONMENT, LOOPBACK_HOST } from '../settings';
-import { watchBackend } from './backendBundle';
+import { bundleBackend } from './backendBundle';
 import { forwardEmulatorOutput, startEmulators, type EmulatorOptions } from './emulators';
 import { startMailServer } from './mailServer';
 import { assertPortAvailable, assertPrerequisites } from './preflight';
@@ -9,15 +9,18 @@ import { assertPortAvailable, assertPrerequisites } from './preflight';
 const SERVICES = ['auth', 'firestore', 'functions', 'hub', 'smtp', 'inbox'] as const;
 
 /**
- * Starts the mail server, the backend's watch build and the emulators, and points this process
+ * Starts the mail server, the backend's build and the emulators, and points this process
  * and its children at them. Resolves to the Firebase CLI process.
  */
-export async function startServices(options: EmulatorOptions): Promise<ChildProcess> {
+export async function startServices({
+  isWatching = true,
+  ...options
+}: EmulatorOptions & { isWatching?: boolean }): Promise<ChildProcess> {
   assertPrerequisites();
   for (const service of SERVICES) await assertPortAvailable(service, options.host);
 
   console.log('Starting the Firebase emulators…');
-  await Promise.all([startMailServer(), watchBackend()]);
+  await Promise.all([startMailServer(), bundleBackend({ isWatching })]);
   const emulators = await startEmulators(options);
   Object.assign(process.env, EMULATOR_ENVIRONMENT);
   process.env.FIREBASE_EMULATOR_HUB = `${LOOPBACK_HOST}:${DEV_PORTS.hub}`;
@@ -27,6 +30,6 @@ export async function startServices(options: EmulatorOptions): Promise<ChildProc
 /** Starts the services on the loopback interface, unless `REUSE_SERVICES` is set. */
 export async function ensureServices(): Promise<'started' | 'reused'> {
   if (process.env.REUSE_SERVICES) return 'reused';
-  forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST }));
+  forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST, isWatching: false }));
   return 'started';
 }

@@ -10,7 +10,7 @@ import {
   waitForScreen,
   type CatalogScreen,
 } from '@/test/screens/screenCatalog';
-import { expect, test } from '@/test/support/browser';
+import { expect, testWithFunctions as test } from '@/test/support/browser';
 import { PHONE_VIEWPORT, SMALL_PHONE_VIEWPORT } from '@/test/support/browser/config';
 
 const TIMEOUT_PER_SCREEN_MS = 20_000;

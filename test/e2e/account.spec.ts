@@ -1,6 +1,11 @@
 import type { Page } from '@playwright/test';
 
-import { expect, readDocument, submitSignInForm, test } from '@/test/support/browser';
+import {
+  expect,
+  readDocument,
+  submitSignInForm,
+  testWithFunctions as test,
+} from '@/test/support/browser';
 import { fillAnnouncement, FIRE_DRILL } from '@/test/support/browser/announcementSteps';
 import { removeNonAdminMembers, selectSuccessor } from '@/test/support/browser/memberSteps';
 

@@ -4,7 +4,7 @@ import {
   readDocument,
   readInbox,
   startTapCounter,
-  test,
+  testWithFunctions as test,
   updateDocument,
 } from '@/test/support/browser';
 import {

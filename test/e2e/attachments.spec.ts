@@ -11,6 +11,7 @@ import {
   queryDocuments,
   reconnectServer,
   test,
+  testWithFunctions,
 } from '@/test/support/browser';
 import { getRecordsPath } from '@/test/support/browser/recordSteps';
 
@@ -96,29 +97,29 @@ test('a document added offline survives a restart and uploads', async ({
   await expect.poll(() => listChunks(sampleSchool)).toHaveLength(1);
 });
 
-test('deleting a record erases it from the server and from other devices', async ({
-  sampleSchool,
-  openApp,
-}) => {
-  const { teacher, coTeacher } = sampleSchool.accounts;
-  const page = await openApp(teacher, getRecordsPath(sampleSchool));
-  await startRecord(page);
-  await attachFile(page, 'Document', WEB_PAGE);
-  await saveRecord(page);
-  const otherPage = await openApp(coTeacher, getRecordsPath(sampleSchool));
-  const readOtherStorage = () => otherPage.evaluate(() => JSON.stringify(localStorage));
-  await downloadFile(otherPage.getByRole('button', { name: WEB_PAGE.name }));
-  await expect.poll(readOtherStorage).toContain('Typed text');
-  expect(await countStoredFiles(otherPage, coTeacher.userId)).toBe(1);
+testWithFunctions(
+  'deleting a record erases it from the server and from other devices',
+  async ({ sampleSchool, openApp }) => {
+    const { teacher, coTeacher } = sampleSchool.accounts;
+    const page = await openApp(teacher, getRecordsPath(sampleSchool));
+    await startRecord(page);
+    await attachFile(page, 'Document', WEB_PAGE);
+    await saveRecord(page);
+    const otherPage = await openApp(coTeacher, getRecordsPath(sampleSchool));
+    const readOtherStorage = () => otherPage.evaluate(() => JSON.stringify(localStorage));
+    await downloadFile(otherPage.getByRole('button', { name: WEB_PAGE.name }));
+    await expect.poll(readOtherStorage).toContain('Typed text');
+    expect(await countStoredFiles(otherPage, coTeacher.userId)).toBe(1);
 
-  await page.getByRole('button', { name: 'Actions for the record' }).first().tap();
-  await page.getByRole('button', { name: 'Delete record' }).tap();
-  await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+    await page.getByRole('button', { name: 'Actions for the record' }).first().tap();
+    await page.getByRole('button', { name: 'Delete record' }).tap();
+    await page.getByRole('button', { name: 'Delete', exact: true }).tap();
 
-  await expect.poll(readOtherStorage).not.toContain('Typed text');
-  await expect.poll(() => countStoredFiles(otherPage, coTeacher.userId)).toBe(0);
-  await expect.poll(() => listChunks(sampleSchool)).toEqual([]);
-  expect(
-    await queryDocuments('records', { schoolId: sampleSchool.schoolId, text: 'Typed text' }),
-  ).toEqual([]);
-});
+    await expect.poll(readOtherStorage).not.toContain('Typed text');
+    await expect.poll(() => countStoredFiles(otherPage, coTeacher.userId)).toBe(0);
+    await expect.poll(() => listChunks(sampleSchool)).toEqual([]);
+    expect(
+      await queryDocuments('records', { schoolId: sampleSchool.schoolId, text: 'Typed text' }),
+    ).toEqual([]);
+  },
+);

@@ -9,7 +9,7 @@ import {
   readDocument,
   submitCreateAccountForm,
   submitJoinForm,
-  test,
+  testWithFunctions as test,
 } from '@/test/support/browser';
 import {
   fillPeriodTimes,

@@ -10,7 +10,7 @@ import {
   readInbox,
   reconnectServer,
   submitJoinForm,
-  test,
+  testWithFunctions as test,
 } from '@/test/support/browser';
 import {
   expireSubscription,

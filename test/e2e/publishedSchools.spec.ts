@@ -9,6 +9,7 @@ import {
   getSchoolInstant,
   queryDocuments,
   test,
+  testWithFunctions,
 } from '@/test/support/browser';
 import {
   addBellSchedule,
@@ -66,75 +67,75 @@ function selectWeekday(page: Page, name: string) {
   return page.getByRole('tab', { name }).tap();
 }
 
-test('Griffiths’ bells on Bayless’s calendar give the published times on Today', async ({
-  emptySchool,
-  openApp,
-}) => {
-  const now = getSchoolInstant('07:00', '2024-10-15');
-  const page = await openApp(emptySchool.accounts.admin, '/today', { now });
+testWithFunctions(
+  'Griffiths’ bells on Bayless’s calendar give the published times on Today',
+  async ({ emptySchool, openApp }) => {
+    const now = getSchoolInstant('07:00', '2024-10-15');
+    const page = await openApp(emptySchool.accounts.admin, '/today', { now });
 
-  await test.step('start the semester from the checklist', async () => {
-    await page.getByRole('button', { name: 'Start a semester' }).tap();
-    await submitSemesterForm(page, BAYLESS_SEMESTER);
-    await page.getByRole('button', { name: 'Make active' }).tap();
-    await expect(page.getByText('Active', { exact: true })).toBeVisible();
-  });
+    await test.step('start the semester from the checklist', async () => {
+      await page.getByRole('button', { name: 'Start a semester' }).tap();
+      await submitSemesterForm(page, BAYLESS_SEMESTER);
+      await page.getByRole('button', { name: 'Make active' }).tap();
+      await expect(page.getByText('Active', { exact: true })).toBeVisible();
+    });
 
-  await test.step('enter the bells', async () => {
-    await page.getByRole('button', { name: /^Period times/ }).tap();
-    await generateDefaultPeriods(page);
-    await fillPeriodTimes(page, GRIFFITHS_SCHOOL.periodTimes);
-    for (const schedule of GRIFFITHS_SCHOOL.bellSchedules) await addBellSchedule(page, schedule);
-    await savePeriodTimes(page);
-  });
+    await test.step('enter the bells', async () => {
+      await page.getByRole('button', { name: /^Period times/ }).tap();
+      await generateDefaultPeriods(page);
+      await fillPeriodTimes(page, GRIFFITHS_SCHOOL.periodTimes);
+      for (const schedule of GRIFFITHS_SCHOOL.bellSchedules) await addBellSchedule(page, schedule);
+      await savePeriodTimes(page);
+    });
 
-  await test.step('enter the calendar', async () => {
-    await assignSchedule(page, 'Thursday, October 17', 'Minimum day');
-    for (const daysOff of BAYLESS_CALENDAR.calendarDays) await markDaysOff(page, daysOff);
-    await expect(page.getByText('82 school days')).toBeVisible();
-  });
+    await test.step('enter the calendar', async () => {
+      await assignSchedule(page, 'Thursday, October 17', 'Minimum day');
+      for (const daysOff of BAYLESS_CALENDAR.calendarDays) await markDaysOff(page, daysOff);
+      await expect(page.getByText('82 school days')).toBeVisible();
+    });
 
-  await writeGradeClasses(emptySchool, [6, 7, 8]);
-  const teacherPage = await openApp(emptySchool.accounts.teacher, '/today', { now });
+    await writeGradeClasses(emptySchool, [6, 7, 8]);
+    const teacherPage = await openApp(emptySchool.accounts.teacher, '/today', { now });
 
-  await test.step('a regular day', async () => {
-    await expectLessonTimes(
-      teacherPage,
-      [6, 7],
-      '7:55-8:49 8:53-9:55 10:15-11:09 11:13-12:07 12:41-1:35 1:44-2:38',
-    );
-    await expectLessonTimes(
-      teacherPage,
-      [8],
-      '7:55-8:49 8:53-9:55 10:15-11:09 11:43-12:37 12:41-1:35 1:44-2:38',
-    );
-  });
+    await test.step('a regular day', async () => {
+      await expectLessonTimes(
+        teacherPage,
+        [6, 7],
+        '7:55-8:49 8:53-9:55 10:15-11:09 11:13-12:07 12:41-1:35 1:44-2:38',
+      );
+      await expectLessonTimes(
+        teacherPage,
+        [8],
+        '7:55-8:49 8:53-9:55 10:15-11:09 11:43-12:37 12:41-1:35 1:44-2:38',
+      );
+    });
 
-  await test.step('a Wednesday', async () => {
-    await selectWeekday(teacherPage, 'Wed');
-    await expectLessonTimes(
-      teacherPage,
-      [6, 7, 8],
-      '7:55-8:32 8:36-9:21 9:41-10:18 10:22-10:59 11:03-11:40 12:14-12:51',
-    );
-  });
+    await test.step('a Wednesday', async () => {
+      await selectWeekday(teacherPage, 'Wed');
+      await expectLessonTimes(
+        teacherPage,
+        [6, 7, 8],
+        '7:55-8:32 8:36-9:21 9:41-10:18 10:22-10:59 11:03-11:40 12:14-12:51',
+      );
+    });
 
-  await test.step('a minimum day', async () => {
-    await selectWeekday(teacherPage, 'Thu');
-    await expect(teacherPage.getByText('Thursday · Minimum day bells')).toBeVisible();
-    await expectLessonTimes(
-      teacherPage,
-      [6, 7, 8],
-      '7:55-8:33 8:37-9:21 9:25-10:03 10:22-11:00 11:04-11:42 11:46-12:24',
-    );
-  });
+    await test.step('a minimum day', async () => {
+      await selectWeekday(teacherPage, 'Thu');
+      await expect(teacherPage.getByText('Thursday · Minimum day bells')).toBeVisible();
+      await expectLessonTimes(
+        teacherPage,
+        [6, 7, 8],
+        '7:55-8:33 8:37-9:21 9:25-10:03 10:22-11:00 11:04-11:42 11:46-12:24',
+      );
+    });
 
-  await test.step('a day off', async () => {
-    await selectWeekday(teacherPage, 'Fri');
-    await expect(teacherPage.getByText('No school on this day.')).toBeVisible();
-    await expect(teacherPage.getByRole('button', { name: 'Level' })).toHaveCount(0);
-  });
-});
+    await test.step('a day off', async () => {
+      await selectWeekday(teacherPage, 'Fri');
+      await expect(teacherPage.getByText('No school on this day.')).toBeVisible();
+      await expect(teacherPage.getByRole('button', { name: 'Level' })).toHaveCount(0);
+    });
+  },
+);
 
 test('the Korean school’s bells give each grade its times on Today', async ({
   seedSchool,

@@ -5,6 +5,7 @@ import {
   readDocument,
   startTapCounter,
   test,
+  testWithFunctions,
   TODAY,
 } from '@/test/support/browser';
 import {
@@ -50,42 +51,45 @@ test('a day off counts its lesson plans and reaches a teacher’s open Today', a
   await expect(teacherPage.getByText('Snow day', { exact: true })).toBeVisible();
 });
 
-test('the next semester starts from Today with a copy of the bells', async ({
-  sampleSchool,
-  openApp,
-}) => {
-  const { schoolId } = sampleSchool;
-  const now = getSchoolInstant('09:00', '2026-12-22');
-  const page = await openApp(sampleSchool.accounts.admin, '/today', { now });
-  await expect(page.getByText('Fall semester ended Friday, December 18')).toBeVisible();
-  await page.getByRole('button', { name: 'Start next' }).tap();
-  await submitSemesterForm(page, SPRING_SEMESTER);
-  await page.getByRole('button', { name: 'Make active' }).tap();
-  const dialog = page.getByRole('dialog', { name: 'Switch to Spring?' });
-  await expect(dialog).toContainText('They’ll have no lessons until it starts on Jan 5, 2027.');
-  await dialog.getByRole('button', { name: 'Make active' }).tap();
-  await expect(page.getByText('Spring is now active')).toBeVisible();
+testWithFunctions(
+  'the next semester starts from Today with a copy of the bells',
+  async ({ sampleSchool, openApp }) => {
+    const { schoolId } = sampleSchool;
+    const now = getSchoolInstant('09:00', '2026-12-22');
+    const page = await openApp(sampleSchool.accounts.admin, '/today', { now });
+    await expect(page.getByText('Fall semester ended Friday, December 18')).toBeVisible();
+    await page.getByRole('button', { name: 'Start next' }).tap();
+    await submitSemesterForm(page, SPRING_SEMESTER);
+    await page.getByRole('button', { name: 'Make active' }).tap();
+    const dialog = page.getByRole('dialog', { name: 'Switch to Spring?' });
+    await expect(dialog).toContainText('They’ll have no lessons until it starts on Jan 5, 2027.');
+    await dialog.getByRole('button', { name: 'Make active' }).tap();
+    await expect(page.getByText('Spring is now active')).toBeVisible();
 
-  const activeSemesters = await queryDocuments('semesters', { schoolId, active: true });
-  expect(activeSemesters).toMatchObject([SPRING_SEMESTER]);
-  const semesterId = activeSemesters[0]?.id;
-  expect(await queryDocuments('periodTimes', { semesterId })).toHaveLength(6);
-  expect(await queryDocuments('bellSchedules', { semesterId })).toHaveLength(2);
-  await page.goto('/today');
-  await expect(page.getByText('Spring starts Tuesday, January 5')).toBeVisible();
-});
+    const activeSemesters = await queryDocuments('semesters', { schoolId, active: true });
+    expect(activeSemesters).toMatchObject([SPRING_SEMESTER]);
+    const semesterId = activeSemesters[0]?.id;
+    expect(await queryDocuments('periodTimes', { semesterId })).toHaveLength(6);
+    expect(await queryDocuments('bellSchedules', { semesterId })).toHaveLength(2);
+    await page.goto('/today');
+    await expect(page.getByText('Spring starts Tuesday, January 5')).toBeVisible();
+  },
+);
 
-test('a semester without timetables can be deleted', async ({ emptySchool, openApp }) => {
-  const page = await openApp(emptySchool.accounts.admin, '/semester-editor');
-  await submitSemesterForm(page, SPRING_SEMESTER);
-  await page.getByRole('button', { name: 'Edit semester' }).tap();
-  await page.getByRole('button', { name: 'Delete semester' }).tap();
-  await page.getByRole('button', { name: 'Delete', exact: true }).tap();
+testWithFunctions(
+  'a semester without timetables can be deleted',
+  async ({ emptySchool, openApp }) => {
+    const page = await openApp(emptySchool.accounts.admin, '/semester-editor');
+    await submitSemesterForm(page, SPRING_SEMESTER);
+    await page.getByRole('button', { name: 'Edit semester' }).tap();
+    await page.getByRole('button', { name: 'Delete semester' }).tap();
+    await page.getByRole('button', { name: 'Delete', exact: true }).tap();
 
-  await expect(page.getByRole('heading', { name: 'Semesters' })).toBeVisible();
-  await expect(page.getByText('No semesters yet')).toBeVisible();
-  expect(await queryDocuments('semesters', { schoolId: emptySchool.schoolId })).toEqual([]);
-});
+    await expect(page.getByRole('heading', { name: 'Semesters' })).toBeVisible();
+    await expect(page.getByText('No semesters yet')).toBeVisible();
+    expect(await queryDocuments('semesters', { schoolId: emptySchool.schoolId })).toEqual([]);
+  },
+);
 
 test('a date error clears when the other date resolves it', async ({ emptySchool, openApp }) => {
   const page = await openApp(emptySchool.accounts.admin, '/semester-editor');

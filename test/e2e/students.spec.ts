@@ -1,4 +1,10 @@
-import { expect, queryDocuments, readDocument, test } from '@/test/support/browser';
+import {
+  expect,
+  queryDocuments,
+  readDocument,
+  test,
+  testWithFunctions,
+} from '@/test/support/browser';
 
 async function selectMenuAction(page, name: string) {
   await page.getByRole('button', { name: 'More actions' }).tap();
@@ -41,19 +47,22 @@ test('"Save and add another" keeps the grade and class', async ({ sampleSchool, 
     .toHaveLength(2);
 });
 
-test('an archived student leaves Today until restored', async ({ sampleSchool, openApp }) => {
-  const studentId = sampleSchool.studentIds.ava;
-  const page = await openApp(sampleSchool.accounts.teacher, `/students/${studentId}`);
-  const todayPage = await openApp(sampleSchool.accounts.teacher, '/today');
-  await expect(todayPage.getByText('Ava').first()).toBeVisible();
+testWithFunctions(
+  'an archived student leaves Today until restored',
+  async ({ sampleSchool, openApp }) => {
+    const studentId = sampleSchool.studentIds.ava;
+    const page = await openApp(sampleSchool.accounts.teacher, `/students/${studentId}`);
+    const todayPage = await openApp(sampleSchool.accounts.teacher, '/today');
+    await expect(todayPage.getByText('Ava').first()).toBeVisible();
 
-  await selectMenuAction(page, 'Archive student');
-  await page.getByRole('button', { name: 'Archive', exact: true }).tap();
-  await expect(todayPage.getByText('Ava')).toHaveCount(0);
+    await selectMenuAction(page, 'Archive student');
+    await page.getByRole('button', { name: 'Archive', exact: true }).tap();
+    await expect(todayPage.getByText('Ava')).toHaveCount(0);
 
-  await page.getByRole('button', { name: 'Restore' }).tap();
-  await expect(todayPage.getByText('Ava').first()).toBeVisible();
-});
+    await page.getByRole('button', { name: 'Restore' }).tap();
+    await expect(todayPage.getByText('Ava').first()).toBeVisible();
+  },
+);
 
 test('the owner names a co-teacher', async ({ sampleSchool, openApp }) => {
   const { accounts, studentIds } = sampleSchool;
@@ -68,18 +77,21 @@ test('the owner names a co-teacher', async ({ sampleSchool, openApp }) => {
     .toMatchObject({ coTeacherIds: [accounts.coTeacher.userId] });
 });
 
-test("an administrator hands over another teacher's student", async ({ sampleSchool, openApp }) => {
-  const { accounts, studentIds } = sampleSchool;
-  const page = await openApp(accounts.admin, `/students/${studentIds.owen}`);
-  await selectMenuAction(page, 'Teachers');
-  await page.getByRole('button', { name: 'Main teacher' }).tap();
-  await page.getByRole('radio', { name: 'Marcus Reed' }).tap();
-  await page.getByRole('button', { name: 'Save teachers' }).tap();
-  await page.getByRole('button', { name: 'Hand over' }).tap();
-  await expect
-    .poll(() => readDocument('students', studentIds.owen))
-    .toMatchObject({ ownerTeacherId: accounts.coTeacher.userId });
-});
+testWithFunctions(
+  "an administrator hands over another teacher's student",
+  async ({ sampleSchool, openApp }) => {
+    const { accounts, studentIds } = sampleSchool;
+    const page = await openApp(accounts.admin, `/students/${studentIds.owen}`);
+    await selectMenuAction(page, 'Teachers');
+    await page.getByRole('button', { name: 'Main teacher' }).tap();
+    await page.getByRole('radio', { name: 'Marcus Reed' }).tap();
+    await page.getByRole('button', { name: 'Save teachers' }).tap();
+    await page.getByRole('button', { name: 'Hand over' }).tap();
+    await expect
+      .poll(() => readDocument('students', studentIds.owen))
+      .toMatchObject({ ownerTeacherId: accounts.coTeacher.userId });
+  },
+);
 
 test('support staff get the timetable from a link to the records', async ({
   sampleSchool,

@@ -10,6 +10,7 @@ import {
   readDocument,
   reconnectServer,
   test,
+  testWithFunctions,
   updateDocument,
 } from '@/test/support/browser';
 import {
@@ -192,17 +193,20 @@ test('a teacher copies all their timetables into the next semester in one step',
     .toEqual(new Set([sunflower, class31, class32, mina, owen, theo, ava, jose]));
 });
 
-test('a class can be deleted only once it has no students', async ({ sampleSchool, openApp }) => {
-  const { classIds, studentIds } = sampleSchool;
-  const page = await openApp(sampleSchool.accounts.teacher, '/timetables');
-  await getButton(page, 'Edit class 3-2').tap();
-  await expect(page.getByText('A class can be deleted once it has no students.')).toBeVisible();
+testWithFunctions(
+  'a class can be deleted only once it has no students',
+  async ({ sampleSchool, openApp }) => {
+    const { classIds, studentIds } = sampleSchool;
+    const page = await openApp(sampleSchool.accounts.teacher, '/timetables');
+    await getButton(page, 'Edit class 3-2').tap();
+    await expect(page.getByText('A class can be deleted once it has no students.')).toBeVisible();
 
-  for (const studentId of [studentIds.theo, studentIds.ava])
-    await updateDocument('students', studentId, { inclusiveClassId: null });
-  await getButton(page, 'Delete class').tap();
-  await getButton(page, 'Delete').tap();
+    for (const studentId of [studentIds.theo, studentIds.ava])
+      await updateDocument('students', studentId, { inclusiveClassId: null });
+    await getButton(page, 'Delete class').tap();
+    await getButton(page, 'Delete').tap();
 
-  await expect(page.getByText('Class deleted')).toBeVisible();
-  expect(await readDocument('schoolClasses', classIds.class32)).toBeNull();
-});
+    await expect(page.getByText('Class deleted')).toBeVisible();
+    expect(await readDocument('schoolClasses', classIds.class32)).toBeNull();
+  },
+);

@@ -1,4 +1,4 @@
-import { test } from '@/test/support/browser';
+import { testWithFunctions as test } from '@/test/support/browser';
 import { DESKTOP_VIEWPORT } from '@/test/support/browser/config';
 
 import {

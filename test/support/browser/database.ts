@@ -1,17 +1,13 @@
-import { getFirestore } from 'firebase-admin/firestore';
 import moment from 'moment';
 import { randomBytes } from 'node:crypto';
 
 import { decodeSnapshot, encodeFields } from '@/backend/src/database/encoding';
 import { mintSubscriptionCode, type SubscriptionTerms } from '@/backend/src/subscriptionCodes';
-import { getAdminApp } from '@/dev/seed/adminApp';
+import { getAdminFirestore } from '@/dev/seed/adminApp';
 import type { SeededSchool } from '@/dev/seed/types';
 import type { CollectionName, Collections } from '@/types/collections';
 
 import { SCHOOL_TIME_ZONE, TODAY } from './clock';
-
-/** The Admin SDK's Firestore, which bypasses the rules. */
-export const firestore = getFirestore(getAdminApp());
 
 export function createUniqueId(): string {
   return `t${randomBytes(5).toString('hex')}`;
@@ -23,6 +19,7 @@ export function createSeedOptions() {
 }
 
 export async function deleteSeededDocuments({ data }: SeededSchool) {
+  const firestore = getAdminFirestore();
   const batch = firestore.batch();
   for (const [name, documents] of Object.entries(data)) {
     for (const { id } of documents) batch.delete(firestore.collection(name).doc(id));
@@ -32,7 +29,7 @@ export async function deleteSeededDocuments({ data }: SeededSchool) {
 
 /** Returns null for a missing document and for a tombstone. */
 export async function readDocument<Name extends CollectionName>(name: Name, id: string) {
-  return decodeSnapshot<Name>(await firestore.collection(name).doc(id).get());
+  return decodeSnapshot<Name>(await getAdminFirestore().collection(name).doc(id).get());
 }
 
 /** Returns the live documents whose fields equal those of `filter`. */
@@ -40,7 +37,7 @@ export async function queryDocuments<Name extends CollectionName>(
   name: Name,
   filter: Partial<Collections[Name]>,
 ) {
-  let query: FirebaseFirestore.Query = firestore.collection(name);
+  let query: FirebaseFirestore.Query = getAdminFirestore().collection(name);
   for (const [field, value] of Object.entries(filter)) query = query.where(field, '==', value);
   const { docs } = await query.get();
   return docs.flatMap((snapshot) => decodeSnapshot<Name>(snapshot) ?? []);
@@ -52,12 +49,12 @@ export async function updateDocument<Name extends CollectionName>(
   id: string,
   fields: Partial<Collections[Name]>,
 ) {
-  await firestore.collection(name).doc(id).update(encodeFields(fields));
+  await getAdminFirestore().collection(name).doc(id).update(encodeFields(fields));
 }
 
 export function createSubscriptionCode(terms: Partial<SubscriptionTerms> = {}): Promise<string> {
   const endsAt = moment().add(1, 'year').valueOf();
-  return mintSubscriptionCode(firestore, {
+  return mintSubscriptionCode(getAdminFirestore(), {
     schoolName: 'Birch School',
     seatLimit: 10,
     endsAt,

@@ -13,15 +13,18 @@ import {
   type EmptySchool,
   type SampleSchool,
 } from '@/dev/seed';
+import { selectFirestoreProject } from '@/dev/seed/adminApp';
 import type { SeededSchool } from '@/dev/seed/types';
 import { writeSchool } from '@/dev/seed/writeSchool';
 import { WEB_EXPORT_DIRECTORY } from '@/dev/services/paths';
+import { DEV_PROJECT_ID } from '@/dev/settings';
 
-import { createAuthStorageEntry, type Credentials } from './authState';
+import { signInOnFirstLoad, type Credentials } from './authState';
 import { DEFAULT_NOW } from './clock';
 import { createSeedOptions, deleteSeededDocuments } from './database';
 import { closeProxiedContext, createProxiedContext } from './network';
 import { startServer } from './servers';
+import { acquireWorkerProjectId } from './workerProject';
 
 interface DeviceOptions extends BrowserContextOptions {
   /** The instant at which the browser's clock starts. */
@@ -29,7 +32,9 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 interface TestFixtures {
-  /** Writes a school, and deletes it after the test. */
+  /** The Firestore project of the test's pages and Admin SDK helpers. */
+  projectId: string;
+  adminProjectSelection: void;
   seedSchool: <School extends SeededSchool>(school: School) => Promise<School>;
   sampleSchool: SampleSchool;
   /** Members only: no semester, classes or students. */
@@ -52,20 +57,19 @@ export const test = baseTest.extend<TestFixtures, { appOrigin: string }>({
     { scope: 'worker' },
   ],
 
-  // The emulator runs every listener over its whole collection on each commit, so leftover schools
-  // slow later tests. `auto` makes this the last fixture to be torn down, after the pages close.
-  seedSchool: [
-    async ({}, provide) => {
-      const schools: SeededSchool[] = [];
-      await provide(async (school) => {
-        schools.push(school);
-        await writeSchool(school);
-        return school;
-      });
-      await Promise.all(schools.map(deleteSeededDocuments));
-    },
+  projectId: async ({}, provide) => provide(acquireWorkerProjectId()),
+
+  adminProjectSelection: [
+    async ({ projectId }, provide) => provide(selectFirestoreProject(projectId)),
     { auto: true },
   ],
+
+  seedSchool: async ({}, provide) => {
+    await provide(async (school) => {
+      await writeSchool(school);
+      return school;
+    });
+  },
 
   sampleSchool: async ({ seedSchool }, provide) => {
     await provide(await seedSchool(buildSampleSchool(createSeedOptions())));
@@ -81,19 +85,17 @@ export const test = baseTest.extend<TestFixtures, { appOrigin: string }>({
     await provide((page, now) => page.clock.install({ time: now }));
   },
 
-  createPage: async ({ browser, appOrigin, configurePage }, provide) => {
+  createPage: async ({ browser, appOrigin, projectId, configurePage }, provide) => {
     const contexts: BrowserContext[] = [];
     const pageErrors: Error[] = [];
 
     await provide(async (account, { now = DEFAULT_NOW, ...contextOptions } = {}) => {
-      const localStorage = account ? [await createAuthStorageEntry(account)] : [];
-      const context = await createProxiedContext(browser, appOrigin, {
-        storageState: { cookies: [], origins: [{ origin: appOrigin, localStorage }] },
-        ...contextOptions,
-      });
+      const context = await createProxiedContext(browser, appOrigin, contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => pageErrors.push(webError.error()));
+      await context.addInitScript((id) => (globalThis.testProjectId = id), projectId);
       const page = await context.newPage();
+      if (account) await signInOnFirstLoad(page, account);
       await configurePage(page, now);
       return page;
     });
@@ -109,4 +111,22 @@ export const test = baseTest.extend<TestFixtures, { appOrigin: string }>({
       return page;
     });
   },
+});
+
+/** For tests that need callables or triggers. They share the Functions emulator's only project. */
+export const testWithFunctions = test.extend({
+  projectId: DEV_PROJECT_ID,
+
+  // Leftover schools would slow the project's later tests.
+  seedSchool: async ({ seedSchool }, provide) => {
+    const schools: SeededSchool[] = [];
+    await provide((school) => {
+      schools.push(school);
+      return seedSchool(school);
+    });
+    await Promise.all(schools.map(deleteSeededDocuments));
+  },
+
+  // The dependency on `seedSchool` closes the pages before their documents are deleted.
+  createPage: async ({ createPage, seedSchool: _seedSchool }, provide) => provide(createPage),
 });

@@ -6,7 +6,7 @@ export * from './attachments';
 export * from './authSteps';
 export * from './clock';
 export * from './database';
-export { test } from './fixtures';
+export { test, testWithFunctions } from './fixtures';
 export {
   closeProxiedContext,
   disconnectNetwork,

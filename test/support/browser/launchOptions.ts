@@ -8,6 +8,8 @@ const DISABLED_FEATURES = [
   // Each context otherwise loads the address bar's two popups, for about a second of CPU time.
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
+  // Each context otherwise starts a second renderer process that it never uses.
+  'SpareRendererForSitePerProcess',
   // The switch replaces Playwright's own, so these repeat the entries that the tests rely on.
   'AimEnabled',
   'AvoidUnnecessaryBeforeUnloadCheckSync',
