@@ -90,3 +90,19 @@ test("a teacher's day lists their student in each of the student's lessons", () 
     }),
   );
 });
+
+test('replaceTimetableSlots gives the same day as a schedule built from the resulting slots', () => {
+  const { timetableId } = buildStudentSlot(mina.id);
+  assertProperty(
+    fc.property(slotsArbitrary, slotsArbitrary, (storedSlots, otherSlots) => {
+      const draftSlots = otherSlots.filter((slot) => slot.timetableId === timetableId);
+      const retainedSlots = storedSlots.filter((slot) => slot.timetableId !== timetableId);
+      const storedSchedule = buildRosterSchedule({ slots: storedSlots });
+      const preview = storedSchedule.replaceTimetableSlots(timetableId, draftSlots);
+      const expectedSchedule = buildRosterSchedule({ slots: [...retainedSlots, ...draftSlots] });
+      expect(getUserDay(preview, teacher, MONDAY)).toEqual(
+        getUserDay(expectedSchedule, teacher, MONDAY),
+      );
+    }),
+  );
+});
