@@ -1,8 +1,7 @@
-import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
@@ -21,10 +20,7 @@ interface OptionRowProps {
   onPress: () => void;
 }
 
-const INDICATORS = {
-  radio: { selected: CircleCheck, unselected: Circle },
-  checkbox: { selected: SquareCheck, unselected: Square },
-};
+const SELECTED_ICONS = { radio: CircleCheck, checkbox: SquareCheck };
 
 export function OptionRow({
   role,
@@ -36,7 +32,6 @@ export function OptionRow({
 }: OptionRowProps): ReactElement {
   const styles = useStyles();
   const handlePress = usePressHandler(onPress);
-  const indicators = INDICATORS[role];
   return (
     <Touchable
       role={role}
@@ -45,11 +40,11 @@ export function OptionRow({
       onPress={handlePress}
       style={[styles.row, isSelected && styles.selected]}
     >
-      <Icon
-        icon={isSelected ? indicators.selected : indicators.unselected}
-        color={isSelected ? 'primary' : 'caption'}
-        size={22}
-      />
+      {isSelected ? (
+        <Icon icon={SELECTED_ICONS[role]} color="primary" size={22} />
+      ) : (
+        <View style={[styles.outline, styles[role]]} />
+      )}
       <Column flex gap={0}>
         <AppText variant="strong">{label}</AppText>
         {description ? <AppText variant="caption">{description}</AppText> : null}
@@ -69,4 +64,8 @@ const useStyles = createStyles(({ colors }) => ({
     outlineOffset: -2,
   },
   selected: { backgroundColor: colors.primaryTint },
+  // The icons' outlines, as views: a long list mounts these faster than SVG.
+  outline: { borderWidth: 2, borderColor: colors.caption },
+  radio: { width: 20, height: 20, margin: 1, borderRadius: 10 },
+  checkbox: { width: 18, height: 18, margin: 2, borderRadius: 3 },
 }));
