@@ -7,6 +7,7 @@ import { MissingGoalScreen } from '@/components/goals/MissingGoalScreen';
 import { Card } from '@/components/ui/Card';
 import { Screen } from '@/components/ui/Screen';
 import { useDocument } from '@/hooks/data/useDocuments';
+import { useHasSchoolLoaded } from '@/hooks/data/useHasSchoolLoaded';
 import { useGoalActions } from '@/hooks/goals/useGoalActions';
 import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import { useGoalScopes } from '@/hooks/goals/useGoalStandings';
@@ -25,7 +26,9 @@ export function GoalEditorScreen(): ReactElement {
   const student = useDocument('students', goalId ? goal?.studentId : studentId);
   const title = translate(goalId ? 'goals.editGoal' : 'goals.newGoal');
 
-  if (!student)
+  // The form reads its default target date from the semesters once, on mount.
+  const hasSchoolLoaded = useHasSchoolLoaded();
+  if (!student || !hasSchoolLoaded)
     return (
       <MissingGoalScreen
         title={title}

@@ -17,6 +17,7 @@ import { Screen } from '@/components/ui/Screen';
 import { SectionLabel } from '@/components/ui/SectionLabel';
 import { SPACING } from '@/constants/theme';
 import { useDocument } from '@/hooks/data/useDocuments';
+import { useHasSchoolLoaded } from '@/hooks/data/useHasSchoolLoaded';
 import { useRouteParams } from '@/hooks/navigation/useRouteParams';
 import { usePrint } from '@/hooks/printing/usePrint';
 import { useProgressReport } from '@/hooks/reports/useProgressReport';
@@ -28,7 +29,9 @@ import type { Student } from '@/types/roster';
 export function ProgressReportScreen(): ReactElement {
   const { studentId } = useRouteParams<'ProgressReport'>();
   const student = useDocument('students', studentId);
-  if (!student)
+  // The form reads its default date range from the semesters once, on mount.
+  const hasSchoolLoaded = useHasSchoolLoaded();
+  if (!student || !hasSchoolLoaded)
     return (
       <MissingGoalScreen
         title={translate('reports.title')}
