@@ -106,6 +106,8 @@ test.describe('when a teacher becomes support staff', () => {
   test('a queued edit moves to "Not saved"', async ({ sampleSchool, queuePage }) => {
     await updateTeacher(sampleSchool, { role: 'staff' });
     await reconnectServer(queuePage);
+    // The refusal can precede the role change, which resets the navigation to Today.
+    await expect(queuePage.getByText('Your account isn’t linked yet')).toBeVisible();
 
     await expectTextUnderNotSaved(queuePage);
     expect(await queryRecords(sampleSchool, TYPED_TEXT)).toEqual([]);
