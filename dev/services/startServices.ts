@@ -28,8 +28,7 @@ export async function startServices({
 }
 
 /** Starts the services on the loopback interface, unless `REUSE_SERVICES` is set. */
-export async function ensureServices(): Promise<'started' | 'reused'> {
-  if (process.env.REUSE_SERVICES) return 'reused';
+export async function ensureServices(): Promise<void> {
+  if (process.env.REUSE_SERVICES) return;
   forwardEmulatorOutput(await startServices({ host: LOOPBACK_HOST, isWatching: false }));
-  return 'started';
 }
