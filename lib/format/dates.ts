@@ -1,14 +1,10 @@
-import { memoize } from 'es-toolkit/function/memoize';
-
-import { type DateRange, addDays, getDaysBetween } from '@/lib/time/dates';
+import { type DateRange, getDaysBetween } from '@/lib/time/dates';
 import { translate } from '@/locales/translate';
 import type { IsoDate, Weekday } from '@/types/primitives';
 
 import { type FormatName, formatTimestamp } from './formatters';
 
 export type DateFormat = Exclude<FormatName, 'time'>;
-
-const REFERENCE_SUNDAY: IsoDate = '2023-01-01';
 
 export function formatDate(date: IsoDate, format: DateFormat = 'short'): string {
   return formatTimestamp([`${date}T00:00`, format]);
@@ -34,16 +30,7 @@ export function formatRelativeDate(date: IsoDate, today: IsoDate, format?: DateF
   return formatDate(date, format);
 }
 
-function createWeekdayFormatter(format: DateFormat): (weekday: Weekday) => string {
-  return memoize((weekday: Weekday) => formatDate(addDays(REFERENCE_SUNDAY, weekday), format));
-}
-
-// Memoized, because each cell of a week grid names its weekday.
-const WEEKDAY_FORMATTERS = {
-  short: createWeekdayFormatter('weekdayShort'),
-  long: createWeekdayFormatter('weekdayLong'),
-};
-
 export function formatWeekday(weekday: Weekday, length: 'short' | 'long' = 'long'): string {
-  return WEEKDAY_FORMATTERS[length](weekday);
+  // January 2024 starts on a Monday, so its day numbers equal the weekday numbers.
+  return formatDate(`2024-01-0${weekday}`, length === 'short' ? 'weekdayShort' : 'weekdayLong');
 }
