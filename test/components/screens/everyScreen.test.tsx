@@ -1,3 +1,5 @@
+import './mockAppModules';
+
 import { findFocusedRoute } from '@react-navigation/native';
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 
@@ -16,9 +18,6 @@ import {
 } from './renderApp';
 import { SCREEN_CASES, TEACHER_TAB_CASES } from './screenCases';
 
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
-jest.mock('expo-linking', () => ({ createURL: () => 'stepbell://', getLinkingURL: () => null }));
-jest.mock('@/services/firebase/app', () => ({ getFirebaseFunctions: jest.fn() }));
 // getServerFeatures is the only callable that a screen invokes on mount.
 jest.mock('@/services/firebase/callables', () => ({
   callFunction: async () => ({ hasEmail: true }),

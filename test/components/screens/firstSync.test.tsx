@@ -1,3 +1,5 @@
+import './mockAppModules';
+
 import { act, cleanup, screen } from '@testing-library/react-native';
 import { delay } from 'es-toolkit/promise';
 
@@ -12,10 +14,6 @@ import {
   startSampleSession,
 } from './renderApp';
 import { SCREEN_CASES } from './screenCases';
-
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
-jest.mock('expo-linking', () => ({ createURL: () => 'stepbell://', getLinkingURL: () => null }));
-jest.mock('@/services/firebase/app', () => ({ getFirebaseFunctions: jest.fn() }));
 
 const SEMESTERS_DELAY_MS = 3_000;
 

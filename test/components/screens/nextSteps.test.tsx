@@ -1,3 +1,5 @@
+import './mockAppModules';
+
 import { cleanup, fireEvent, screen } from '@testing-library/react-native';
 
 import {
@@ -20,10 +22,6 @@ import {
   renderApp,
   startSampleSession,
 } from './renderApp';
-
-jest.mock('expo-crypto', () => ({ getRandomValues: require('node:crypto').randomFillSync }));
-jest.mock('expo-linking', () => ({ createURL: () => 'stepbell://', getLinkingURL: () => null }));
-jest.mock('@/services/firebase/app', () => ({ getFirebaseFunctions: jest.fn() }));
 
 const ACCOUNT = { userId: 'teacher1', email: 'dana@maple.test', displayName: 'Dana' };
 const MATH_SLOT = buildStudentSlot('mina', { weekday: 3, location: 'special', subject: 'Math' });
